@@ -1,0 +1,127 @@
+import type { Job } from '../records/jobs.ts';
+import type { Lookup, Row, SetupTable, Table } from '../records/tables.ts';
+import type { Span } from '../rules/calendar.ts';
+import type { Change } from './changes.ts';
+import { notFound, refuse } from './Refusal.ts';
+import { getOrMake, valueOf, type RecordSource } from './source.ts';
+
+/** A source with writes laid over it. They stay in memory until someone saves `changes()`. Rows are never mutated. */
+export class Records implements RecordSource {
+  private readonly source: RecordSource;
+  private readonly written = new Map<Table, Map<string, Change>>();
+
+  constructor(source: RecordSource) {
+    this.source = source;
+  }
+
+  async find<T extends Table>(
+    table: T,
+    field: Lookup<T>,
+    values: readonly string[],
+  ): Promise<Row<T>[]> {
+    if (!values.length) return [];
+    const written = this.written.get(table);
+    if (!written) return this.source.find(table, field, values);
+    const wanted = new Set(values);
+    if (field !== 'id') {
+      const stored = await this.source.find(table, field, values);
+      return this.overlay(table, stored, row =>
+        wanted.has(valueOf(row, field)),
+      );
+    }
+    const ids = [...wanted];
+    const rows = ids.flatMap(id => written.get(id)?.after ?? []) as Row<T>[];
+    const unwritten = ids.filter(id => !written.has(id));
+    return unwritten.length
+      ? [...rows, ...(await this.source.find(table, field, unwritten))]
+      : rows;
+  }
+
+  async all<T extends SetupTable>(table: T): Promise<Row<T>[]> {
+    return this.overlay(table, await this.source.all(table), () => true);
+  }
+
+  async jobsAround(span: Span): Promise<Job[]> {
+    const stored = await this.source.jobsAround(span);
+    return this.overlay('jobs', stored, job => job.start !== null);
+  }
+
+  async get<T extends Table>(
+    table: T,
+    id: string | null,
+  ): Promise<Row<T> | undefined> {
+    return id ? (await this.find(table, 'id', [id]))[0] : undefined;
+  }
+
+  async require<T extends Table>(table: T, id: string): Promise<Row<T>> {
+    const row = await this.get(table, id);
+    if (!row) throw notFound(table);
+    return row;
+  }
+
+  /** For a row whose id the caller chose, and which must not replace another. */
+  async insert<T extends Table>(table: T, row: Row<T>): Promise<Row<T>> {
+    if (await this.get(table, row.id)) {
+      throw refuse('already_exists', 'This has already been saved.');
+    }
+    return this.put(table, undefined, row);
+  }
+
+  /** Fields that are undefined stay as they were. */
+  update<T extends Table>(
+    table: T,
+    row: Row<T>,
+    fields: Partial<Row<T>>,
+  ): Row<T> {
+    return this.put(table, row, withFields(row, fields));
+  }
+
+  put<T extends Table>(
+    table: T,
+    before: Row<T> | undefined,
+    after: Row<T>,
+  ): Row<T> {
+    this.write({ table, id: after.id, before, after });
+    return after;
+  }
+
+  remove<T extends Table>(table: T, rows: readonly Row<T>[]): void {
+    for (const before of rows) this.write({ table, id: before.id, before });
+  }
+
+  write(change: Change): void {
+    const written = getOrMake(this.written, change.table, () => new Map());
+    const { before } = written.get(change.id) ?? change;
+    if (before || change.after) written.set(change.id, { ...change, before });
+    else written.delete(change.id);
+  }
+
+  /** One for each row written, from how the source holds it to how it now is. */
+  changes(): Change[] {
+    return [...this.written.values()].flatMap(rows => [...rows.values()]);
+  }
+
+  private overlay<T extends Table>(
+    table: T,
+    stored: Row<T>[],
+    matches: (row: Row<T>) => boolean,
+  ): Row<T>[] {
+    const written = this.written.get(table) as
+      Map<string, Change<T>> | undefined;
+    const rows = stored.filter(row => !written?.has(row.id));
+    for (const { after } of written?.values() ?? []) {
+      if (after && matches(after)) rows.push(after);
+    }
+    return rows;
+  }
+}
+
+export const withFields = <R extends object>(
+  row: R,
+  fields: Partial<R>,
+): R => ({
+  ...row,
+  ...Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  ),
+});

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { defineOperation, EVERYONE } from '../engine/defineOperation.ts';
+import { notFound, refuse } from '../engine/Refusal.ts';
+import * as field from '../records/fields.ts';
+import { breakSchema } from '../records/jobs.ts';
+import {
+  changeJob,
+  mayWorkOn,
+  requireJob,
+  requireOrder,
+} from './steps/jobSteps.ts';
+
+/** Starts, ends or corrects a break. */
+export const saveBreak = defineOperation({
+  type: 'break.save',
+  args: breakSchema,
+  roles: EVERYONE,
+  async apply(context, pause) {
+    const job = await requireJob(context, pause.jobId);
+    const before = await context.records.get('breaks', pause.id);
+    if (before && before.jobId !== job.id) throw notFound('breaks');
+    if (!job.startedAt) throw refuse('not_started', 'Start the job first.');
+    requireOrder(pause.start, pause.end);
+    context.records.put('breaks', before, pause);
+  },
+});
+
+export const removeBreak = defineOperation({
+  type: 'break.remove',
+  args: z.object({ id: field.id }),
+  roles: EVERYONE,
+  async apply(context, { id }) {
+    const pause = await context.records.require('breaks', id);
+    if (!(await mayWorkOn(context, pause.jobId))) throw notFound('breaks');
+    context.records.remove('breaks', [pause]);
+  },
+});
+
+export const correctTimes = defineOperation({
+  type: 'job.correctTimes',
+  args: z.object({
+    id: field.id,
+    startedAt: field.instant.optional(),
+    completedAt: field.instant.optional(),
+  }),
+  roles: EVERYONE,
+  async apply(context, { id, ...times }) {
+    const job = await requireJob(context, id);
+    if (!job.startedAt) throw refuse('not_started', 'Start the job first.');
+    if (times.completedAt && !job.completedAt) {
+      throw refuse('not_completed', 'Complete the job first.', 'completedAt');
+    }
+    const corrected = changeJob(context, job, times);
+    requireOrder(corrected.startedAt, corrected.completedAt, 'completedAt');
+  },
+});

@@ -1,0 +1,13 @@
+export const LIMITS = {
+  nameLength: 300,
+  descriptionLength: 5000,
+  textLength: 20_000,
+  signatureLength: 60_000,
+  /** Of its data URI. */
+  logoLength: 700_000,
+  tags: 50,
+  lines: 300,
+  cents: 999_999_999_999,
+  photosPerJob: 30,
+  operationsPerBatch: 500,
+} as const;
