@@ -7,6 +7,19 @@ import { formatAddress, formatPhone } from './contacts.ts';
 import { supplyDateOf } from './invoices.ts';
 import { dayOf } from './zones.ts';
 
+export const sellerOf = (business: Business): Particulars['seller'] => ({
+  name: business.name,
+  legalName: business.legalName || business.name,
+  address: business.address,
+  email: business.email,
+  phone: formatPhone(business.phone, business.country),
+  country: business.country,
+  taxRegistered: business.taxRegistered,
+  taxName: business.taxName,
+  taxNumber: business.taxNumber,
+  paymentInstructions: business.paymentInstructions,
+});
+
 /** What a quote or invoice for the job would say of the parties and the work, were it issued at `at`. */
 export async function particularsOf(
   source: RecordSource,
@@ -26,18 +39,7 @@ export async function particularsOf(
   const home = job.completedAt ? (to ?? from) : (from ?? to);
 
   return {
-    seller: {
-      name: business.name,
-      legalName: business.legalName || business.name,
-      address: business.address,
-      email: business.email,
-      phone: formatPhone(business.phone, business.country),
-      country: business.country,
-      taxRegistered: business.taxRegistered,
-      taxName: business.taxName,
-      taxNumber: business.taxNumber,
-      paymentInstructions: business.paymentInstructions,
-    },
+    seller: sellerOf(business),
     buyer: {
       name: customer?.name ?? '',
       address: formatAddress(billing ?? home ?? inOrder[0]),
