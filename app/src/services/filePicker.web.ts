@@ -1,0 +1,8 @@
+import { chooseFiles } from './browserFiles';
+import type * as Phone from './filePicker';
+
+export const pickSpreadsheet: typeof Phone.pickSpreadsheet = async () => {
+  const [file] = await chooseFiles({ accept: '.csv,.tsv,.txt,.xlsx,.xls' });
+  if (!file) return null;
+  return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+};
