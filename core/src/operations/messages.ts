@@ -1,11 +1,17 @@
-import { defineOperation, OFFICE } from '../engine/defineOperation.ts';
+import { z } from 'zod';
+import { defineOperation, OFFICE, OWNER } from '../engine/defineOperation.ts';
+import { deriveId } from '../engine/deriveId.ts';
 import { refuse } from '../engine/Refusal.ts';
 import * as field from '../records/fields.ts';
-import { messageSchema } from '../records/messages.ts';
+import { messageSchema, templateSchema } from '../records/messages.ts';
+import { readPhone } from '../rules/contacts.ts';
 import { LIMITS } from '../rules/limits.ts';
-import { earlier } from '../rules/zones.ts';
+import { factsOf, recipientOf, whyOutOfDate } from '../rules/messageFacts.ts';
+import { exampleText } from '../rules/messageText.ts';
+import { isAutomatic } from '../rules/templates.ts';
+import { earlier, later } from '../rules/zones.ts';
 import { requireCustomer } from './steps/customerSteps.ts';
-import { addMessage } from './steps/messageSteps.ts';
+import { addMessage, requireWording } from './steps/messageSteps.ts';
 
 /** A call or a reply, written down by hand. Nothing is sent. */
 export const logMessage = defineOperation({
@@ -55,5 +61,108 @@ export const logMessage = defineOperation({
       sentAt,
       dueAt: null,
     });
+  },
+});
+
+const wording = templateSchema.pick({ kind: true, channel: true, body: true });
+
+/** There is one row for each kind and channel, whatever id the caller gives. */
+export const saveTemplate = defineOperation({
+  type: 'template.save',
+  args: wording.extend({ enabled: z.boolean().optional() }),
+  roles: OWNER,
+  async apply({ records, business }, { enabled, ...template }) {
+    requireWording(template);
+    if (enabled === false && !isAutomatic(template.kind)) {
+      throw refuse(
+        'always_on',
+        'This email goes only when someone sends it, so it cannot be switched off.',
+        'enabled',
+      );
+    }
+    const id = deriveId(
+      'template',
+      business.id,
+      template.kind,
+      template.channel,
+    );
+    const before = await records.get('templates', id);
+    records.put('templates', before, {
+      ...template,
+      id,
+      businessId: business.id,
+      enabled: enabled ?? before?.enabled ?? true,
+    });
+  },
+});
+
+/** Sends wording that need not be saved yet, filled in for a made-up customer. */
+export const sendTestMessage = defineOperation({
+  type: 'message.sendTest',
+  args: wording.extend({ to: field.text(254) }),
+  roles: OWNER,
+  async apply(context, { to, kind, channel, body }) {
+    const { business, actor, now } = context;
+    requireWording({ kind, channel, body });
+    const recipient =
+      channel === 'sms'
+        ? readPhone(to, business.country)?.number
+        : field.email.safeParse(to).data;
+    if (!recipient) {
+      const contact = channel === 'sms' ? 'mobile number' : 'email address';
+      throw refuse(
+        'no_contact',
+        `Enter the ${contact} to send the test to.`,
+        'to',
+      );
+    }
+    const text = exampleText(business, kind, body, now);
+    const { id } = addMessage(context, {
+      kind: 'test',
+      channel,
+      memberId: actor.id,
+      recipient,
+      subject: `Test: ${text.subject}`,
+      body: text.body,
+    });
+    return { messageId: id };
+  },
+});
+
+/** Asking twice sends it once. */
+export const retryMessage = defineOperation({
+  type: 'message.retry',
+  args: z.object({ id: field.id }),
+  roles: OFFICE,
+  async apply({ records, business, now }, { id }) {
+    const message = await records.require('messages', id);
+    if (message.status !== 'failed') return;
+    const facts = await factsOf(records, business, message);
+    const reason = whyOutOfDate(facts, now);
+    if (reason) throw refuse('out_of_date', reason);
+    if (!recipientOf(facts)) {
+      const contact = message.channel === 'sms' ? 'a phone number' : 'an email';
+      throw refuse('no_contact', `Add ${contact} first.`);
+    }
+    records.update('messages', message, {
+      status: 'queued',
+      dueAt: later(now, message.sendAt),
+      // It stays a message that has been tried, with its backoff begun again.
+      attempts: Math.min(message.attempts, 1),
+      error: null,
+    });
+  },
+});
+
+/** Cancels a queued message, or dismisses a failed one. */
+export const cancelMessage = defineOperation({
+  type: 'message.cancel',
+  args: z.object({ id: field.id }),
+  roles: OFFICE,
+  async apply({ records }, { id }) {
+    const message = await records.require('messages', id);
+    if (message.status === 'sent')
+      throw refuse('already_sent', 'This message has already gone.');
+    records.remove('messages', [message]);
   },
 });

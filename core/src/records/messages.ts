@@ -26,7 +26,7 @@ export const messageSchema = z.object({
   customerId: field.id.nullable(),
   memberId: field.id.nullable(),
   jobId: field.id.nullable(),
-  /** The quote, invoice or payment that it is about. */
+  /** The quote, invoice or payment that it is about, or a crew notice's job. */
   aboutId: field.id.nullable(),
   authorId: field.id.nullable(),
   /** Only what is logged by hand can be a phone call. */

@@ -60,11 +60,11 @@ export const LOOKUPS = {
   surveys: ['jobId'],
   surveyItems: ['jobId'],
   signOffs: ['jobId'],
-  quotes: ['jobId'],
-  invoices: ['jobId'],
+  quotes: ['jobId', 'status'],
+  invoices: ['jobId', 'status'],
   lineItems: ['parentId'],
   payments: ['invoiceId'],
-  messages: ['jobId', 'customerId', 'memberId'],
+  messages: ['jobId', 'customerId', 'memberId', 'status'],
 } as const satisfies { [T in Table]?: readonly (keyof Row<T>)[] };
 
 export type Lookup<T extends Table> =

@@ -22,7 +22,7 @@ export interface Commitment extends Bookable {
   unavailability?: Unavailability;
 }
 
-const FOR_EVER = '9999-12-31T00:00:00.000Z';
+export const FOR_EVER = '9999-12-31T00:00:00.000Z';
 
 /** The time for which a job holds its crew and vehicles, if any. */
 export function busySpan(

@@ -2,7 +2,8 @@ import type { Context } from '../../engine/defineOperation.ts';
 import { deriveId } from '../../engine/deriveId.ts';
 import { refuse } from '../../engine/Refusal.ts';
 import type { Job } from '../../records/jobs.ts';
-import type { Message } from '../../records/messages.ts';
+import type { Message, Template } from '../../records/messages.ts';
+import { channelsOf, placeholderProblem } from '../../rules/templates.ts';
 
 /** An email that is due at once, unless `fields` say otherwise. */
 export function addMessage(
@@ -62,4 +63,15 @@ export async function emailCustomer(
     jobId: job.id,
     customerId: customer.id,
   });
+}
+
+export function requireWording({
+  kind,
+  channel,
+  body,
+}: Pick<Template, 'kind' | 'channel' | 'body'>): void {
+  const problem = placeholderProblem(body);
+  if (problem) throw refuse('unknown_placeholder', problem, 'body');
+  if (!channelsOf(kind).includes(channel))
+    throw refuse('email_only', 'This message goes by email only.', 'channel');
 }
