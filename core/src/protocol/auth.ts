@@ -25,8 +25,8 @@ export const refreshRequestSchema = z.object({
 });
 
 export const membershipSchema = z.object({
-  businessId: z.string(),
-  memberId: z.string(),
+  businessId: field.id,
+  memberId: field.id,
 });
 export type Membership = z.infer<typeof membershipSchema>;
 

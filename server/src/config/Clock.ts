@@ -1,0 +1,6 @@
+export class Clock {
+  /** An ISO instant in UTC. */
+  now(): string {
+    return new Date().toISOString();
+  }
+}

@@ -1,0 +1,3 @@
+/** For an address from a socket, or a host name from a URL. */
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|\[?::1\]?|(::ffff:)?127(\.\d{1,3}){3})$/i.test(host);
