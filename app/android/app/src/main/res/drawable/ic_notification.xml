@@ -1,0 +1,12 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="70"
+    android:viewportHeight="70">
+    <group android:translateX="-13" android:translateY="-13">
+        <path
+            android:fillColor="#FFFFFF"
+            android:fillType="evenOdd"
+            android:pathData="M21 27h31a5 5 0 0 1 5 5v4h9.5a6 6 0 0 1 4.8 2.4l7.5 10a6 6 0 0 1 1.2 3.6v7a4 4 0 0 1-4 4h-1a10 10 0 0 0-20 0H41a10 10 0 0 0-20 0h-1a4 4 0 0 1-4-4V32a5 5 0 0 1 5-5zM60 41v9h13.5l-6.2-8.3a2 2 0 0 0-1.5-.7zM27.6 41.9l5.5 5.5a2 2 0 0 0 2.8 0l10.5-10.5a2 2 0 0 0-2.8-2.8l-9.1 9.1-4.1-4.1a2 2 0 0 0-2.8 2.8zM24 63a7 7 0 1 0 14 0 7 7 0 0 0-14 0zM58 63a7 7 0 1 0 14 0 7 7 0 0 0-14 0z" />
+    </group>
+</vector>
