@@ -131,6 +131,7 @@ export async function writeHistory(
       records.put('history', undefined, {
         ...told,
         id: deriveId(operationId, 'history', count++),
+        actorId: actor.id,
         actorName: actor.name,
         createdAt: later(at, job.createdAt),
       });

@@ -31,6 +31,12 @@ export type Outcome = Success | Failure;
 export const succeeded = (outcome: Outcome): outcome is Success =>
   outcome.status === 200;
 
+/** The operation's answer. Its refusal is thrown. */
+export function answerOf<Answer>(outcome: Outcome): Answer {
+  if (succeeded(outcome)) return outcome.body as Answer;
+  throw new Refusal(outcome.status, outcome.body);
+}
+
 export interface Circumstances {
   /** A member, or someone outside the team for whom the server acts with an owner's rights. */
   by: { memberId: string } | { name: string };

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Operation } from '../engine/defineOperation.ts';
 import * as crew from './crew.ts';
 import * as customers from './customers.ts';
+import * as enquiries from './enquiries.ts';
 import * as hours from './hours.ts';
 import * as invoices from './invoices.ts';
 import * as jobs from './jobs.ts';
@@ -20,6 +21,7 @@ import * as team from './team.ts';
 const DEFINED = {
   ...crew,
   ...customers,
+  ...enquiries,
   ...hours,
   ...invoices,
   ...jobs,
@@ -43,6 +45,12 @@ export type ArgsOf<T extends OperationType> = z.input<ByType[T]['args']>;
 export type AnswerOf<T extends OperationType> = Awaited<
   ReturnType<ByType[T]['apply']>
 >;
+
+/** Runs one operation and gives its answer, or throws its refusal. */
+export type Run = <T extends OperationType>(
+  type: T,
+  args: ArgsOf<T>,
+) => Promise<AnswerOf<T>>;
 
 export const OPERATIONS: readonly Operation[] = Object.values(DEFINED);
 

@@ -50,7 +50,37 @@ export const syncPageSchema = z.object({
   reset: z.boolean(),
   changes: listsByTable<RowsByTable>(),
   removed: listsByTable<IdsByTable>(),
-  /** The last operation of the device named by `deviceId` that the rows include, once `more` is false. */
+  /** The last operation of the device named by `deviceId` that the rows include. Left out while recent changes are still to come. */
   seq: z.int().optional(),
+  /** From 0 to 1, while old rows are still to come. Current work comes first. */
+  progress: z.number().optional(),
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;
+
+/** The part of an epoch that only a restore changes. */
+export const restoreMarkOf = (epoch: string): string =>
+  epoch.split('.')[0] ?? '';
+
+export const helloSchema = z.object({
+  token: field.text(500),
+  deviceId: field.id.optional(),
+});
+
+/** What a member may see of the changes after revision `since`, up to revision `version`. */
+export interface ChangeEvent
+  extends
+    Pick<SyncPage, 'epoch' | 'version' | 'seq'>,
+    Partial<Pick<SyncPage, 'changes' | 'removed'>> {
+  type: 'job-changed' | 'changed';
+  /** Left out, with the rows, when there is too much to send. The device then pulls. */
+  since?: string;
+}
+
+export type ServerEvent =
+  ChangeEvent | { type: 'ready' } | { type: 'heartbeat' };
+
+/** A socket that is silent for much longer than this has died. */
+export const HEARTBEAT_MS = 25_000;
+
+/** The close code of a socket whose session is not, or no longer, good. */
+export const CLOSE_UNAUTHORIZED = 4401;

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { SCHEMAS, TABLES, type Table } from './tables.ts';
+import { SCHEMAS, TABLES, type Row, type Table } from './tables.ts';
 
 export interface Column {
   name: string;
@@ -39,3 +39,20 @@ export const COLUMNS = Object.fromEntries(
     ),
   ]),
 ) as Record<Table, Column[]>;
+
+/** Turns rows as a database gives them, with 0 or 1 for a boolean and text for JSON, into records. It changes them in place. */
+export function decodeRows<T extends Table>(
+  table: T,
+  rows: object[],
+): Row<T>[] {
+  for (const { name, kind } of COLUMNS[table]) {
+    if (kind !== 'boolean' && kind !== 'json') continue;
+    for (const row of rows as Record<string, unknown>[]) {
+      const value = row[name];
+      if (value === undefined || value === null) continue;
+      row[name] =
+        kind === 'json' ? JSON.parse(value as string) : Boolean(value);
+    }
+  }
+  return rows as Row<T>[];
+}

@@ -94,6 +94,7 @@ export type Break = z.infer<typeof breakSchema>;
 export const historyEntrySchema = z.object({
   id: field.id,
   jobId: field.id,
+  actorId: field.id.nullable(),
   actorName: z.string(),
   kind: z.enum(['stage', 'dates', 'crew', 'money']),
   text: z.string(),

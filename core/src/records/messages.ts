@@ -40,6 +40,7 @@ export const messageSchema = z.object({
     'test',
   ]),
   status: z.enum(['queued', 'sent', 'failed']),
+  /** The address or number at the other end: for an email that came in, its sender. */
   recipient: z.string(),
   subject: z.string(),
   body: field.longText,

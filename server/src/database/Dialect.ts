@@ -1,0 +1,29 @@
+import type { DataSourceOptions, EntityManager, QueryRunner } from 'typeorm';
+
+export interface BulkWrite {
+  table: string;
+  columns: readonly string[];
+  /** Values in the order of `columns`. */
+  rows: readonly (readonly unknown[])[];
+  /** Follows the INSERT, to say what happens on a conflict. */
+  suffix?: string;
+}
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Dialect {
+  options: DataSourceOptions;
+  /** Runs work once it has a connection to itself. */
+  exclusively<T>(work: () => Promise<T>): Promise<T>;
+  startRead(runner: QueryRunner): Promise<void>;
+  rollBack(runner: QueryRunner): Promise<void>;
+  /** Ends a SELECT whose rows no other transaction may take meanwhile. */
+  rowLock: string;
+  /** Rewrites `?` placeholders for the driver. */
+  placeholders(sql: string): string;
+  /** A test of membership to follow a column's name, and its one parameter. */
+  anyOf(values: readonly string[]): [sql: string, parameter: unknown];
+  insert(manager: EntityManager, write: BulkWrite): Promise<void>;
+}
+
+export const quoted = (names: readonly string[]): string =>
+  names.map(name => `"${name}"`).join(', ');

@@ -1,0 +1,33 @@
+import pg from 'pg';
+import { quoted, type Dialect } from './Dialect.ts';
+
+export const postgresDialect = (url: string): Dialect => ({
+  options: {
+    type: 'postgres',
+    driver: pg,
+    url,
+    parseInt8: true,
+    installExtensions: false,
+    applicationName: 'vanbook',
+    connectTimeoutMS: 15_000,
+  },
+  exclusively: work => work(),
+  startRead: runner => runner.startTransaction('REPEATABLE READ'),
+  rollBack: runner => runner.rollbackTransaction(),
+  rowLock: 'FOR UPDATE',
+  placeholders(sql) {
+    let position = 0;
+    return sql.replace(/\?/g, () => `$${++position}`);
+  },
+  anyOf: values => ['= ANY(?)', values],
+  async insert(manager, { table, columns, rows, suffix = '' }) {
+    const objects = rows.map(row =>
+      Object.fromEntries(columns.map((name, index) => [name, row[index]])),
+    );
+    await manager.query(
+      `INSERT INTO "${table}" (${quoted(columns)})
+       SELECT ${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", $1) ${suffix}`,
+      [JSON.stringify(objects)],
+    );
+  },
+});

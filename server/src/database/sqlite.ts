@@ -1,0 +1,74 @@
+import { closeSync, mkdirSync, openSync, existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { Mutex } from 'async-mutex';
+import Sqlite from 'better-sqlite3-multiple-ciphers';
+import { StartupError } from '../config/StartupError.ts';
+import { quoted, type Dialect } from './Dialect.ts';
+
+export const SQLITE_FILE = 'vanbook.db';
+
+function unlock(connection: Sqlite.Database, key: string): void {
+  connection.pragma("cipher='chacha20'");
+  connection.pragma(`key='raw:${key}'`);
+  try {
+    connection.pragma('journal_mode=WAL');
+  } catch (error) {
+    connection.close();
+    if ((error as { code?: string }).code !== 'SQLITE_NOTADB') throw error;
+    throw new StartupError(
+      `This key does not open ${connection.name}. Set VANBOOK_KEY to the key that the data was made with. Nothing has been changed.`,
+    );
+  }
+  connection.pragma('synchronous=FULL');
+  connection.pragma('temp_store=MEMORY');
+  // A page that falls out of the cache must be decrypted again. This is 64 MiB.
+  connection.pragma('cache_size=-65536');
+}
+
+export function sqliteDialect(dataDir: string, key: string): Dialect {
+  const file = join(dataDir, SQLITE_FILE);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // SQLite would make it readable by everyone. Its journal files take their mode from this one.
+  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+
+  // TypeORM shares one connection, on which two transactions would run into each other.
+  const mutex = new Mutex();
+
+  return {
+    options: {
+      type: 'better-sqlite3',
+      driver: Sqlite,
+      database: file,
+      statementCacheSize: 500,
+      prepareDatabase: (connection: Sqlite.Database) => unlock(connection, key),
+    },
+    exclusively: work => mutex.runExclusive(work),
+    startRead: runner => runner.startTransaction(),
+    async rollBack(runner) {
+      // On a full disk SQLite rolls back by itself. TypeORM's ROLLBACK would then fail, and leave it believing that
+      // every later transaction is nested in this one.
+      const connection: Sqlite.Database = await runner.connect();
+      if (!connection.inTransaction) connection.exec('BEGIN');
+      await runner.rollbackTransaction();
+    },
+    rowLock: '',
+    placeholders: sql => sql,
+    anyOf: values => [
+      'IN (SELECT value FROM json_each(?))',
+      JSON.stringify(values),
+    ],
+    async insert(manager, { table, columns, rows, suffix = '' }) {
+      const connection: Sqlite.Database = await manager.queryRunner?.connect();
+      const statement = connection.prepare(
+        `INSERT INTO "${table}" (${quoted(columns)}) VALUES (${columns.map(() => '?')}) ${suffix}`,
+      );
+      for (const row of rows) {
+        statement.run(
+          row.map(value =>
+            typeof value === 'boolean' ? Number(value) : value,
+          ),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { Refusal } from '@vanbook/core/engine/Refusal';
+import { validate } from '@vanbook/core/engine/validate';
+import {
+  queuedOperationSchema,
+  type OutboxAnswer,
+  type QueuedOperation,
+  type SyncPage,
+} from '@vanbook/core/protocol/sync';
+import { LIMITS } from '@vanbook/core/rules/limits';
+import { z } from 'zod';
+import { Caller, type MemberCaller } from '../auth/Caller.ts';
+import { pullQuerySchema, Pulls } from './Pulls.ts';
+import { Verdicts } from './Verdicts.ts';
+
+const batchSchema = z.object({
+  ops: z.array(z.looseObject({ id: z.string().max(100) })),
+});
+
+/** A malformed operation gets its own 400, and holds up none of the others. */
+function readOperation(given: unknown): QueuedOperation | Refusal {
+  try {
+    return validate(queuedOperationSchema, given);
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+@Controller()
+export class SyncController {
+  constructor(
+    private readonly pulls: Pulls,
+    private readonly verdicts: Verdicts,
+  ) {}
+
+  @Get('sync')
+  pull(
+    @Caller() caller: MemberCaller,
+    @Query() query: unknown,
+  ): Promise<SyncPage> {
+    return this.pulls.page(caller, validate(pullQuerySchema, query));
+  }
+
+  @Post('outbox')
+  @HttpCode(200)
+  async replay(
+    @Caller() caller: MemberCaller,
+    @Body() body: unknown,
+  ): Promise<OutboxAnswer> {
+    const { ops } = validate(batchSchema, body);
+    if (ops.length > LIMITS.operationsPerBatch) {
+      throw new Refusal(413, {
+        code: 'too_many_operations',
+        message: `Send at most ${LIMITS.operationsPerBatch} operations at a time.`,
+      });
+    }
+    const read = ops.map(readOperation);
+    const wellFormed = read.filter(
+      (op): op is QueuedOperation => !(op instanceof Refusal),
+    );
+    const outcomes = (await this.verdicts.judge(caller, wellFormed)).values();
+    return {
+      results: ops.map(({ id }, index) => {
+        const op = read[index];
+        const outcome = op instanceof Refusal ? op : outcomes.next().value;
+        return { ...outcome?.body, id, status: Number(outcome?.status) };
+      }),
+    };
+  }
+}
