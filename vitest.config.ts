@@ -13,6 +13,8 @@ const project = (name: string, include: string[], seconds: number) => ({
 export default defineConfig({
   oxc: { decorator: { legacy: true, emitDecoratorMetadata: true } },
   test: {
+    // The server's worker threads load TypeScript outside Vitest.
+    execArgv: ['--import', '@oxc-node/core/register'],
     expect: { poll: { timeout: 10_000, interval: 25 } },
     projects: [
       project('unit', ['{core,server,app}/src/**/*.test.ts'], 30),
@@ -21,6 +23,7 @@ export default defineConfig({
       // These need programs from the system: Kannel, Dovecot, Poppler and PostgreSQL.
       project('system', ['test/system/**/*.test.ts'], 300),
       project('browser', ['test/browser/**/*.test.ts'], 180),
+      project('native', ['test/phone/native/*.test.ts'], 180),
     ],
   },
 });

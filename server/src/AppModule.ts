@@ -4,8 +4,13 @@ import { BusinessesModule } from './businesses/BusinessesModule.ts';
 import { DatabaseModule } from './database/DatabaseModule.ts';
 import { EventsModule } from './events/EventsModule.ts';
 import { HttpModule } from './http/HttpModule.ts';
+import { IntakeModule } from './intake/IntakeModule.ts';
 import { MailModule } from './mail/MailModule.ts';
+import { MessagingModule } from './messaging/MessagingModule.ts';
+import { StatusModule } from './status/StatusModule.ts';
 import { SyncModule } from './sync/SyncModule.ts';
+import { CalendarFeedModule } from './calendarFeed/CalendarFeedModule.ts';
+import { CustomerPagesModule } from './customerPages/CustomerPagesModule.ts';
 
 @Module({
   imports: [
@@ -14,8 +19,13 @@ import { SyncModule } from './sync/SyncModule.ts';
     MailModule,
     AuthModule,
     BusinessesModule,
+    StatusModule,
     SyncModule,
     EventsModule,
+    CustomerPagesModule,
+    CalendarFeedModule,
+    MessagingModule,
+    IntakeModule,
   ],
 })
 export class AppModule {}

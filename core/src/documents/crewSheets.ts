@@ -8,10 +8,15 @@ import {
   spanOfPeriod,
 } from '../rules/calendar.ts';
 import { formatDuration, minutesWorked } from '../rules/hours.ts';
-import { particularsOf, sellerOf } from '../rules/particulars.ts';
+import { oldestFirst } from '../rules/ordering.ts';
+import {
+  itemsRoomByRoom,
+  particularsOf,
+  sellerOf,
+} from '../rules/particulars.ts';
 import { formatVolume, totalLitres } from '../rules/volumes.ts';
 import { dayOf, formatDay, formatInstant } from '../rules/zones.ts';
-import { formatAccess, inventory, oldestFirst } from './inventory.ts';
+import { formatAccess, inventory } from './inventory.ts';
 import { present, type Block, type Printable } from './printable.ts';
 import {
   panels,
@@ -157,7 +162,11 @@ export async function jobSheet(
       },
       ...(await briefing(desk, job)),
       ...(await times(desk, job)),
-      ...(await inventory(desk, jobId, 'Load list')),
+      ...inventory(
+        'Load list',
+        await itemsRoomByRoom(records, jobId),
+        business.volumeUnit,
+      ),
       ...(await damage(desk, job, photoOf)),
       { type: 'heading', text: 'Sign-off' },
       await signOff(desk, job),

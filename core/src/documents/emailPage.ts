@@ -1,6 +1,6 @@
 import { html, multiline, type Html } from './html.ts';
 import { INK } from './printable.ts';
-import { DOCUMENT_STYLES, FONT_STACK } from './toHtml.ts';
+import { DOCUMENT_STYLES, FONT_STACK } from './documentStyles.ts';
 
 interface EmailPage {
   title: string;

@@ -1,8 +1,11 @@
 import type { Access, SurveyItem } from '../records/site.ts';
 import { sum } from '../rules/money.ts';
-import { formatVolume, totalLitres } from '../rules/volumes.ts';
+import {
+  formatVolume,
+  totalLitres,
+  type VolumeUnit,
+} from '../rules/volumes.ts';
 import { present, type Block } from './printable.ts';
-import type { Desk } from './stationery.ts';
 
 /** "Floor 3, no lift. Parking: loading bay". */
 export function formatAccess(access: Access | null | undefined): string {
@@ -15,28 +18,19 @@ export function formatAccess(access: Access | null | undefined): string {
   ]).join('. ');
 }
 
-export const oldestFirst = <R extends { id: string; createdAt: string }>(
-  rows: readonly R[],
-): R[] =>
-  [...rows].sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+type Item = Omit<SurveyItem, 'id' | 'jobId' | 'createdAt' | 'loaded'> & {
+  loaded?: boolean;
+};
 
-/** Rooms come in the order in which they were walked. */
-function roomByRoom(items: readonly SurveyItem[]): SurveyItem[] {
-  const counted = oldestFirst(items);
-  const rooms = [...new Set(counted.map(item => item.room))];
-  return rooms.flatMap(room => counted.filter(item => item.room === room));
-}
-
-/** The survey's items: for the customer with their volumes, or for the crew with a box to tick. */
-export async function inventory(
-  { records, business }: Desk,
-  jobId: string,
+/** The survey's items. The crew's list has a box to tick for each. */
+export function inventory(
   heading: 'Inventory' | 'Load list',
-): Promise<Block[]> {
-  const items = roomByRoom(await records.find('surveyItems', 'jobId', [jobId]));
+  items: Item[],
+  unit: VolumeUnit,
+): Block[] {
   if (!items.length) return [];
-  const volumeOf = (some: SurveyItem[]): string =>
-    formatVolume(totalLitres(some), business.volumeUnit);
+  const volumeOf = (some: Item[]): string =>
+    formatVolume(totalLitres(some), unit);
   const count = sum(items.map(item => item.count));
   const ticked = heading === 'Load list';
   return [

@@ -1,5 +1,6 @@
 import type { Quote } from '../records/billing.ts';
 import { formatMoney } from '../rules/money.ts';
+import { surveyToPrint } from '../rules/particulars.ts';
 import { quoteStatusOn } from '../rules/quotes.ts';
 import { dayOf, formatDay, formatInstant } from '../rules/zones.ts';
 import { formatAccess, inventory } from './inventory.ts';
@@ -40,11 +41,16 @@ function outcome({ business, now }: Desk, quote: Quote): Block | undefined {
   }
 }
 
-async function printedSurvey(desk: Desk, jobId: string): Promise<Block[]> {
-  const survey = await desk.records.get('surveys', jobId);
-  if (!survey?.printWithQuote) return [];
+async function printedSurvey(
+  { records, business }: Desk,
+  quote: Quote,
+): Promise<Block[]> {
+  const survey = quote.particulars
+    ? quote.particulars.survey
+    : await surveyToPrint(records, quote.jobId);
+  if (!survey) return [];
   return present([
-    ...(await inventory(desk, jobId, 'Inventory')),
+    ...inventory('Inventory', survey.items, business.volumeUnit),
     panels({
       'Access at pick-up': [formatAccess(survey.fromAccess)],
       'Access at delivery': [formatAccess(survey.toAccess)],
@@ -87,7 +93,7 @@ export async function quoteDocument(
           particulars.seller.paymentInstructions,
         ),
       passage('Terms and conditions', quote.terms),
-      ...(await printedSurvey(desk, quote.jobId)),
+      ...(await printedSurvey(desk, quote)),
     ]),
   };
 }

@@ -1,8 +1,6 @@
 // Tables and inline styles carry the layout, because mail clients drop much else.
-import { SIGNATURE_BOX } from '../rules/signature.ts';
 import { html, multiline, type Html } from './html.ts';
 import {
-  fullTitle,
   INK,
   inRowsOf,
   TONES,
@@ -13,58 +11,7 @@ import {
   type TableColumn,
   type Tone,
 } from './printable.ts';
-
-export const FONT_STACK =
-  'Inter,-apple-system,BlinkMacSystemFont,Segoe UI,Roboto,Helvetica,Arial,sans-serif';
-
-/** What inline styles cannot say. Any page that holds a document puts it in its head. */
-export const DOCUMENT_STYLES = html`<style>
-  .doc {
-    overflow-wrap: anywhere;
-  }
-  .doc table {
-    border-collapse: collapse;
-    font: inherit;
-  }
-  .doc .rows th {
-    overflow-wrap: normal;
-  }
-  .doc .rows td {
-    min-width: 4.5em;
-  }
-  .doc .rows [align='right'],
-  .doc .totals [align='right'] {
-    min-width: 0;
-    white-space: nowrap;
-    font-variant-numeric: tabular-nums;
-  }
-  .doc tr,
-  .doc .totals,
-  .doc figure {
-    break-inside: avoid;
-  }
-  .doc .heading,
-  .doc h3 {
-    break-after: avoid;
-  }
-  @media screen and (max-width: 560px) {
-    .doc .stack {
-      display: block !important;
-      width: auto !important;
-      padding: 0 0 14px !important;
-      text-align: left !important;
-    }
-    .doc .facts {
-      margin-left: 0 !important;
-    }
-    .doc .minor {
-      display: none !important;
-    }
-    .doc .folded {
-      display: block !important;
-    }
-  }
-</style>`;
+import { signatureSvg } from './signatureSvg.ts';
 
 const MUTED = `color:${INK.muted}`;
 const LABEL = `${MUTED};font-size:.8em;font-weight:600;letter-spacing:.05em;text-transform:uppercase`;
@@ -209,21 +156,6 @@ const signature = ({ path, caption }: BlockOf<'signature'>): Html =>
     </figcaption>
   </figure>`;
 
-export const signatureSvg = (path = ''): Html =>
-  html`<svg
-    xmlns="http://www.w3.org/2000/svg"
-    viewBox="0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}"
-  >
-    <path
-      d="${path}"
-      fill="none"
-      stroke="${INK.text}"
-      stroke-width="3"
-      stroke-linecap="round"
-      stroke-linejoin="round"
-    />
-  </svg>`;
-
 function blockHtml(block: Block): Html | Html[] {
   switch (block.type) {
     case 'heading':
@@ -281,29 +213,3 @@ export const toHtml = (printable: Printable): Html =>
   html`<div class="doc" style="line-height:1.45;color:${INK.text}">
     ${masthead(printable)}${printable.blocks.map(blockHtml)}
   </div>`;
-
-/** A whole page, for a phone to print to PDF. */
-export const toPrintPage = (printable: Printable): string =>
-  html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <title>${fullTitle(printable)}</title>
-        ${DOCUMENT_STYLES}
-        <style>
-          @page {
-            margin: 15mm;
-          }
-          body {
-            margin: 0;
-            -webkit-print-color-adjust: exact;
-            print-color-adjust: exact;
-          }
-        </style>
-      </head>
-      <body
-        style="font-family:${FONT_STACK};font-size:${printable.landscape ? 8 : 9.5}pt"
-      >
-        ${toHtml(printable)}
-      </body>
-    </html>`.toString();

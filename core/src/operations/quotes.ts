@@ -11,7 +11,7 @@ import { forbidden, notFound, refuse } from '../engine/Refusal.ts';
 import { quoteSchema, type Quote } from '../records/billing.ts';
 import * as field from '../records/fields.ts';
 import { percentOf } from '../rules/money.ts';
-import { particularsOf } from '../rules/particulars.ts';
+import { particularsOf, surveyToPrint } from '../rules/particulars.ts';
 import { usualValidUntil } from '../rules/quotes.ts';
 import { lostRefusal } from '../rules/stages.ts';
 import { changeJob, mayWorkOn, requireJob } from './steps/jobSteps.ts';
@@ -178,12 +178,22 @@ export const sendQuote = defineOperation({
     if (!(await linesOf(records, 'quote', id)).length) {
       throw refuse('no_lines', 'Add a line to the quote first.', 'items');
     }
+    const particulars =
+      quote.particulars ?? (await particularsOf(records, business, job, now));
+    // What the customer accepted stays as it was, whatever the crew count on the day.
+    const survey =
+      quote.status === 'accepted'
+        ? particulars.survey
+        : await surveyToPrint(records, job.id);
+    const resurveyed =
+      quote.particulars &&
+      JSON.stringify(survey) !== JSON.stringify(particulars.survey);
     records.update('quotes', quote, {
       ...(quote.status !== 'accepted' && { ...UNDECIDED, status: 'sent' }),
       sentAt: now,
       firstSentAt: quote.firstSentAt ?? now,
-      particulars:
-        quote.particulars ?? (await particularsOf(records, business, job, now)),
+      particulars: { ...particulars, survey },
+      revision: quote.revision + (resurveyed ? 1 : 0),
     });
     if (job.stage === 'enquiry') changeJob(context, job, { stage: 'quoted' });
   },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits.ts';
 import * as field from './fields.ts';
+import { surveyItemSchema, surveySchema } from './site.ts';
 
 /** Both parties and the work, as they stood when a quote or invoice was sent. */
 const particularsSchema = z.object({
@@ -30,6 +31,22 @@ const particularsSchema = z.object({
     supplyDate: field.day.nullable(),
   }),
   issueDate: field.day,
+  /** Only on a quote that is printed with its survey. */
+  survey: surveySchema
+    .pick({ fromAccess: true, toAccess: true })
+    .extend({
+      items: z.array(
+        surveyItemSchema.pick({
+          room: true,
+          name: true,
+          litres: true,
+          count: true,
+          fragile: true,
+          dismantle: true,
+        }),
+      ),
+    })
+    .optional(),
 });
 export type Particulars = z.infer<typeof particularsSchema>;
 

@@ -2,9 +2,11 @@ import type { RecordSource } from '../engine/source.ts';
 import type { Particulars } from '../records/billing.ts';
 import type { Business } from '../records/business.ts';
 import type { Job } from '../records/jobs.ts';
+import type { SurveyItem } from '../records/site.ts';
 import { formatJobDates } from './calendar.ts';
 import { formatAddress, formatPhone } from './contacts.ts';
 import { supplyDateOf } from './invoices.ts';
+import { oldestFirst } from './ordering.ts';
 import { dayOf } from './zones.ts';
 
 export const sellerOf = (business: Business): Particulars['seller'] => ({
@@ -54,5 +56,39 @@ export async function particularsOf(
       supplyDate: supplyDateOf(job, business.timezone),
     },
     issueDate: dayOf(at, business.timezone),
+  };
+}
+
+/** Rooms come in the order in which they were walked. */
+export async function itemsRoomByRoom(
+  source: RecordSource,
+  jobId: string,
+): Promise<SurveyItem[]> {
+  const counted = oldestFirst(
+    await source.find('surveyItems', 'jobId', [jobId]),
+  );
+  const rooms = [...new Set(counted.map(item => item.room))];
+  return rooms.flatMap(room => counted.filter(item => item.room === room));
+}
+
+/** The job's survey as it now stands, if it is to be printed with the quote. */
+export async function surveyToPrint(
+  source: RecordSource,
+  jobId: string,
+): Promise<Particulars['survey']> {
+  const [survey] = await source.find('surveys', 'id', [jobId]);
+  if (!survey?.printWithQuote) return undefined;
+  const items = await itemsRoomByRoom(source, jobId);
+  return {
+    fromAccess: survey.fromAccess,
+    toAccess: survey.toAccess,
+    items: items.map(({ room, name, litres, count, fragile, dismantle }) => ({
+      room,
+      name,
+      litres,
+      count,
+      fragile,
+      dismantle,
+    })),
   };
 }

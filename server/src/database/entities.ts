@@ -1,6 +1,7 @@
 import { COLUMNS } from '@vanbook/core/records/columns';
 import { TABLES, type Row, type Table } from '@vanbook/core/records/tables';
 import { EntitySchema } from 'typeorm';
+import { MailboxPositionEntity } from './entities/mailboxes.ts';
 import {
   KeyRecordEntity,
   PersonEntity,
@@ -64,4 +65,5 @@ export const ENTITIES: EntitySchema[] = [
   VerdictEntity,
   OutboxPositionEntity,
   CalendarFeedEntity,
+  MailboxPositionEntity,
 ];

@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { CalendarFeedController } from './CalendarFeedController.ts';
+
+@Module({ controllers: [CalendarFeedController] })
+export class CalendarFeedModule {}

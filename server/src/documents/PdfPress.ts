@@ -1,0 +1,64 @@
+import { extname } from 'node:path';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { pdfFileName, type Printable } from '@vanbook/core/documents/printable';
+import { Piscina } from 'piscina';
+import sharp from 'sharp';
+
+/** In the shape of a mail attachment. */
+export interface PdfFile {
+  filename: string;
+  content: Buffer;
+  contentType: 'application/pdf';
+}
+
+// Beside this file in the source, and beside the bundle once built.
+const WORKER = new URL(`pdfWorker${extname(import.meta.url)}`, import.meta.url);
+const IDLE_MS = 10 * 60_000;
+
+/** Encoded afresh, because pdfkit trusts an image's bytes. A logo that cannot be read is left off. */
+async function soundLogo(dataUri: string): Promise<string | undefined> {
+  try {
+    const png = await sharp(
+      Buffer.from(dataUri.slice(dataUri.indexOf(',') + 1), 'base64'),
+      { limitInputPixels: 50e6 },
+    )
+      .autoOrient()
+      .resize(800, 260, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .png()
+      .toBuffer();
+    return `data:image/png;base64,${png.toString('base64')}`;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Makes PDFs on a thread of their own, so that a long one holds up nobody's calls. */
+@Injectable()
+export class PdfPress implements OnApplicationShutdown {
+  private readonly pool = new Piscina<Printable, Uint8Array>({
+    filename: WORKER.href,
+    name: 'renderPdf',
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: IDLE_MS,
+  });
+
+  async print(printable: Printable): Promise<PdfFile> {
+    const { letterhead } = printable;
+    const logo = letterhead.logo && (await soundLogo(letterhead.logo));
+    const bytes = await this.pool.run({
+      ...printable,
+      letterhead: { ...letterhead, logo },
+    });
+    return {
+      filename: pdfFileName(printable),
+      content: Buffer.from(bytes),
+      contentType: 'application/pdf',
+    };
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pool.close();
+  }
+}
