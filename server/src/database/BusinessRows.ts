@@ -97,6 +97,15 @@ export class BusinessRows implements RecordSource {
     return [...new Map(jobs.map(job => [job.id, job])).values()];
   }
 
+  async remove(table: Table, ids: readonly string[]): Promise<void> {
+    const [anyOf, list] = this.database.dialect.anyOf(ids);
+    await this.database.sql(
+      this.manager,
+      `DELETE FROM "${table}" WHERE "businessId" = ? AND "id" ${anyOf}`,
+      [this.businessId, list],
+    );
+  }
+
   /** Sets only the columns that changed in some row, which spares the indexes on the others. */
   async save(table: Table, stamped: readonly Stamped[]): Promise<void> {
     const columns = COLUMNS[table].filter(({ name }) => name !== 'businessId');

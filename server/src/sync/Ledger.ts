@@ -74,6 +74,8 @@ export class Ledger {
         const stamps = await stampChanges(stored, records, counter);
         for (const [table, stamped] of stamps.rows)
           await rows.save(table, [...stamped.values()]);
+        for (const [table, ids] of stamps.deleted)
+          await rows.remove(table, ids);
         await this.counters.advance(manager, stamps.counter, stamps.tombstones);
       }
       return result;

@@ -10,6 +10,7 @@ import type { Counter, Tombstone } from '../database/entities/sync.ts';
 export interface Stamps {
   counter: Counter;
   rows: Map<Table, Map<string, Stamped>>;
+  deleted: Map<Table, string[]>;
   tombstones: Tombstone[];
 }
 
@@ -44,7 +45,12 @@ export async function stampChanges(
     tableRevs: { ...last.tableRevs },
     memberEpochs: { ...last.memberEpochs },
   };
-  const stamps: Stamps = { counter, rows: new Map(), tombstones: [] };
+  const stamps: Stamps = {
+    counter,
+    rows: new Map(),
+    deleted: new Map(),
+    tombstones: [],
+  };
   const nextRev = (table: Table | 'tombstones'): number =>
     (counter.tableRevs[table] = ++counter.rev);
   const stamp = (table: Table, row: Omit<Stamped, 'rev'>): void => {
@@ -68,8 +74,12 @@ export async function stampChanges(
 
   const changes = records.changes();
   for (const { table, id, before, after } of changes) {
-    if (after) stamp(table, { before, after });
-    else bury(table, id, 'office');
+    if (after) {
+      stamp(table, { before, after });
+    } else {
+      getOrMake(stamps.deleted, table, (): string[] => []).push(id);
+      bury(table, id, 'office');
+    }
   }
   for (const { table, id, gained, lostBy } of await scopeShifts(
     stored,
