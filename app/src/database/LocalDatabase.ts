@@ -1,0 +1,83 @@
+import { Mutex } from 'async-mutex';
+import { migrate } from './migrations';
+import type { Sql, Sqlite } from './Sqlite';
+
+type ChangeListener = (tables: ReadonlySet<string>) => void;
+
+const WRITTEN_TABLE =
+  /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) "?(\w+)/;
+
+/** The device's database. Queries wait for a transaction to end, so a screen never sees half of one. */
+export class LocalDatabase {
+  private readonly mutex = new Mutex();
+  private readonly listeners = new Set<ChangeListener>();
+  private readonly sqlite: Sqlite;
+
+  private constructor(sqlite: Sqlite) {
+    this.sqlite = sqlite;
+  }
+
+  /** A database that fails to open is left as it is, because it may hold unsent work. */
+  static async open(sqlite: Sqlite): Promise<LocalDatabase> {
+    const database = new LocalDatabase(sqlite);
+    try {
+      // With one exclusive connection the log needs no shared memory, which a browser lacks.
+      for (const pragma of [
+        'locking_mode = EXCLUSIVE',
+        'journal_mode = WAL',
+        'cache_size = -16384',
+        'temp_store = MEMORY',
+      ]) {
+        await sqlite.execute(`PRAGMA ${pragma}`);
+      }
+      await database.transaction(migrate, { durable: true });
+    } catch (error) {
+      await sqlite.close();
+      throw error;
+    }
+    return database;
+  }
+
+  readonly query: Sql = (sql, parameters) =>
+    this.mutex.runExclusive(() => this.sqlite.execute(sql, parameters));
+
+  /** `durable` waits for the disk. What came from the server need not, since it can be pulled again. */
+  async transaction<T>(
+    work: (sql: Sql) => Promise<T>,
+    { durable = false } = {},
+  ): Promise<T> {
+    const { execute } = this.sqlite;
+    const written = new Set<string>();
+    const noting: Sql = (sql, parameters) => {
+      const table = WRITTEN_TABLE.exec(sql)?.[1];
+      if (table) written.add(table);
+      return execute(sql, parameters);
+    };
+    const result = await this.mutex.runExclusive(async () => {
+      await execute(`PRAGMA synchronous = ${durable ? 'FULL' : 'NORMAL'}`);
+      await execute('BEGIN');
+      try {
+        const answer = await work(noting);
+        await execute('COMMIT');
+        return answer;
+      } catch (error) {
+        // On a full disk SQLite has already rolled back.
+        await execute('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    });
+    if (written.size)
+      for (const listener of [...this.listeners]) listener(written);
+    return result;
+  }
+
+  /** Tells of the tables that each transaction wrote to. */
+  onChange(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => this.sqlite.close());
+  }
+}

@@ -1,0 +1,122 @@
+import type { Sql } from './Sqlite';
+
+const FIRST_TABLES: Record<string, string> = {
+  businesses: `name currency timezone country taxRatePct defaultTerms
+    reminderHoursBefore followUpHoursAfter crewCanQuote intakeKey trade
+    usesVehicles usesSurveys volumeUnit legalName address email phone
+    taxRegistered taxName taxNumber paymentInstructions
+    paymentTermsDays quoteValidDays firstQuoteNumber firstInvoiceNumber
+    lastQuoteNumber lastInvoiceNumber minimumMinutes roundingMinutes
+    quoteNudgeDays invoiceReminderDays accountCode taxedTaxType
+    untaxedTaxType createdAt`,
+  logos: 'dataUri',
+  members:
+    'businessId authUserId name phone email role active colour invitedAt',
+  unavailabilities: 'memberId start end reason',
+  vehicles: 'name capacityM3 active',
+  templates: 'businessId kind channel body enabled',
+  priceItems: 'description unitPriceCents taxable hourly',
+  packages: 'name items',
+  householdItems: 'room name litres hidden',
+  customers: `businessId name phone phoneKey email tags notes archived createdAt
+    updatedAt`,
+  customerMerges: 'intoId',
+  addresses: 'customerId label line suburb postcode lat lng',
+  jobs: `businessId customerId title stage lost lostAt lostReason source
+    fromAddressId toAddressId start end ongoing wasOngoing instructions
+    startedAt completedAt formerMemberIds createdAt updatedAt version`,
+  assignments: 'jobId memberId',
+  vehicleAssignments: 'jobId vehicleId',
+  notes: 'jobId authorId body damage createdAt',
+  photos: 'jobId authorId noteId storagePath width height createdAt',
+  breaks: 'jobId start end',
+  history: 'jobId actorId actorName kind text createdAt',
+  surveys: 'jobId fromAccess toAccess printWithQuote',
+  surveyItems:
+    'jobId room name litres count fragile dismantle loaded createdAt',
+  signOffs: 'jobId authorId name signature createdAt',
+  quotes: `jobId number taxRatePct subtotalCents taxCents totalCents revision
+    particulars sentAt createdAt status authorId terms validUntil
+    depositPct depositCents firstSentAt decidedAt decidedBy
+    decidedOnline declineReason`,
+  invoices: `jobId number taxRatePct subtotalCents taxCents totalCents revision
+    particulars sentAt createdAt quoteId status dueDate dueDateChosen
+    paidCents replacesId voidedAt`,
+  lineItems: `parentType parentId description qty unitPriceCents taxable hourly
+    sort`,
+  payments: 'invoiceId amountCents paidOn method kind correctsId createdAt',
+  retiredNumbers: 'parentType number actorName createdAt',
+  messages: `businessId groupId customerId memberId jobId aboutId authorId
+    channel direction kind status recipient subject body sendAt dueAt
+    sentAt attempts providerId error`,
+};
+
+const FIRST_INDEXES: Record<string, string[]> = {
+  unavailabilities: ['memberId', 'end'],
+  customers: ['email', 'phoneKey', 'sortName archived search'],
+  addresses: ['customerId search'],
+  jobs: ['customerId', 'end start', 'ongoing', 'lost stage updatedAt'],
+  assignments: ['jobId memberId', 'memberId jobId'],
+  vehicleAssignments: ['jobId'],
+  notes: ['jobId'],
+  photos: ['jobId'],
+  breaks: ['jobId'],
+  history: ['jobId'],
+  surveys: ['jobId'],
+  surveyItems: ['jobId'],
+  signOffs: ['jobId'],
+  quotes: ['jobId'],
+  invoices: ['jobId'],
+  lineItems: ['parentId'],
+  payments: ['invoiceId'],
+  messages: ['jobId', 'customerId'],
+};
+
+const list = (names: string): string =>
+  names
+    .split(/\s+/)
+    .map(name => `"${name}"`)
+    .join(', ');
+
+/** Numbered by position. One that adds synced tables or columns must also delete the `cursor` state, so that everything is pulled again. */
+const MIGRATIONS: string[][] = [
+  [
+    ...Object.entries(FIRST_TABLES).map(
+      ([table, columns]) =>
+        `CREATE TABLE ${table} (id PRIMARY KEY, ${list(columns)})`,
+    ),
+    'ALTER TABLE customers ADD sortName',
+    'ALTER TABLE customers ADD search',
+    'ALTER TABLE addresses ADD search',
+    ...Object.entries(FIRST_INDEXES).flatMap(([table, indexes]) =>
+      indexes.map(
+        columns =>
+          `CREATE INDEX "${table} ${columns}" ON ${table} (${list(columns)})`,
+      ),
+    ),
+    'CREATE TABLE state (name PRIMARY KEY, value) WITHOUT ROWID',
+    `CREATE TABLE outbox (seq INTEGER PRIMARY KEY AUTOINCREMENT, owner, id, op, jobId, createdAt,
+      attempts DEFAULT 0, verdict, refusal)`,
+    'CREATE TABLE serverCopies (id, tableName, copy, versionedBy, PRIMARY KEY (id, tableName))',
+    'CREATE TABLE gatheredPages (position INTEGER PRIMARY KEY, page)',
+    'CREATE TABLE photoUploads (id PRIMARY KEY, owner, jobId, noteId, width, height, createdAt, refusal)',
+    'CREATE TABLE rescuedRows (owner, tableName, id, copy, PRIMARY KEY (owner, tableName, id))',
+    'CREATE TABLE notices (id PRIMARY KEY, jobId, title, body, createdAt, seen DEFAULT 0)',
+    'CREATE TABLE formDrafts (name PRIMARY KEY, value)',
+  ],
+];
+
+/** Runs inside a transaction, so a failure leaves the database as it was. */
+export async function migrate(sql: Sql): Promise<void> {
+  const [found] = await sql<{ user_version: number }>('PRAGMA user_version');
+  const version = found?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new Error(
+      'This device’s data was saved by a newer Vanbook. Update the app.',
+    );
+  }
+  if (version === MIGRATIONS.length) return;
+  for (const statement of MIGRATIONS.slice(version).flat())
+    await sql(statement);
+  await sql(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}

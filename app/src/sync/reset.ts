@@ -1,0 +1,74 @@
+// A reset is gathered aside and swapped in when it is whole, so that lost signal never leaves half a schedule.
+import { restoreMarkOf, type SyncPage } from '@vanbook/core/protocol/sync';
+import type { Sql } from '../database/Sqlite';
+import {
+  applyRows,
+  clearRows,
+  type RowChanges,
+} from '../repositories/cachedRows';
+import { requeueAccepted } from '../repositories/outbox';
+import { rescueMissingRows } from '../repositories/rescuedRows';
+import { writeState, type Cursor } from '../repositories/state';
+import type { Replica } from './Replica';
+
+async function forEachGathered(
+  sql: Sql,
+  visit: (page: RowChanges) => Promise<void> | void,
+): Promise<void> {
+  for (const { position } of await sql<{ position: number }>(
+    'SELECT position FROM gatheredPages ORDER BY position',
+  )) {
+    const [gathered] = await sql<{ page: string }>(
+      'SELECT page FROM gatheredPages WHERE position = ?',
+      [position],
+    );
+    if (gathered) await visit(JSON.parse(gathered.page));
+  }
+}
+
+/** Crew keep nothing: rows leave their view for many reasons. */
+async function rescue(sql: Sql, { memberId, owner }: Replica): Promise<void> {
+  const onServer = new Set<string>();
+  let isCrew = false;
+  await forEachGathered(sql, ({ changes }) => {
+    isCrew ||= !!changes.members?.some(
+      ({ id, role }) => id === memberId && role === 'crew',
+    );
+    for (const [table, rows] of Object.entries(changes)) {
+      for (const { id } of rows) onServer.add(table + id);
+    }
+  });
+  if (!isCrew)
+    await rescueMissingRows(sql, owner, (table, id) =>
+      onServer.has(table + id),
+    );
+}
+
+export async function gatherReset(
+  sql: Sql,
+  replica: Replica,
+  cursor: Cursor,
+  page: SyncPage,
+): Promise<void> {
+  const { epoch, version, changes, removed, seq = 0 } = page;
+  if (page.reset) await sql('DELETE FROM gatheredPages');
+  await sql('INSERT INTO gatheredPages (page) VALUES (?)', [
+    JSON.stringify({ changes, removed }),
+  ]);
+  await writeState(
+    sql,
+    'gathering',
+    page.more ? { epoch, version } : undefined,
+  );
+  if (page.more) return;
+
+  await replica.rebase(sql, seq, async () => {
+    if (restoreMarkOf(epoch) !== restoreMarkOf(cursor.epoch))
+      await rescue(sql, replica);
+    await requeueAccepted(sql, replica.owner);
+    await clearRows(sql);
+    await forEachGathered(sql, gathered => applyRows(sql, gathered));
+  });
+  await sql('DELETE FROM gatheredPages');
+  await writeState(sql, 'cursor', { epoch, version, seq });
+}

@@ -1,0 +1,199 @@
+import {
+  codeSentSchema,
+  membershipSchema,
+  signedInSchema,
+  type CodeSent,
+  type Membership,
+} from '@vanbook/core/protocol/auth';
+import type { NewBusiness } from '@vanbook/core/rules/newBusiness';
+import { z } from 'zod';
+import { ServerClient } from '../api/ServerClient';
+import { BUILT_IN_SERVER } from '../config/server';
+import { LocalDatabase } from '../database/LocalDatabase';
+import { openSqlite } from '../database/openSqlite';
+import {
+  deleteAccount,
+  readAccount,
+  USES_COOKIE,
+  writeAccount,
+  type Account,
+} from '../repositories/account';
+import { deviceName } from '../services/deviceName';
+import { dropPhoto, keptPhotoIds } from '../services/photoFiles';
+import { readPreference, writePreference } from '../services/preferences';
+import { useSession } from '../store/session';
+import { startDevice, stopDevice } from '../sync/currentDevice';
+
+interface Session {
+  account: Account;
+  client: ServerClient;
+}
+
+const LAST_SERVER = 'last-server';
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
+let database: LocalDatabase | undefined;
+let starting: Promise<void> | undefined;
+let session: Session | undefined;
+
+/** Drops the files of photos that are neither in the cache nor waiting in anyone's queue. */
+async function dropStrayPhotos({ query }: LocalDatabase): Promise<void> {
+  const stray = await query<{ id: string }>(
+    'SELECT value AS id FROM json_each(?) WHERE value NOT IN (SELECT id FROM photos) AND value NOT IN (SELECT id FROM photoUploads)',
+    [JSON.stringify(await keptPhotoIds())],
+  );
+  for (const { id } of stray) await dropPhoto(id);
+}
+
+async function leave(
+  erase: 'nothing' | 'cache' | 'everything',
+  problem?: string,
+): Promise<void> {
+  session = undefined;
+  useSession.setState({ phase: 'starting' });
+  try {
+    const replica = await stopDevice();
+    if (replica && erase !== 'nothing') {
+      await replica.erase({ unsentToo: erase === 'everything' });
+      await dropStrayPhotos(replica.database);
+    }
+    await deleteAccount();
+  } finally {
+    useSession.setState({ phase: 'signedOut', problem });
+  }
+}
+
+function openSession(account: Account): void {
+  const opened: Session = {
+    account,
+    client: new ServerClient({
+      server: account.server,
+      tokens: account,
+      onRefreshed: signedIn =>
+        session === opened ? updateAccount(signedIn) : undefined,
+      onSignedOut(revoked) {
+        if (session !== opened) return;
+        void (revoked
+          ? leave('cache', 'This device has been signed out.')
+          : leave(
+              'nothing',
+              'Your sign-in has expired. Sign in again to carry on.',
+            ));
+      },
+    }),
+  };
+  session = opened;
+}
+
+async function updateAccount(fields: Partial<Account>): Promise<void> {
+  if (!session) return;
+  session.account = { ...session.account, ...fields };
+  await writeAccount(session.account);
+}
+
+async function enter(): Promise<void> {
+  if (!session || !database) return;
+  const { server, email, invitations, businessId, memberId } = session.account;
+  useSession.setState({ server, email, invitations, problem: undefined });
+  if (!businessId || !memberId)
+    return useSession.setState({ phase: 'noBusiness' });
+  await startDevice(database, session.client, { businessId, memberId });
+  if (useSession.getState().phase !== 'ready')
+    useSession.setState({ phase: 'loading' });
+  // Tidying can wait for the next start.
+  await dropStrayPhotos(database).catch(() => {});
+}
+
+async function restoreSession(): Promise<void> {
+  useSession.setState({ phase: 'starting', problem: undefined });
+  database ??= await LocalDatabase.open(await openSqlite());
+  const account = await readAccount();
+  if (account) {
+    openSession(account);
+    await enter();
+  } else {
+    useSession.setState({
+      phase: 'signedOut',
+      server: (await readPreference(LAST_SERVER)) ?? BUILT_IN_SERVER,
+    });
+  }
+}
+
+/** Opens the database and picks up the kept session, once. After a failure, which harms nothing, call it again. */
+export function startApp(): Promise<void> {
+  starting ??= restoreSession().catch((error: Error) => {
+    starting = undefined;
+    useSession.setState({ phase: 'failed', problem: error.message });
+  });
+  return starting;
+}
+
+/** Lets go of the database, so that another browser tab can open it. */
+export async function closeApp(): Promise<void> {
+  await starting;
+  useSession.setState({ phase: 'starting' });
+  await stopDevice();
+  await database?.close();
+  database = starting = session = undefined;
+}
+
+export const requestCode = (server: string, email: string): Promise<CodeSent> =>
+  new ServerClient({ server }).ask(codeSentSchema, {
+    method: 'POST',
+    url: '/auth/email/request',
+    data: { email },
+  });
+
+export async function signIn(
+  server: string,
+  email: string,
+  code: string,
+): Promise<void> {
+  const data = { email, code, deviceName: deviceName(), cookie: USES_COOKIE };
+  const signedIn = await new ServerClient({ server }).ask(signedInSchema, {
+    method: 'POST',
+    url: '/auth/email/verify',
+    data,
+  });
+  const account = { ...signedIn, server, email };
+  await writeAccount(account);
+  await writePreference(LAST_SERVER, server);
+  openSession(account);
+  await enter();
+}
+
+async function join(url: string, data: object): Promise<void> {
+  if (!session) return;
+  const { client } = session;
+  // An earlier try may have worked and its answer been lost.
+  if (!(await client.refresh()).memberId) {
+    await updateAccount(
+      await client.call(membershipSchema, { method: 'POST', url, data }),
+    );
+  }
+  await enter();
+}
+
+export const createBusiness = (business: NewBusiness): Promise<void> =>
+  join('/businesses', business);
+
+export const acceptInvitation = ({
+  businessId,
+  memberId,
+}: Membership): Promise<void> =>
+  join('/auth/invitations/accept', { businessId, memberId });
+
+/** Wipes this person's data from the device, unsent work included. It works with no signal too. */
+export async function signOut(): Promise<void> {
+  const leaving = session;
+  session = undefined;
+  const request = {
+    method: 'POST',
+    url: '/auth/sign-out',
+    data: {},
+    timeout: SIGN_OUT_TIMEOUT_MS,
+  };
+  await leaving?.client.call(z.unknown(), request).catch(() => {});
+  await leave('everything');
+  useSession.setState({ email: '' });
+}

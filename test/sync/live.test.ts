@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { unsentCounts } from '../../app/src/projections/unsent.ts';
+import { addJob } from '../support/apiBuilders.ts';
+import { openDevice } from '../support/device.ts';
+import { startTestServer, type TestServer } from '../support/server.ts';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+async function crewedJob() {
+  const owner = await server.signUp();
+  const crew = await owner.invite('crew');
+  const job = await addJob(owner, { stage: 'confirmed', crew: [crew] });
+  const [desk, phone] = [
+    await openDevice(server.url, owner),
+    await openDevice(server.url, crew),
+  ];
+  for (const { courier } of [desk, phone]) {
+    onTestFinished(() => courier.stop());
+    await courier.sync();
+  }
+  return { owner, crew, desk, phone, ...job };
+}
+
+const jobOn = (device, id) => device.replica.reader().records.get('jobs', id);
+
+test('Start and Complete, both queued offline, reach the office live', async () => {
+  const { desk, phone, jobId: id, version } = await crewedJob();
+  desk.courier.start();
+  await phone.edit(run =>
+    run('job.setStage', { id, stage: 'in_progress', version }),
+  );
+  await phone.edit(run =>
+    run('note.add', { id: randomUUID(), jobId: id, body: 'Piano is out' }),
+  );
+  await phone.edit(run =>
+    run('job.setStage', { id, stage: 'completed', version: version + 1 }),
+  );
+  expect(await jobOn(phone, id)).toMatchObject({ stage: 'completed' });
+  expect(await unsentCounts(phone.replica.reader())).toEqual({
+    waiting: 3,
+    notSaved: 0,
+    jobIds: [id],
+  });
+
+  phone.courier.start();
+  await expect
+    .poll(() => jobOn(desk, id))
+    .toMatchObject({ stage: 'completed' });
+  await expect
+    .poll(() => phone.replica.database.query('SELECT * FROM outbox'))
+    .toEqual([]);
+});
+
+test('a job leaves a crew phone, live, with its customer', async () => {
+  const { owner, crew, phone, jobId } = await crewedJob();
+  phone.courier.start();
+  await owner.must('job.unassign', { jobId, memberId: crew.memberId });
+  await expect.poll(() => jobOn(phone, jobId)).toBeUndefined();
+  expect(await phone.replica.reader().rows('customers', 'TRUE')).toEqual([]);
+});
