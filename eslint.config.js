@@ -38,6 +38,44 @@ const zones = [
   },
 ];
 
+/** What TypeScript's libraries promise and a phone lacks, in Hermes or in React Native. */
+const NOT_ON_A_PHONE = {
+  globals: [
+    'Buffer',
+    'document',
+    'FinalizationRegistry',
+    'localStorage',
+    'structuredClone',
+    'TextDecoder',
+  ],
+  properties: [
+    'toSorted',
+    'AbortSignal.any',
+    'AbortSignal.timeout',
+    'Array.fromAsync',
+    'crypto.randomUUID',
+    'crypto.subtle',
+    'Intl.DisplayNames',
+    'Intl.ListFormat',
+    'Intl.Locale',
+    'Intl.PluralRules',
+    'Intl.RelativeTimeFormat',
+    'Intl.Segmenter',
+    'Intl.supportedValuesOf',
+    'Map.groupBy',
+    'Object.groupBy',
+    'URL.canParse',
+    'URL.parse',
+  ].map(name => {
+    const [property, object] = name.split('.').reverse();
+    return {
+      property,
+      ...(object && { object }),
+      message: 'A phone lacks it.',
+    };
+  }),
+};
+
 export default [
   { ignores: ['**/dist/', 'app/android/', 'app/ios/'] },
   ...reactNative,
@@ -70,6 +108,14 @@ export default [
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-default-export': 'error',
       'import-x/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: ['{core,app}/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.{test,web}.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_ON_A_PHONE.globals],
+      'no-restricted-properties': ['error', ...NOT_ON_A_PHONE.properties],
     },
   },
   {

@@ -1,0 +1,75 @@
+import { expect, jest } from '@jest/globals';
+import { Camera } from '../fakes/Camera.ts';
+import { Disk } from '../fakes/Disk.ts';
+import { Keychain } from '../fakes/Keychain.ts';
+import { Network } from '../fakes/Network.ts';
+import { Notifications } from '../fakes/Notifications.ts';
+import { Sheets } from '../fakes/Sheets.ts';
+import { sqliteModules } from '../fakes/sqlite.ts';
+import { System } from '../fakes/System.ts';
+import { AppProcess } from './AppProcess.ts';
+
+type TestingLibrary = typeof import('@testing-library/react-native');
+
+export type App = Awaited<ReturnType<Phone['launch']>>;
+
+/** A handset with the app freshly installed. What it stores outlasts the app. One app runs at a time. */
+export class Phone {
+  readonly camera = new Camera();
+  readonly disk = new Disk();
+  readonly keychain = new Keychain();
+  readonly network = new Network();
+  readonly notifications = new Notifications();
+  readonly sheets = new Sheets();
+  readonly system = new System();
+
+  /** Starts JavaScript afresh with no screen, killing any earlier run. `require` the app's modules after it. */
+  boot() {
+    const app = new AppProcess();
+    app.boot({
+      ...this.camera.modules(this.disk),
+      ...this.disk.modules(),
+      ...this.keychain.modules(),
+      ...this.network.modules(app),
+      ...this.notifications.modules(app),
+      ...this.sheets.modules(this.disk),
+      ...this.system.modules(),
+      ...sqliteModules(app, this.disk),
+    });
+    return app;
+  }
+
+  /** Taps the icon: runs index.js and renders what it registers. A second call is a restart. */
+  async launch() {
+    const app = this.boot();
+    const register = jest.spyOn(
+      app.reactNative.AppRegistry,
+      'registerComponent',
+    );
+    // Each run has its own React, so it needs its own copy of the testing library too.
+    const library: TestingLibrary = require('@testing-library/react-native/pure');
+    library.configure({ asyncUtilTimeout: 30_000 });
+    require('../../../app/index.js');
+
+    const [name, root] = register.mock.calls.at(-1)!;
+    expect(name).toBe('Vanbook');
+    const screen = await library.renderAsync(
+      require('react').createElement(root()),
+    );
+    app.onKill(() => void screen.unmountAsync());
+    const { act, fireEvent, waitFor, within } = library;
+    return {
+      screen,
+      user: library.userEvent.setup(),
+      act,
+      fireEvent,
+      waitFor,
+      within,
+    };
+  }
+
+  /** As the system does to free memory: with no warning. */
+  kill() {
+    AppProcess.current?.kill();
+  }
+}
