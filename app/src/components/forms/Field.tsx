@@ -1,0 +1,134 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useController,
+  type FieldValues,
+  type Path,
+  type RefCallBack,
+} from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { Icon, Text, Touchable, type IconName } from '../ui';
+import { useInputStyles } from '../ui/Input';
+import type { AppForm } from './useAppForm';
+
+export interface Labelled {
+  label: string;
+  /** Text, or anything else, under the field. */
+  hint?: ReactNode;
+  /** Says so beside the label. A day or a choice can then be cleared. */
+  optional?: boolean;
+  /** Leaves the label to screen readers, as under a table's heading. */
+  hideLabel?: boolean;
+}
+
+export interface FieldProps<In extends FieldValues, Out> extends Labelled {
+  form: AppForm<In, Out>;
+  name: NoInfer<Path<In>>;
+}
+
+interface Binding<T> {
+  value: T;
+  onChange: (value: T) => void;
+  onBlur: () => void;
+  focusRef: RefCallBack;
+  error: string | undefined;
+}
+
+/** Ties a control to one of a form's values. */
+export function useField<T, In extends FieldValues, Out>(
+  form: AppForm<In, Out>,
+  name: Path<In>,
+): Binding<T> {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { shownFields } = form;
+  useEffect(() => {
+    shownFields.set(name, undefined);
+    return () => void shownFields.delete(name);
+  }, [shownFields, name]);
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    onBlur: field.onBlur,
+    focusRef: field.ref,
+    error: fieldState.error?.message,
+  };
+}
+
+/** A label above a control, with its error and hint beneath. */
+export function Field({
+  label,
+  hint,
+  optional,
+  hideLabel,
+  error,
+  children,
+}: Labelled & { error?: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text variant="label">
+          {label}
+          {optional && (
+            <Text variant="small" colour="muted">
+              {' '}
+              (optional)
+            </Text>
+          )}
+        </Text>
+      )}
+      {children}
+      {!!error && (
+        <Text role="alert" aria-live="polite" variant="small" colour="danger">
+          {error}
+        </Text>
+      )}
+      {typeof hint === 'string'
+        ? !!hint &&
+          !error && (
+            <Text variant="small" colour="muted">
+              {hint}
+            </Text>
+          )
+        : hint}
+    </View>
+  );
+}
+
+interface PickerBoxProps {
+  label: string;
+  text: string | undefined;
+  placeholder: string;
+  icon: IconName;
+  invalid: boolean;
+  onPress: () => void;
+}
+
+/** Looks like a field, and opens a picker. */
+export function PickerBox({
+  label,
+  text,
+  placeholder,
+  icon,
+  invalid,
+  onPress,
+}: PickerBoxProps): ReactElement {
+  const input = useInputStyles();
+  return (
+    <Touchable
+      aria-label={`${label}: ${text ?? placeholder}`}
+      onPress={onPress}
+      style={[input.box, invalid && input.invalid, styles.picker]}
+    >
+      <Text colour={text ? 'text' : 'muted'} style={styles.picked}>
+        {text ?? placeholder}
+      </Text>
+      <Icon name={icon} size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  picker: { gap: space.xs, paddingHorizontal: 12, paddingVertical: space.sm },
+  picked: { flex: 1 },
+});

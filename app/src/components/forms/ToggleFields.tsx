@@ -1,0 +1,150 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { radius, space, target, themedStyles } from '../../theme';
+import { Icon, Text, Touchable } from '../ui';
+import { Field, useField, type FieldProps } from './Field';
+
+interface ToggleWords {
+  label: string;
+  /** A second line under the label. */
+  hint?: string;
+  /** For screen readers, where the label alone does not say what it acts on. */
+  spokenLabel?: string;
+  disabled?: boolean;
+}
+
+interface ToggleProps extends ToggleWords {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+type ToggleFieldProps<In extends FieldValues, Out> = Pick<
+  FieldProps<In, Out>,
+  'form' | 'name'
+> &
+  ToggleWords;
+
+function Words({ label, hint }: ToggleWords): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.words}>
+      <Text weight="medium">{label}</Text>
+      {!!hint && (
+        <Text variant="small" colour="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The whole row is the control, so the switch in it is only drawn. */
+export function Switch({
+  label,
+  hint,
+  spokenLabel = label,
+  disabled,
+  value,
+  onChange,
+}: ToggleProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={spokenLabel}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      <Words label={label} hint={hint} />
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function Checkbox({
+  label,
+  hint,
+  spokenLabel = label,
+  disabled,
+  value,
+  onChange,
+}: ToggleProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={spokenLabel}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      <Icon
+        name={value ? 'checkbox' : 'square-outline'}
+        size={24}
+        colour={value ? 'action' : 'muted'}
+      />
+      <Words label={label} hint={hint} />
+    </Touchable>
+  );
+}
+
+export function SwitchField<In extends FieldValues, Out>({
+  form,
+  name,
+  ...words
+}: ToggleFieldProps<In, Out>): ReactElement {
+  const { value, onChange, error } = useField<boolean, In, Out>(form, name);
+  return (
+    <Field hideLabel label={words.label} error={error}>
+      <Switch {...words} value={!!value} onChange={onChange} />
+    </Field>
+  );
+}
+
+export function CheckboxField<In extends FieldValues, Out>({
+  form,
+  name,
+  ...words
+}: ToggleFieldProps<In, Out>): ReactElement {
+  const { value, onChange, error } = useField<boolean, In, Out>(form, name);
+  return (
+    <Field hideLabel label={words.label} error={error}>
+      <Checkbox {...words} value={!!value} onChange={onChange} />
+    </Field>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: target.min,
+    marginHorizontal: -space.xs,
+    padding: space.xs,
+    borderRadius: radius.md,
+  },
+  disabled: { opacity: 0.5 },
+  words: { flexGrow: 1, flexShrink: 1 },
+  track: {
+    width: 48,
+    padding: 3,
+    borderRadius: radius.round,
+    backgroundColor: colours.muted,
+  },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colours.action },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radius.round,
+    backgroundColor: colours.page,
+  },
+}));

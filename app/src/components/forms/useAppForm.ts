@@ -1,0 +1,144 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Refusal } from '@vanbook/core/engine/Refusal';
+import { plainWords } from '@vanbook/core/engine/validate';
+import { useRef, useState } from 'react';
+import {
+  get,
+  set,
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { messageOf } from '../../store/toasts';
+
+/** The fields on screen, each with what is wrong with its text if that cannot be read. */
+type ShownFields = Map<string, string | undefined>;
+
+export interface FormStatus {
+  submit: () => Promise<void>;
+  busy: boolean;
+  dirty: boolean;
+  /** Why the last save failed, when no field on screen is at fault. */
+  failure: string | undefined;
+  /** Unlike `busy`, true from the very moment of the tap. */
+  isSaving: () => boolean;
+}
+
+type Save<Out> = (values: Out, changed: Partial<Out>) => unknown;
+
+export interface AppForm<In extends FieldValues, Out = In>
+  extends UseFormReturn<In, unknown, Out>, FormStatus {
+  /** Submits to another action than the form's own, such as Send beside Save draft. */
+  submitWith: (save: Save<Out>) => Promise<void>;
+  shownFields: ShownFields;
+}
+
+export type FormOf<S extends z.ZodType<FieldValues, FieldValues>> = AppForm<
+  z.input<S>,
+  z.output<S>
+>;
+
+interface FormOptions<In, Out> {
+  schema: z.ZodType<Out, In>;
+  /** Read once. A field that starts blank may be null. */
+  defaults: NoInfer<{ [K in keyof In]?: In[K] | null }>;
+  onSubmit: Save<NoInfer<Out>>;
+  /** Keeps unsaved typing on the device under this name, should the system end the app. */
+  draft?: string;
+}
+
+function resolverFor<In extends FieldValues, Out>(
+  schema: z.ZodType<Out, In>,
+  shownFields: ShownFields,
+): Resolver<In, unknown, Out> {
+  const check = zodResolver(schema, { error: plainWords }) as Resolver<
+    In,
+    unknown,
+    Out
+  >;
+  return async (...args) => {
+    const result = await check(...args);
+    const unreadable = [...shownFields].filter(([, problem]) => problem);
+    if (unreadable.length === 0) return result;
+    const errors = result.errors as FieldErrors<In>;
+    for (const [name, message] of unreadable)
+      set(errors, name, { type: 'unreadable', message });
+    return { values: {}, errors };
+  };
+}
+
+export function useAppForm<In extends FieldValues, Out extends FieldValues>({
+  schema,
+  defaults,
+  onSubmit,
+}: FormOptions<In, Out>): AppForm<In, Out> {
+  const [shownFields] = useState<ShownFields>(() => new Map());
+  const [failure, setFailure] = useState<string>();
+  const saving = useRef(false);
+  const form = useForm<In, unknown, Out>({
+    defaultValues: defaults as DefaultValues<In>,
+    resolver: resolverFor(schema, shownFields),
+  });
+  const { isDirty, isSubmitting, defaultValues } = form.formState;
+
+  function changedIn(values: Out): Partial<Out> {
+    const typed = form.getValues();
+    const changed = Object.entries(values).filter(
+      ([key]) =>
+        JSON.stringify(typed[key]) !== JSON.stringify(get(defaultValues, key)),
+    );
+    return Object.fromEntries(changed) as Partial<Out>;
+  }
+
+  function showFailure(error: unknown): void {
+    const field = error instanceof Refusal ? error.body.field : undefined;
+    const message = messageOf(error);
+    if (field && shownFields.has(field))
+      form.setError(field as Path<In>, { message }, { shouldFocus: true });
+    else setFailure(message);
+  }
+
+  // A fault in a field that is not on screen would otherwise stop the form without a word.
+  function showHiddenFault(errors: FieldErrors<In>): void {
+    if ([...shownFields.keys()].some(name => get(errors, `${name}.message`)))
+      return;
+    setFailure(
+      schema.safeParse(form.getValues(), { error: plainWords }).error?.issues[0]
+        ?.message,
+    );
+  }
+
+  async function submitWith(save: Save<Out>): Promise<void> {
+    if (saving.current) return;
+    saving.current = true;
+    setFailure(undefined);
+    try {
+      let saved = false;
+      await form.handleSubmit(async values => {
+        await save(values, changedIn(values));
+        saved = true;
+      }, showHiddenFault)();
+      if (saved) form.reset(form.getValues(), { keepValues: true });
+    } catch (error) {
+      showFailure(error);
+    } finally {
+      saving.current = false;
+    }
+  }
+
+  // Added to the library's own object, which keeps its identity between renders.
+  return Object.assign(form, {
+    submit: () => submitWith(onSubmit),
+    submitWith,
+    busy: isSubmitting,
+    dirty: isDirty,
+    failure,
+    isSaving: () => saving.current,
+    shownFields,
+  });
+}

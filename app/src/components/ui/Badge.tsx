@@ -1,0 +1,75 @@
+import type { Stage } from '@vanbook/core/records/jobs';
+import { STAGE_LABELS } from '@vanbook/core/records/labels';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge as PaperBadge } from 'react-native-paper';
+import { fonts, radius, space, useTheme, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+}: BadgeProps): ReactElement {
+  const { tones } = useTheme();
+  return (
+    <View style={styles.hug}>
+      <View style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
+        {icon && <Icon name={icon} size={14} tone={tone} />}
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone={tone}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function StageBadge({
+  stage,
+  lost,
+}: {
+  stage: Stage;
+  lost?: boolean;
+}): ReactElement {
+  return lost ? (
+    <Badge label="Lost" tone="danger" />
+  ) : (
+    <Badge label={STAGE_LABELS[stage]} tone={stage} />
+  );
+}
+
+/** How many things are asking for attention. */
+export function Count({ value }: { value: number }): ReactElement {
+  return (
+    <PaperBadge size={20} style={styles.count}>
+      {value > 99 ? '99+' : value}
+    </PaperBadge>
+  );
+}
+
+const styles = StyleSheet.create({
+  hug: { flexDirection: 'row', maxWidth: '100%' },
+  badge: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+  },
+  label: { flexShrink: 1 },
+  count: { alignSelf: 'center', fontFamily: fonts.bold, fontSize: 12 },
+});

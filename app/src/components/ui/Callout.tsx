@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space, useTheme } from '../../theme';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+export const TONE_ICONS = {
+  neutral: 'information-circle',
+  info: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+} as const;
+
+interface CalloutProps {
+  tone?: keyof typeof TONE_ICONS;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  actions?: readonly (Action | false | undefined)[];
+  children?: ReactNode;
+}
+
+export function Callout({
+  tone = 'info',
+  icon = TONE_ICONS[tone],
+  title,
+  message,
+  actions = [],
+  children,
+}: CalloutProps): ReactElement {
+  const { tones } = useTheme();
+  const offered = actions.filter(action => !!action);
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      align="flex-start"
+      style={[styles.callout, { backgroundColor: tones[tone].soft }]}
+    >
+      <Icon name={icon} tone={tone} />
+      <Stack fill gap="xs">
+        {!!title && (
+          <Text variant="label" tone={tone}>
+            {title}
+          </Text>
+        )}
+        {!!message && <Text variant="small">{message}</Text>}
+        {children}
+        {offered.length > 0 && (
+          <Row wrap style={styles.actions}>
+            {offered.map(action => (
+              <Button key={action.label} variant="secondary" {...action} />
+            ))}
+          </Row>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { padding: 12, borderRadius: radius.lg },
+  actions: { marginTop: space.xs },
+});

@@ -1,0 +1,183 @@
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Divider } from 'react-native-paper';
+import {
+  radius,
+  shadows,
+  space,
+  target,
+  themedStyles,
+  useTheme,
+  type Tone,
+} from '../../theme';
+import { Button, type Action } from './Button';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  children: ReactNode;
+  /** Colours the left edge. */
+  tone?: Tone;
+  onPress?: () => void;
+  /** Replaces the card's text for screen readers. */
+  spokenLabel?: string;
+  /** The footer's left side. It lies outside the tappable body, so it may hold buttons. */
+  actions?: ReactNode;
+  /** The footer's right side. */
+  badge?: ReactNode;
+  /** Less padding, for a narrow column. */
+  compact?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Card({
+  children,
+  tone,
+  onPress,
+  spokenLabel,
+  actions,
+  badge,
+  compact,
+  style,
+  testID,
+}: CardProps): ReactElement {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const body = [styles.body, compact && styles.compactBody];
+  return (
+    <View
+      testID={testID}
+      style={[
+        styles.card,
+        tone && [styles.edged, { borderLeftColor: tones[tone].solid }],
+        style,
+      ]}
+    >
+      {onPress ? (
+        <Touchable onPress={onPress} aria-label={spokenLabel} style={body}>
+          {children}
+        </Touchable>
+      ) : (
+        <View style={body}>{children}</View>
+      )}
+      {!!(actions || badge) && (
+        <View style={[styles.footer, compact && styles.compactFooter]}>
+          <View style={styles.end}>{actions}</View>
+          <View style={styles.end}>{badge}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface SectionProps {
+  title?: string;
+  action?: Action | false;
+  /** Its children run from edge to edge with a rule between them, as menu rows do. */
+  ruled?: boolean;
+  children: ReactNode;
+}
+
+export function Section({
+  title,
+  action,
+  ruled,
+  children,
+}: SectionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={title} style={[styles.card, styles.section]}>
+      {!!title && (
+        <View style={styles.heading}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="overline"
+            colour="muted"
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {action && <Button variant="quiet" {...action} />}
+        </View>
+      )}
+      {ruled ? (
+        <Ruled>{children}</Ruled>
+      ) : (
+        <View style={[styles.content, !!title && styles.underTitle]}>
+          {children}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Draws a rule between its children. */
+export function Ruled({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  card: {
+    backgroundColor: colours.card,
+    borderColor: colours.border,
+    borderWidth: 1,
+    borderRadius: radius.lg,
+    boxShadow: shadows.card,
+    overflow: 'hidden',
+  },
+  edged: { borderLeftWidth: 4 },
+  body: { padding: space.md, gap: space.xs, flexGrow: 1 },
+  compactBody: { padding: 10 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    minHeight: target.min,
+    marginHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderColor: colours.border,
+  },
+  compactFooter: { marginHorizontal: 10, paddingVertical: 0 },
+  end: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  section: { borderRadius: radius.xl },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: target.min,
+    marginTop: 2,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1 },
+  content: { padding: space.md, gap: space.md },
+  underTitle: { paddingTop: 0 },
+}));

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  message?: string;
+  /** A verb, such as "Delete job". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+const useQuestion = create<{
+  asked?: Question & { answer: (yes: boolean) => void };
+}>(() => ({}));
+
+/** Asks before something that cannot be undone. Closing the dialog is a no. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  useQuestion.getState().asked?.answer(false);
+  return new Promise(resolve => {
+    function answer(yes: boolean): void {
+      useQuestion.setState({ asked: undefined });
+      resolve(yes);
+    }
+    useQuestion.setState({ asked: { ...question, answer } });
+  });
+}
+
+export function ConfirmHost(): ReactElement | null {
+  const asked = useQuestion(state => state.asked);
+  if (!asked) return null;
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    danger,
+    answer,
+  } = asked;
+  return (
+    <Dialog
+      width="card"
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <Row wrap>
+          <Button
+            variant="secondary"
+            label={cancelLabel}
+            onPress={() => answer(false)}
+            style={styles.choice}
+          />
+          <Button
+            danger={danger}
+            label={confirmLabel}
+            onPress={() => answer(true)}
+            style={styles.choice}
+          />
+        </Row>
+      }
+    >
+      {!!message && <Text colour="secondary">{message}</Text>}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1 } });

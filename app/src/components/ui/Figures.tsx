@@ -1,0 +1,115 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDesk } from '../../hooks/useDesk';
+import { radius, useTheme, type Tone } from '../../theme';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface FigureTileProps {
+  label: string;
+  value: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: IconName;
+  onPress?: () => void;
+}
+
+/** The largest type in which a figure fits half of a small phone. */
+function sizeFor(value: string): 'display' | 'title' | 'heading' | 'strong' {
+  if (value.length <= 5) return 'display';
+  if (value.length <= 8) return 'title';
+  return value.length <= 10 ? 'heading' : 'strong';
+}
+
+export function FigureTile({
+  label,
+  value,
+  detail,
+  tone = 'success',
+  icon,
+  onPress,
+}: FigureTileProps): ReactElement {
+  const { tones } = useTheme();
+  const desk = useDesk();
+  return (
+    <Card
+      onPress={onPress}
+      style={[
+        styles.tile,
+        desk && styles.deskTile,
+        { borderTopColor: tones[tone].solid },
+      ]}
+    >
+      <Row spread>
+        <Text variant="overline" colour="muted" style={styles.label}>
+          {label}
+        </Text>
+        {icon && <Icon name={icon} size={18} tone={tone} />}
+      </Row>
+      <Text
+        figures
+        weight="bold"
+        variant={desk ? 'title' : sizeFor(value)}
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      {!!detail && (
+        <Text variant="small" colour="muted">
+          {detail}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** Figure tiles: two across on a phone, and as many as fit at a desk. */
+export function Tiles({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.tiles}>{children}</View>;
+}
+
+interface ProgressBarProps {
+  /** Names it for screen readers. */
+  label: string;
+  /** From 0 to 1. */
+  value: number;
+  tone?: Tone;
+}
+
+export function ProgressBar({
+  label,
+  value,
+  tone = 'success',
+}: ProgressBarProps): ReactElement {
+  const { colours, tones } = useTheme();
+  const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colours.pressed }]}
+    >
+      <View
+        style={[
+          styles.bar,
+          { width: `${percent}%`, backgroundColor: tones[tone].solid },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  tile: { flexGrow: 1, flexBasis: '40%', borderTopWidth: 4 },
+  deskTile: { flexBasis: 190 },
+  label: { flexShrink: 1 },
+  value: { lineHeight: 40 },
+  bar: { height: 6, borderRadius: radius.round },
+});

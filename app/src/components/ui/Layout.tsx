@@ -1,0 +1,98 @@
+import {
+  Children,
+  isValidElement,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { useDesk } from '../../hooks/useDesk';
+import { space } from '../../theme';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space | 'none';
+  /** Takes the room that its neighbours leave, so that long text wraps. */
+  fill?: boolean;
+  align?: FlexStyle['alignItems'];
+}
+
+export function Stack({
+  gap = 'md',
+  fill,
+  align,
+  style,
+  ...rest
+}: StackProps): ReactElement {
+  return (
+    <View
+      {...rest}
+      style={[
+        gap !== 'none' && { gap: space[gap] },
+        align && { alignItems: align },
+        fill && styles.fill,
+        style,
+      ]}
+    />
+  );
+}
+
+interface RowProps extends StackProps {
+  wrap?: boolean;
+  /** Pushes its children to the two ends. */
+  spread?: boolean;
+}
+
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  spread,
+  style,
+  ...rest
+}: RowProps): ReactElement {
+  return (
+    <Stack
+      {...rest}
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+    />
+  );
+}
+
+/** Its children side by side at equal widths, such as a day and a time. */
+export function Split({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row gap="md" align="flex-start">
+      {Children.map(
+        children,
+        child => isValidElement(child) && <Stack fill>{child}</Stack>,
+      )}
+    </Row>
+  );
+}
+
+/** Two columns at a desk. On a phone, `side` follows the rest. */
+export function Columns({
+  children,
+  side,
+}: {
+  children: ReactNode;
+  side: ReactNode;
+}): ReactElement {
+  const desk = useDesk();
+  return (
+    <Stack style={desk && styles.row}>
+      <Stack style={desk && styles.main}>{children}</Stack>
+      <Stack style={desk && styles.side}>{side}</Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  main: { flex: 3, minWidth: 0 },
+  side: { flex: 2, minWidth: 0 },
+});

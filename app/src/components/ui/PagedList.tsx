@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { useOnShow } from '../../hooks/useOnShow';
+import { useTheme } from '../../theme';
+import { useGutter } from './Page';
+import { ErrorState, Skeleton } from './States';
+import { usePress } from './usePress';
+
+interface PagedListProps<T> {
+  /** Undefined until the first page has loaded. */
+  items: readonly T[] | undefined;
+  keyOf: (item: T) => string;
+  renderItem: (item: T, index: number) => ReactElement | null;
+  /** Tells unlike rows apart, such as headings and cards, so that each is recycled as its own kind. */
+  kindOf?: (item: T) => string;
+  empty: ReactElement;
+  error?: unknown;
+  onEndReached?: () => void;
+  onRefresh?: () => Promise<unknown>;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  gap?: number;
+  /** Room at each side, where it is not the page's. */
+  inset?: number;
+}
+
+export function PagedList<T>({
+  items,
+  keyOf,
+  renderItem,
+  kindOf,
+  empty,
+  error,
+  onEndReached,
+  onRefresh,
+  header,
+  footer,
+  gap = 12,
+  inset,
+}: PagedListProps<T>): ReactElement | null {
+  const { colours } = useTheme();
+  const gutter = useGutter();
+  const refresh = usePress(() => onRefresh?.());
+  const list = useRef<FlashListRef<T>>(null);
+  const scrolledTo = useRef(0);
+
+  // A browser gives a covered screen no height, and the list would then mount every row.
+  if (!useOnShow() && Platform.OS === 'web') return null;
+  if (error) return <ErrorState error={error} onRetry={onRefresh} />;
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item, index }) => (
+        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        header ? <View style={styles.header}>{header}</View> : null
+      }
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      ListEmptyComponent={items ? empty : <Skeleton />}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      onScroll={event => {
+        scrolledTo.current = event.nativeEvent.contentOffset.y;
+      }}
+      onLoad={() => {
+        if (scrolledTo.current)
+          list.current?.scrollToOffset({
+            offset: scrolledTo.current,
+            animated: false,
+          });
+      }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      contentContainerStyle={{ paddingHorizontal: inset ?? gutter }}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={refresh.busy}
+            onRefresh={refresh.press}
+            tintColor={colours.action}
+            colors={[colours.brand]}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingBottom: 12 },
+  // The last row can scroll clear of a floating button.
+  footer: { paddingBottom: 80 },
+});

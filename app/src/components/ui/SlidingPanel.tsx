@@ -1,0 +1,90 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useId, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, themedStyles, widths } from '../../theme';
+import type { DialogProps } from './Dialog';
+import { Backdrop, Panel } from './Panel';
+
+const GRIP_HEIGHT = 20;
+const SLIDE = { duration: 200 };
+
+function Grip(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.grip}>
+      <View style={styles.gripBar} />
+    </View>
+  );
+}
+
+export function SlidingPanel({ tall, ...panel }: DialogProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const screen = useWindowDimensions();
+  const sheet = useRef<BottomSheet>(null);
+  // The overlay shrinks when the keyboard opens, so any field can be used inside.
+  const [room, setRoom] = useState(screen.height);
+  const maxHeight = room - insets.top - GRIP_HEIGHT - space.lg;
+
+  // Its owner may keep it open, to ask about unsaved typing.
+  function draggedShut(): void {
+    sheet.current?.expand();
+    panel.onClose();
+  }
+
+  return (
+    <GestureHandlerRootView
+      id={`sheet${useId()}`}
+      style={styles.fill}
+      onLayout={event => setRoom(event.nativeEvent.layout.height)}
+    >
+      <Backdrop onPress={panel.onClose} />
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animationConfigs={SLIDE}
+        enablePanDownToClose
+        enableOverDrag={false}
+        enableContentPanningGesture={false}
+        handleComponent={Grip}
+        backgroundComponent={null}
+        onClose={draggedShut}
+        style={[
+          styles.sheet,
+          { marginHorizontal: Math.max(0, (screen.width - widths.form) / 2) },
+        ]}
+      >
+        <BottomSheetView>
+          <View
+            style={[
+              { maxHeight, paddingBottom: insets.bottom },
+              tall && { height: maxHeight },
+            ]}
+          >
+            <Panel {...panel} />
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  fill: { flex: 1 },
+  sheet: {
+    backgroundColor: colours.raised,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+  },
+  grip: { height: GRIP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  gripBar: {
+    width: 40,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: colours.outline,
+  },
+}));

@@ -1,0 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import type { AppNavigation } from '../navigation/routes';
+
+export const useAppNavigation = (): AppNavigation =>
+  useNavigation<AppNavigation>();

@@ -1,0 +1,167 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Destinations, type Destination } from '../components/ui/destinations';
+import { loadSlidingPanel } from '../components/ui/Sheet';
+import { useBusiness, useMe } from '../hooks/useBusiness';
+import { useDesk } from '../hooks/useDesk';
+import { preload } from '../hooks/useLoaded';
+import { useTheme } from '../theme';
+import { navigationTheme } from '../theme/libraryThemes';
+import { LINKS } from './links';
+import type { StackRoutes, TabRoutes } from './routes';
+import { ScreenFrame } from './ScreenFrame';
+import {
+  ALL_SCREENS,
+  destinationsFor,
+  mayOpen,
+  STACK_SCREENS,
+  TAB_SCREENS,
+} from './screenMap';
+import { SideBar } from './SideBar';
+import { TabBar } from './TabBar';
+
+const PRELOAD_AFTER_MS = 1000;
+
+// Screens take their types from routes.ts. Here they are all alike.
+const Stack = createNativeStackNavigator<ParamListBase>();
+const Tab = createBottomTabNavigator<ParamListBase>();
+const Frame = ScreenFrame as ComponentType;
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => (
+  <TabBar {...props} />
+);
+
+function Tabs(): ReactElement {
+  const [home] = useContext(Destinations);
+  return (
+    <Tab.Navigator
+      initialRouteName={home?.name}
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'initialRoute'}
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      {TAB_SCREENS.map(({ name, title }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={Frame}
+          options={{ title }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const SCREEN_STACK = (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Screen name="Tabs" component={Tabs} />
+    {STACK_SCREENS.map(({ name, title }) => (
+      <Stack.Screen
+        key={name}
+        name={name}
+        component={Frame}
+        options={{ title }}
+      />
+    ))}
+  </Stack.Navigator>
+);
+
+/** The open screens, from the current tab to the one on top. */
+const trailOf = (state: NavigationState | undefined): (string | undefined)[] =>
+  state?.routes.map(route =>
+    route.state ? route.state.routes[route.state.index ?? 0]?.name : route.name,
+  ) ?? [];
+
+export function AppNavigator(): ReactElement {
+  const theme = useTheme();
+  const desk = useDesk();
+  const { role } = useMe();
+  const business = useBusiness();
+  const container = useNavigationContainerRef<StackRoutes>();
+  const [trail, setTrail] = useState<(string | undefined)[]>([]);
+  const destinations = useMemo(
+    () => destinationsFor(role, business),
+    [role, business],
+  );
+  const names: (string | undefined)[] = destinations
+    .filter(({ group }) => group !== 'Account')
+    .map(({ name }) => name);
+  const followTrail = (): void => setTrail(trailOf(container.getRootState()));
+
+  // A browser fetches the other screens once the first is up, so that none keeps a person waiting.
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const timer = setTimeout(async () => {
+      const loaders = ALL_SCREENS.filter(screen => mayOpen(screen, role)).map(
+        screen => screen.load,
+      );
+      for (const load of [loadSlidingPanel, ...loaders])
+        await Promise.allSettled([preload(load)]);
+      performance.mark('screens-loaded');
+    }, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [role]);
+
+  function open({ name, inTabs }: Pick<Destination, 'name' | 'inTabs'>): void {
+    if (inTabs)
+      return container.navigate(
+        'Tabs',
+        { screen: name as keyof TabRoutes },
+        { pop: true },
+      );
+    const state = container.getRootState() as NavigationState;
+    const routes = [...state.routes.slice(0, 1), { key: name, name }];
+    container.resetRoot({ ...state, routes, index: 1 });
+  }
+
+  return (
+    <Destinations value={destinations}>
+      <NavigationContainer
+        ref={container}
+        linking={LINKS}
+        theme={useMemo(() => navigationTheme(theme), [theme])}
+        documentTitle={{
+          formatter: options =>
+            [options?.title, 'Vanbook'].filter(Boolean).join(' · '),
+        }}
+        onReady={followTrail}
+        onStateChange={followTrail}
+      >
+        <View testID="signed-in" style={styles.desk}>
+          {desk && (
+            <SideBar
+              current={
+                trail.filter(name => names.includes(name)).pop() ?? names[0]
+              }
+              onOpen={open}
+            />
+          )}
+          <View style={styles.screens}>{SCREEN_STACK}</View>
+        </View>
+      </NavigationContainer>
+    </Destinations>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1, minWidth: 0 },
+});

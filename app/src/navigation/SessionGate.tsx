@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { CrashGuard } from '../components/ui/CrashGuard';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import {
+  CannotStart,
+  FirstSync,
+  Splash,
+} from '../screens/auth/StartingScreens';
+import { useSession } from '../store/session';
+import { startApp } from '../usecases/session';
+import { AppNavigator } from './AppNavigator';
+
+function CurrentPhase(): ReactElement {
+  const phase = useSession(state => state.phase);
+  const problem = useSession(state => state.problem);
+  switch (phase) {
+    case 'starting':
+      return <Splash />;
+    case 'failed':
+      return <CannotStart problem={problem} onRetry={startApp} />;
+    case 'signedOut':
+    case 'noBusiness':
+      return <SignInScreen />;
+    case 'loading':
+      return <FirstSync />;
+    case 'ready':
+      return <AppNavigator />;
+  }
+}
+
+const renderFailure = (error: Error, retry: () => void): ReactElement => (
+  <CannotStart problem={error.message} onRetry={retry} />
+);
+
+export function SessionGate(): ReactElement {
+  return (
+    <CrashGuard renderFailure={renderFailure}>
+      <CurrentPhase />
+    </CrashGuard>
+  );
+}

@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../components/ui';
+import { Destinations } from '../components/ui/destinations';
+import { useDesk } from '../hooks/useDesk';
+import { themedStyles } from '../theme';
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
+  const styles = useStyles();
+  const tabs = useContext(Destinations).filter(({ group }) => group === 'Tabs');
+  if (useDesk()) return null;
+  const current =
+    tabs.find(({ name }) => name === state.routes[state.index]?.name)?.name ??
+    'More';
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {tabs.map(({ name, title, icon, activeIcon }) => {
+        const active = name === current;
+        const colour = active ? 'action' : 'muted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={active}
+            onPress={() => navigation.navigate<string>(name)}
+            style={styles.tab}
+          >
+            <Icon name={active ? activeIcon : icon} size={24} colour={colour} />
+            <Text
+              variant="caption"
+              weight={active ? 'semibold' : 'medium'}
+              colour={colour}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+  tab: {
+    flex: 1,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+}));

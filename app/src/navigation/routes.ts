@@ -1,0 +1,91 @@
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { Stage } from '@vanbook/core/records/jobs';
+import type {
+  Channel,
+  Message,
+  TemplateKind,
+} from '@vanbook/core/records/messages';
+
+// Every parameter is text, because it travels in the screen's URL.
+
+export type TabRoutes = {
+  Pipeline: { stage?: Stage } | undefined;
+  Enquiries: undefined;
+  Calendar: { day?: string; view?: string; memberId?: string } | undefined;
+  Customers: undefined;
+  MySchedule: undefined;
+  More: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  NewEnquiry: { customerId?: string; day?: string } | undefined;
+  Job: { jobId: string };
+  JobEdit: { jobId: string };
+  JobHistory: { jobId: string };
+  LostJobs: undefined;
+  Photo: { jobId: string; photoId: string };
+
+  Survey: { jobId: string };
+  LoadList: { jobId: string };
+  SignOff: { jobId: string };
+  Hours: { jobId: string };
+
+  Quote: { jobId: string; quoteId?: string };
+  Invoice: { invoiceId: string };
+  InvoiceEdit: { invoiceId: string };
+  Invoices: { filter?: string } | undefined;
+  Preview: {
+    kind: 'quote' | 'invoice' | 'receipt' | 'jobSheet' | 'runSheet';
+    id: string;
+  };
+
+  Customer: { customerId: string };
+  CustomerEdit: { customerId?: string } | undefined;
+  MergeCustomers: { customerId: string };
+  ImportCustomers: undefined;
+
+  Attention: undefined;
+  Messages: { status?: Message['status'] } | undefined;
+  Notices: undefined;
+  Reports: undefined;
+  ReportRecords: { figure: string; first: string; last: string; key?: string };
+  Export: { dataSet?: string; first?: string; last?: string } | undefined;
+
+  Settings: undefined;
+  BusinessProfile: undefined;
+  Billing: undefined;
+  Team: undefined;
+  InviteMember: undefined;
+  Member: { memberId: string };
+  TimeOff: { memberId?: string } | undefined;
+  Vehicles: undefined;
+  PriceList: undefined;
+  HouseholdItems: undefined;
+  Templates: undefined;
+  Template: { kind: TemplateKind; channel?: Channel };
+  Intake: undefined;
+  Backups: undefined;
+  CalendarFeed: undefined;
+
+  Devices: undefined;
+  Unsent: undefined;
+};
+
+type Routes = TabRoutes & StackRoutes;
+
+export type ScreenName = Exclude<keyof Routes, 'Tabs'>;
+
+export type AppNavigation = NativeStackNavigationProp<StackRoutes>;
+
+export interface ScreenProps<N extends ScreenName> {
+  route: RouteProp<Routes, N>;
+  navigation: Omit<AppNavigation, 'setParams'> & {
+    setParams: (params: Partial<Routes[N]>) => void;
+  };
+}

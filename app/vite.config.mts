@@ -1,0 +1,57 @@
+import babel from '@rolldown/plugin-babel';
+import react from '@vitejs/plugin-react';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+
+const here = (path: string): string =>
+  fileURLToPath(new URL(path, import.meta.url));
+
+const sqliteWasm = createRequire(import.meta.url).resolve(
+  '@sqlite.org/sqlite-wasm/sqlite3.wasm',
+);
+
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+
+// Without this plugin, an animation never learns which values it depends on.
+const worklets = {
+  preset: () => ({ plugins: ['react-native-worklets/plugin'] }),
+  rolldown: { filter: { code: /react-native-reanimated/ } },
+};
+
+export default defineConfig(({ mode }) => ({
+  root: here('web'),
+  base: '/app/',
+  plugins: [react(), babel({ presets: [worklets] })],
+  define: { global: 'globalThis', __DEV__: mode === 'development' },
+  resolve: {
+    extensions,
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      {
+        find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/,
+        replacement: `${sqliteWasm}?url`,
+      },
+    ],
+  },
+  optimizeDeps: {
+    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+    rolldownOptions: { resolve: { extensions } },
+  },
+  worker: { format: 'es' },
+  build: {
+    outDir: process.env.VANBOOK_WEB_DIR ?? here('../dist/web'),
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 2500,
+  },
+}));

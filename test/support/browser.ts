@@ -1,0 +1,203 @@
+import axe from 'axe-core';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import {
+  chromium,
+  type Browser,
+  type BrowserContext,
+  type Page,
+  type WebSocketRoute,
+} from 'playwright-core';
+import type { Site } from './api.ts';
+import { startTestServer, type TestServerOptions } from './server.ts';
+
+const WEB_DIR =
+  process.env.VANBOOK_WEB_DIR ??
+  fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+const SIZES = {
+  small: { width: 360, height: 720 },
+  phone: { width: 390, height: 844 },
+  desk: { width: 1440, height: 900 },
+};
+
+export interface VisitOptions {
+  size?: keyof typeof SIZES;
+  scheme?: 'light' | 'dark';
+  timezone?: string;
+  /** After /app/. */
+  path?: string;
+  /** Lets the service worker install, for a test that reloads offline. */
+  serviceWorker?: boolean;
+}
+
+export function launchChromium() {
+  const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
+    .flatMap(name =>
+      process.env.PATH!.split(delimiter).map(folder => join(folder, name)),
+    )
+    .find(path => existsSync(path));
+  if (!executablePath)
+    throw new Error('These tests need Chromium on the PATH.');
+  return chromium.launch({ executablePath });
+}
+
+/** One person's browser, with the app open in it. */
+export class Visitor {
+  /** Console errors and uncaught exceptions. A call that is refused or cannot get through is neither. */
+  readonly errors: string[] = [];
+  readonly page: Page;
+  readonly context: BrowserContext;
+  private readonly site: Site;
+  private readonly sockets: WebSocketRoute[] = [];
+  private offline = false;
+
+  private constructor(site: Site, page: Page) {
+    this.site = site;
+    this.page = page;
+    this.context = page.context();
+    page.on('pageerror', error =>
+      this.errors.push(error.stack ?? error.message),
+    );
+    page.on('console', message => {
+      if (
+        message.type() === 'error' &&
+        !/^(Failed to load resource|WebSocket connection)/.test(message.text())
+      ) {
+        this.errors.push(message.text());
+      }
+    });
+  }
+
+  static async open(
+    browser: Browser,
+    site: Site,
+    {
+      size = 'phone',
+      scheme = 'light',
+      timezone = 'America/Los_Angeles',
+      path = '',
+      serviceWorker,
+    }: VisitOptions = {},
+  ) {
+    const context = await browser.newContext({
+      viewport: SIZES[size],
+      hasTouch: size !== 'desk',
+      colorScheme: scheme,
+      timezoneId: timezone,
+      reducedMotion: 'reduce',
+      permissions: ['clipboard-read', 'clipboard-write'],
+      serviceWorkers: serviceWorker ? 'allow' : 'block',
+    });
+    context.setDefaultTimeout(20_000);
+    const visitor = new Visitor(site, await context.newPage());
+    // Chromium's offline mode leaves open sockets alone, so they pass through here to be cut.
+    await context.routeWebSocket(/\/events/, socket =>
+      visitor.offline
+        ? socket.close()
+        : visitor.sockets.push(socket, socket.connectToServer()),
+    );
+    await visitor.goto(path);
+    return visitor;
+  }
+
+  /** Loads the app afresh at this path. */
+  async goto(path: string) {
+    await this.page.goto(`${this.site.url}/app/${path}`);
+  }
+
+  async signIn(email: string) {
+    await this.field('Email').fill(email);
+    await this.button('Email me a code').click();
+    const code = this.field('Six-digit code');
+    await code.waitFor();
+    await code.fill(await this.site.mail.code(email));
+    await code.waitFor({ state: 'detached' });
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(name: string | RegExp) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  /** Leaves out covered screens, which stay in the page. */
+  text(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  /** The sheet, dialog or menu on top. */
+  get dialog() {
+    return this.page.getByRole('dialog');
+  }
+
+  async setOffline(offline: boolean) {
+    // The app fetches its other screens' code soon after it opens.
+    if (offline)
+      await this.page.waitForFunction(
+        () => performance.getEntriesByName('screens-loaded').length,
+      );
+    this.offline = offline;
+    await this.context.setOffline(offline);
+    if (offline)
+      await Promise.allSettled(
+        this.sockets.splice(0).map(socket => socket.close()),
+      );
+  }
+
+  async restyle(
+    size: keyof typeof SIZES,
+    colorScheme: 'light' | 'dark' = 'light',
+  ) {
+    await this.page.setViewportSize(SIZES[size]);
+    await this.page.emulateMedia({ colorScheme });
+  }
+
+  /** The serious and critical findings of axe-core. */
+  async accessFaults() {
+    await this.page.evaluate(axe.source);
+    const { violations } = await this.page.evaluate<axe.AxeResults>(
+      "axe.run({ resultTypes: ['violations'], iframes: false })",
+    );
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
+      );
+  }
+
+  close() {
+    return this.context.close();
+  }
+}
+
+/** The real server with the built app, and a browser. Share one between the tests of a file. */
+export async function startBrowserRig(options: TestServerOptions = {}) {
+  if (!existsSync(join(WEB_DIR, 'index.html')))
+    throw new Error('Build the app first: npm run build');
+  const server = await startTestServer({ webDir: WEB_DIR, ...options });
+  const browser = await launchChromium();
+  const visit = (visitOptions?: VisitOptions) =>
+    Visitor.open(browser, server, visitOptions);
+  return {
+    server,
+    browser,
+    visit,
+    /** Signs in through the screens, and waits for the first one behind them. */
+    async visitAs({ email }: { email: string }, visitOptions?: VisitOptions) {
+      const visitor = await visit(visitOptions);
+      await visitor.signIn(email);
+      await visitor.page.getByTestId('signed-in').waitFor();
+      return visitor;
+    },
+    async stop() {
+      await browser.close();
+      await server.stop();
+    },
+  };
+}
+
+export type BrowserRig = Awaited<ReturnType<typeof startBrowserRig>>;
