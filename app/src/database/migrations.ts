@@ -53,7 +53,7 @@ const FIRST_TABLES: Record<string, string> = {
 
 const FIRST_INDEXES: Record<string, string[]> = {
   unavailabilities: ['memberId', 'end'],
-  customers: ['email', 'phoneKey', 'sortName archived search'],
+  customers: ['email', 'phoneKey', 'archived sortName search'],
   addresses: ['customerId search'],
   jobs: ['customerId', 'end start', 'ongoing', 'lost stage updatedAt'],
   assignments: ['jobId memberId', 'memberId jobId'],
@@ -88,6 +88,11 @@ const MIGRATIONS: string[][] = [
     'ALTER TABLE customers ADD sortName',
     'ALTER TABLE customers ADD search',
     'ALTER TABLE addresses ADD search',
+    // Lets a search pass over the addresses when no suburb could match.
+    'CREATE TABLE suburbs (suburb PRIMARY KEY) WITHOUT ROWID',
+    `CREATE TRIGGER noteSuburb AFTER INSERT ON addresses
+      WHEN NOT EXISTS (SELECT 1 FROM suburbs WHERE suburb = new.search)
+      BEGIN INSERT INTO suburbs VALUES (new.search); END`,
     ...Object.entries(FIRST_INDEXES).flatMap(([table, indexes]) =>
       indexes.map(
         columns =>

@@ -107,5 +107,5 @@ export function writeRows(
 }
 
 export async function clearRows(sql: Sql): Promise<void> {
-  for (const table of TABLES) await sql(`DELETE FROM ${table}`);
+  for (const table of [...TABLES, 'suburbs']) await sql(`DELETE FROM ${table}`);
 }

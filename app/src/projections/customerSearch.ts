@@ -1,0 +1,121 @@
+import type { Customer } from '@vanbook/core/records/customers';
+import { phoneKey } from '@vanbook/core/rules/contacts';
+import { UNPAID_STATUSES } from '@vanbook/core/rules/invoices';
+import { LIMITS } from '@vanbook/core/rules/limits';
+import type { SqlValue } from '../database/Sqlite';
+import type { Reader } from '../repositories/Reader';
+import { digitsOf, fold, PHONES_MARK } from '../repositories/searchText';
+
+export interface CustomerQuery {
+  text: string;
+  hasOpenJob?: boolean;
+  hasUnpaidInvoice?: boolean;
+  tag?: string;
+  /** Only the archived. Otherwise they come last, and only when something is looked for. */
+  archived?: boolean;
+}
+
+export interface FoundCustomer extends Pick<
+  Customer,
+  'id' | 'name' | 'phone' | 'email'
+> {
+  archived: 0 | 1;
+}
+
+type Condition = [sql: string, ...parameters: SqlValue[]];
+
+/** Work that is still to be won or done. */
+export const OPEN_JOB = `jobs.lost = 0 AND jobs.stage IN ('enquiry', 'quoted', 'confirmed', 'in_progress')`;
+export const UNPAID_INVOICE = `invoices.status IN (${UNPAID_STATUSES.map(status => `'${status}'`)})`;
+
+const PHONE = /^[+(]*\d[\d\s().-]*[\d)]$/;
+/** A phone number stays one word, however it is spaced. */
+const WORDS = /[+(]*\d[\d\s().-]*[\d)](?![^\s,])|[^\s,]+/g;
+const DIGITS_IN_A_WHOLE_NUMBER = 10;
+const LETTERS_IN_MOST_SUBURBS = 2;
+
+const containing = (text: string): string =>
+  `*${text.replace(/[*?[]/g, '[$&]')}*`;
+
+async function otherSpellings(reader: Reader, word: string): Promise<string[]> {
+  if (!PHONE.test(word)) return [];
+  const spellings = [word.replace(/[^\d+]/g, '')];
+  if (digitsOf(word).length >= DIGITS_IN_A_WHOLE_NUMBER) {
+    const [business] = await reader.records.all('businesses');
+    if (business) spellings.push(phoneKey(word, business.country));
+  }
+  return spellings.filter(spelling => spelling !== word);
+}
+
+async function matching(reader: Reader, word: string): Promise<Condition> {
+  const pattern = containing(word);
+  const phones = (await otherSpellings(reader, word)).map(
+    spelling => `*${PHONES_MARK}${containing(spelling)}`,
+  );
+  // When most customers match, the page is full after asking about a few. When few do, it is quicker to list them.
+  const livesThere =
+    word.length <= LETTERS_IN_MOST_SUBURBS
+      ? 'EXISTS (SELECT 1 FROM addresses WHERE customerId = customers.id AND addresses.search GLOB ?)'
+      : `rowid IN (SELECT resident.rowid FROM addresses CROSS JOIN customers resident ON resident.id = customerId
+           WHERE addresses.search GLOB ?)`;
+  return [
+    `(search GLOB ? ${'OR search GLOB ? '.repeat(phones.length)}
+      OR (EXISTS (SELECT 1 FROM suburbs WHERE suburb GLOB ?) AND ${livesThere}))`,
+    pattern,
+    ...phones,
+    pattern,
+    pattern,
+  ];
+}
+
+function filtersOf(query: CustomerQuery): Condition[] {
+  const filters: Condition[] = [];
+  if (query.hasOpenJob) {
+    filters.push([`id IN (SELECT customerId FROM jobs WHERE ${OPEN_JOB})`]);
+  }
+  if (query.hasUnpaidInvoice) {
+    filters.push([
+      `id IN (SELECT customerId FROM invoices CROSS JOIN jobs ON jobs.id = jobId WHERE ${UNPAID_INVOICE})`,
+    ]);
+  }
+  if (query.tag) {
+    filters.push([
+      `tags != '[]' AND EXISTS (SELECT 1 FROM json_each(tags) WHERE value = ? COLLATE NOCASE)`,
+      query.tag,
+    ]);
+  }
+  if (query.archived) filters.push(['archived = 1']);
+  return filters;
+}
+
+/**
+ * By name, those who have every word somewhere in their name, phone, email or suburbs. It walks an index that is in
+ * that order and holds the search text, so it stops as soon as it has enough.
+ */
+export async function searchCustomers(
+  reader: Reader,
+  query: CustomerQuery,
+  limit: number,
+): Promise<FoundCustomer[]> {
+  const conditions = filtersOf(query);
+  const text = fold(query.text.slice(0, LIMITS.nameLength));
+  for (const word of new Set(text.match(WORDS))) {
+    conditions.push(await matching(reader, word));
+  }
+  return reader.sql<FoundCustomer>(
+    `SELECT id, name, phone, email, archived FROM customers
+     WHERE ${conditions.map(([sql]) => sql).join(' AND ') || 'archived = 0'}
+     ORDER BY archived, sortName LIMIT ${limit}`,
+    conditions.flatMap(([, ...parameters]) => parameters),
+  );
+}
+
+/** Every tag in use, the commonest first. */
+export async function customerTags(reader: Reader): Promise<string[]> {
+  const rows = await reader.sql<{ tag: string }>(
+    `SELECT value AS tag
+     FROM (SELECT tags, count(*) AS uses FROM customers WHERE tags != '[]' GROUP BY tags), json_each(tags)
+     GROUP BY value COLLATE NOCASE ORDER BY sum(uses) DESC, value`,
+  );
+  return rows.map(({ tag }) => tag);
+}
