@@ -6,7 +6,7 @@ import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { WsAdapter } from '@nestjs/platform-ws';
 import { AppModule } from './AppModule.ts';
-import type { Clock } from './config/Clock.ts';
+import { Clock } from './config/Clock.ts';
 import { ConfigModule } from './config/ConfigModule.ts';
 import type { Environment } from './config/environment.ts';
 import { TerminalLogger } from './config/log.ts';
@@ -14,6 +14,7 @@ import { Settings } from './config/Settings.ts';
 import { StartupError } from './config/StartupError.ts';
 import { lockDataFolder } from './database/lockDataFolder.ts';
 import { createAdapter } from './http/createAdapter.ts';
+import { KeyRecords } from './status/KeyRecords.ts';
 
 // The same path from server/src and from the bundle in dist/server.
 const BUILT_WEB_APP = fileURLToPath(new URL('../../dist/web', import.meta.url));
@@ -47,20 +48,21 @@ function explain(error: unknown, { host, port }: Settings): unknown {
 async function listen(
   settings: Settings,
   {
-    clock,
+    clock = new Clock(),
     logger = new TerminalLogger(),
     webDir = BUILT_WEB_APP,
   }: ServerOptions,
 ): Promise<NestFastifyApplication> {
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [ConfigModule.of(settings, clock)] },
-    await createAdapter(settings, webDir),
+    await createAdapter(settings, clock, webDir),
     // Nest would log a failure to start, with its stack, before the caller could put it plainly.
     { abortOnError: false, logger: false },
   );
   app.useLogger(logger);
   app.useWebSocketAdapter(new WsAdapter(app));
   try {
+    await app.get(KeyRecords).requireRightKey();
     await app.listen(settings.port, settings.host);
   } catch (error) {
     await app.close();

@@ -3,14 +3,14 @@ import {
   type OnApplicationBootstrap,
   type OnModuleDestroy,
 } from '@nestjs/common';
-import { logFailure } from '../config/log.ts';
+import { repeat, type Repeating } from '../config/repeat.ts';
 import { RateLimits } from '../http/RateLimits.ts';
 import { SignInCodes } from './SignInCodes.ts';
 
 /** Strangers can make codes and counts, so lapsed ones must not pile up. */
 @Injectable()
 export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
-  private timer?: NodeJS.Timeout;
+  private hourly?: Repeating;
 
   constructor(
     private readonly codes: SignInCodes,
@@ -18,19 +18,17 @@ export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
   ) {}
 
   onApplicationBootstrap(): void {
-    this.timer = setInterval(() => void this.sweep(), 60 * 60_000).unref();
+    this.hourly = repeat('Clearing lapsed sign-in codes', 60 * 60_000, () =>
+      this.sweep(),
+    );
   }
 
-  onModuleDestroy(): void {
-    clearInterval(this.timer);
+  async onModuleDestroy(): Promise<void> {
+    await this.hourly?.stop();
   }
 
   async sweep(): Promise<void> {
-    try {
-      await this.codes.dropLapsed();
-      await this.limits.dropLapsed();
-    } catch (error) {
-      logFailure('Clearing lapsed sign-in codes', error);
-    }
+    await this.codes.dropLapsed();
+    await this.limits.dropLapsed();
   }
 }

@@ -3,7 +3,7 @@ import type { Context } from '@vanbook/core/engine/defineOperation';
 import { refuse } from '@vanbook/core/engine/Refusal';
 import { IsNull, type EntityManager } from 'typeorm';
 import { SessionEntity } from '../database/entities/auth.ts';
-import { holdMembership } from './people.ts';
+import { beginMembership, holdMembership } from './people.ts';
 
 /**
  * What deactivating and reactivating mean beyond one business's rows. Sessions end for good, so that a lost phone
@@ -29,6 +29,11 @@ export async function followMemberChanges(
         `${after.name} has since joined another business with this email. Invite them at a different address.`,
         'active',
       );
+    } else {
+      await beginMembership(manager, authUserId, {
+        businessId: business.id,
+        memberId: after.id,
+      });
     }
   }
 }

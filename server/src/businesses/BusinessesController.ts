@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { Body, Controller, Post, Req } from '@nestjs/common';
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import { validate } from '@vanbook/core/engine/validate';
@@ -13,6 +13,7 @@ import { beginMembership } from '../auth/people.ts';
 import { Clock } from '../config/Clock.ts';
 import { Settings } from '../config/Settings.ts';
 import { isLocalCaller } from '../http/origin.ts';
+import { newIntakeKey } from '../intake/intakeKey.ts';
 import { Ledger } from '../sync/Ledger.ts';
 
 @Controller('businesses')
@@ -44,7 +45,7 @@ export class BusinessesController {
         ...membership,
         authUserId,
         email,
-        intakeKey: randomBytes(16).toString('hex'),
+        intakeKey: newIntakeKey(),
         now: this.clock.now(),
       },
     );

@@ -4,7 +4,7 @@ import { Settings } from './Settings.ts';
 
 @Module({})
 export class ConfigModule {
-  static of(settings: Settings, clock: Clock = new Clock()): DynamicModule {
+  static of(settings: Settings, clock: Clock): DynamicModule {
     return {
       module: ConfigModule,
       global: true,

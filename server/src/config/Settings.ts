@@ -1,7 +1,9 @@
 import { hkdfSync } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
+import { SQLITE_FILE } from '../database/sqlite.ts';
 import { readEnvironment, type Environment } from './environment.ts';
 import { keyFromFile } from './keyFile.ts';
 import { StartupError } from './StartupError.ts';
@@ -31,7 +33,8 @@ export class Settings {
   readonly imapUrl?: string;
   readonly intakeAddress?: string;
 
-  constructor(env: Environment) {
+  /** `needsData` is for a command that would otherwise make a key and an empty database in the wrong place. */
+  constructor(env: Environment, { needsData = false } = {}) {
     const given = readEnvironment(env);
     const folders = envPaths('vanbook', { suffix: '' });
     this.host = given.HOST ?? '127.0.0.1';
@@ -54,6 +57,12 @@ export class Settings {
     this.imapUrl = given.IMAP_URL;
     this.intakeAddress = given.VANBOOK_INTAKE_ADDRESS;
 
+    const holdsData = existsSync(join(this.dataDir, SQLITE_FILE));
+    if (needsData && !holdsData && !this.databaseUrl) {
+      throw new StartupError(
+        `There is no Vanbook data in ${this.dataDir}. Run this as the same user, and with the same settings, as the server.`,
+      );
+    }
     if (given.VANBOOK_KEY) {
       this.key = given.VANBOOK_KEY;
     } else if (this.databaseUrl) {
@@ -62,7 +71,7 @@ export class Settings {
       );
     } else {
       this.keyFile = resolve(given.VANBOOK_CONFIG_DIR ?? folders.config, 'key');
-      this.key = keyFromFile(this.keyFile, this.dataDir);
+      this.key = keyFromFile(this.keyFile, { mayMake: !holdsData });
     }
   }
 

@@ -7,8 +7,7 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
-import { dirname, join } from 'node:path';
-import { SQLITE_FILE } from '../database/sqlite.ts';
+import { dirname } from 'node:path';
 import { KEY_FORMAT } from './environment.ts';
 import { StartupError } from './StartupError.ts';
 
@@ -28,12 +27,15 @@ function makeKeyFile(path: string): void {
   }
 }
 
-/** Reads the key, having first made one if there is no data yet that another key could belong to. */
-export function keyFromFile(path: string, dataDir: string): string {
+/** A key may be made only while there is no data that another could belong to. */
+export function keyFromFile(
+  path: string,
+  { mayMake }: { mayMake: boolean },
+): string {
   if (!existsSync(path)) {
-    if (existsSync(join(dataDir, SQLITE_FILE))) {
+    if (!mayMake) {
       throw new StartupError(
-        `The data in ${dataDir} is encrypted, and its key is missing. Put your saved copy in ${path}, or set VANBOOK_KEY. Nothing has been changed.`,
+        `Vanbook’s data is encrypted, and its key is missing. Put your saved copy in ${path}, or set VANBOOK_KEY. Nothing has been changed.`,
       );
     }
     makeKeyFile(path);

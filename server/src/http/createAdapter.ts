@@ -6,6 +6,7 @@ import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@vanbook/core/protocol/sync';
 import type { FastifyRequest } from 'fastify';
+import type { Clock } from '../config/Clock.ts';
 import type { Settings } from '../config/Settings.ts';
 import { applyBodyLimit, DEFAULT_BODY_LIMIT } from './bodyLimit.ts';
 import { answerError } from './ErrorFilter.ts';
@@ -41,9 +42,18 @@ function protocolRefusal({ headers }: FastifyRequest): Refusal | undefined {
   });
 }
 
+/** Many clients label every request as JSON, even one with no body. */
+function allowEmptyJson(adapter: FastifyAdapter): void {
+  const parse = adapter.getInstance().getDefaultJsonParser('error', 'error');
+  adapter.useBodyParser('application/json', false, {}, (request, body, done) =>
+    body.length ? parse(request, body.toString(), done) : done(null, {}),
+  );
+}
+
 /** Fastify, with what applies to every route. */
 export async function createAdapter(
   settings: Settings,
+  clock: Clock,
   webDir: string,
 ): Promise<FastifyAdapter> {
   const adapter = new FastifyAdapter({
@@ -72,9 +82,12 @@ export async function createAdapter(
     preCompressed: true,
     suppressWarning: true,
   });
+  allowEmptyJson(adapter);
   fastify.addHook('onRoute', applyBodyLimit);
   fastify.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    // Devices correct their clocks by this.
+    reply.header('date', new Date(clock.now()).toUTCString());
     done(protocolRefusal(request));
   });
   // Nest answers a POST with 201. Here a replay answers as the first call did, so every success is 200.

@@ -25,8 +25,10 @@ export function isLocalCaller(
   );
 }
 
-function networkOf({ ip, socket }: FastifyRequest): string {
-  if (!ipaddr.isValid(ip)) return socket.remoteAddress ?? '';
+function networkOf(request: FastifyRequest): string {
+  // Some proxies add the caller's port.
+  const ip = String(request.ip).replace(/^([\d.]+):\d+$/, '$1');
+  if (!ipaddr.isValid(ip)) return request.socket.remoteAddress ?? '';
   const address = ipaddr.process(ip);
   // One IPv6 subscriber has a whole /64 to choose addresses from.
   return address.toByteArray().slice(0, 8).join('.');

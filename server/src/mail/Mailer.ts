@@ -3,6 +3,7 @@ import {
   createTransport,
   type SendMailOptions,
   type SMTPSentMessageInfo,
+  type SMTPTransportOptions,
   type Transporter,
 } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
@@ -14,10 +15,10 @@ export interface Email extends Omit<SendMailOptions, 'from'> {
   fromName?: string;
 }
 
-function connect(url: string): Transporter<SMTPSentMessageInfo> {
+export function smtpOptions(url: string): SMTPTransportOptions {
   // Nothing on loopback has a certificate for that name, and nothing can listen in.
   const local = isLoopback(new URL(url).hostname);
-  return createTransport({
+  return {
     url,
     requireTLS: !local,
     ignoreTLS: local,
@@ -26,7 +27,7 @@ function connect(url: string): Transporter<SMTPSentMessageInfo> {
     socketTimeout: 30_000,
     disableFileAccess: true,
     disableUrlAccess: true,
-  });
+  };
 }
 
 function senderOf({ mailFrom, smtpUrl }: Settings): {
@@ -51,7 +52,8 @@ export class Mailer {
 
   constructor(settings: Settings) {
     this.from = senderOf(settings);
-    if (settings.smtpUrl) this.transport = connect(settings.smtpUrl);
+    if (settings.smtpUrl)
+      this.transport = createTransport(smtpOptions(settings.smtpUrl));
   }
 
   get isSetUp(): boolean {

@@ -9,6 +9,7 @@ import {
 import type { QueuedOperation } from '@vanbook/core/protocol/sync';
 import type { EntityManager } from 'typeorm';
 import type { MemberCaller } from '../auth/Caller.ts';
+import { followMemberChanges } from '../auth/followMemberChanges.ts';
 import { Clock } from '../config/Clock.ts';
 import type { BusinessRows } from '../database/BusinessRows.ts';
 import { Database } from '../database/Database.ts';
@@ -45,7 +46,10 @@ export class Verdicts {
             by: { memberId },
             now,
             earlierVersions,
-            followThrough,
+            async followThrough(context) {
+              await followThrough(context);
+              await followMemberChanges(manager, context);
+            },
           }),
         );
         fresh.push(op.id);

@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import 'reflect-metadata';
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+import { runCommand } from './cli/commands.ts';
+import { StartupError } from './config/StartupError.ts';
+
+try {
+  if (existsSync('.env')) {
+    // `process.loadEnvFile` takes a byte-order mark for part of the first name.
+    const saved = parseEnv(new TextDecoder().decode(readFileSync('.env')));
+    for (const [name, value] of Object.entries(saved))
+      process.env[name] ??= value;
+  }
+  await runCommand(process.argv.slice(2));
+} catch (error) {
+  const { message, code } = error as NodeJS.ErrnoException;
+  console.error(
+    error instanceof StartupError
+      ? message
+      : `Vanbook could not run: ${message || code}`,
+  );
+  process.exit(1);
+}
