@@ -166,3 +166,19 @@ export const cancelMessage = defineOperation({
     records.remove('messages', [message]);
   },
 });
+
+/** The queue runs it once the mail server or gateway has taken the message. */
+export const markMessageSent = defineOperation({
+  type: 'message.markSent',
+  args: z.object({ id: field.id }),
+  roles: OFFICE,
+  internal: true,
+  async apply({ records, now }, { id }) {
+    records.update('messages', await records.require('messages', id), {
+      status: 'sent',
+      sentAt: now,
+      dueAt: null,
+      error: null,
+    });
+  },
+});

@@ -1,0 +1,58 @@
+import type { Customer } from '../records/customers.ts';
+import type { Enquiry } from '../records/enquiries.ts';
+import * as field from '../records/fields.ts';
+import { LIMITS } from './limits.ts';
+import { contactKeys } from './matching.ts';
+
+export const NO_WAY_TO_REPLY =
+  'Give an email address or a phone number, so that we can reply.';
+
+export const shorten = (text: string, length: number): string =>
+  text.length > length
+    ? `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…`
+    : text;
+
+/** What can be used of the sender's details. Any that cannot stays in the note. */
+export function senderOf(
+  enquiry: Enquiry,
+): Pick<Customer, 'name' | 'email' | 'phone'> {
+  const email = field.optionalEmail.safeParse(enquiry.email).data ?? '';
+  const phone = field.optionalPhone.safeParse(enquiry.phone).data ?? '';
+  return {
+    name: shorten(enquiry.name || email || phone, LIMITS.nameLength),
+    email,
+    phone,
+  };
+}
+
+const labelled = (entries: [string, string | false][]): string =>
+  entries
+    .flatMap(([label, value]) => (value ? `${label}: ${value}` : []))
+    .join('\n');
+
+/** All that the customer wrote, with any of their details that differ from their record. */
+export function enquiryNote(
+  enquiry: Enquiry,
+  customer: Customer,
+  country: string,
+): string {
+  const { name, email, phone, from, to, date, message } = enquiry;
+  const keys = contactKeys(enquiry, country);
+  const different = labelled([
+    ['Name', name.toLowerCase() !== customer.name.toLowerCase() && name],
+    ['Email', keys.email !== customer.email && email],
+    ['Phone', (!keys.phoneKey || keys.phoneKey !== customer.phoneKey) && phone],
+  ]);
+  return [
+    message,
+    labelled([
+      ['From', from],
+      ['To', to],
+      ['Date', date],
+    ]),
+    different &&
+      `Not in the customer’s record, so check with them:\n${different}`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}

@@ -1,0 +1,49 @@
+import { HONEYPOT } from '@vanbook/core/documents/enquiryForm';
+import { Refusal } from '@vanbook/core/engine/Refusal';
+import type { Enquiry } from '@vanbook/core/records/enquiries';
+import { z } from 'zod';
+import { fieldCalled } from './fieldNames.ts';
+
+export interface PostedForm {
+  key?: string;
+  submission?: string;
+  byRobot: boolean;
+  enquiry: Partial<Enquiry>;
+}
+
+const plain = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+const formSchema = z.record(
+  z.string(),
+  z
+    .union([plain, z.array(plain)])
+    .transform(value => [value].flat().join(', ').trim()),
+);
+
+/** What form builders post for their own use. */
+const MACHINERY = /^_|captcha|turnstile|nonce|token|^submit$/i;
+
+/** A field that Vanbook has no place for joins the message under its own name, so that nothing is lost. */
+export function readForm(body: unknown): PostedForm {
+  const form = formSchema.safeParse(body).data;
+  if (!form) {
+    throw new Refusal(400, {
+      code: 'invalid',
+      message:
+        'Send name, email, phone and message as text, in JSON or a form, or send a whole email as message/rfc822.',
+    });
+  }
+  const { key, submission, [HONEYPOT]: bait, ...answers } = form;
+  const enquiry: Partial<Enquiry> = {};
+  const others: string[] = [];
+  for (const [label, value] of Object.entries(answers)) {
+    if (!value || MACHINERY.test(label)) continue;
+    const field = fieldCalled(label);
+    if (field && !enquiry[field]) enquiry[field] = value;
+    else if (field === 'name') enquiry.name += ` ${value}`;
+    else others.push(`${label}: ${value}`);
+  }
+  enquiry.message = [enquiry.message, others.join('\n')]
+    .filter(Boolean)
+    .join('\n\n');
+  return { key, submission, byRobot: !!bait, enquiry };
+}

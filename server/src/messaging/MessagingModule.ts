@@ -1,0 +1,21 @@
+import { Module } from '@nestjs/common';
+import { DocumentsModule } from '../documents/DocumentsModule.ts';
+import { Claims } from './Claims.ts';
+import { Courier } from './Courier.ts';
+import { MessageMail } from './MessageMail.ts';
+import { MessageQueue } from './MessageQueue.ts';
+import { QuoteExpiry } from './QuoteExpiry.ts';
+import { SmsGateway } from './SmsGateway.ts';
+
+@Module({
+  imports: [DocumentsModule],
+  providers: [
+    Claims,
+    Courier,
+    MessageMail,
+    MessageQueue,
+    QuoteExpiry,
+    SmsGateway,
+  ],
+})
+export class MessagingModule {}
