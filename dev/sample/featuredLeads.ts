@@ -1,0 +1,150 @@
+import type { Feature } from './Feature.ts';
+import { PACKAGES } from './prices.ts';
+import { phoneCall, survey } from './touches.ts';
+
+/** Work that is not booked yet, or never was. */
+export const LEADS = {
+  webEnquiry: {
+    customer: { name: 'Zoë Nguyễn' },
+    title: 'Two-bedroom unit',
+    source: 'web',
+    reaches: 'enquired',
+    words:
+      'Hi! Our lease ends that weekend. Two bedrooms, a big fridge and far too many pot plants. We are on the third floor with no lift, sorry.',
+    enquired: -1,
+    start: [19, '09:00'],
+  },
+  emailEnquiry: {
+    customer: { name: 'Alexandria Featherstonehaugh-Wijesinghe' },
+    title: 'Moving Mum into a retirement village',
+    source: 'email',
+    reaches: 'enquired',
+    words:
+      'Good morning,\n\nMy mother is leaving her home of forty years next month. She will need everything packed, and some pieces are going to my brother instead. There is a grandfather clock that she is very anxious about.\n\nCould someone come and have a look?\n\nKind regards,\nAlexandria',
+    enquired: -20,
+  },
+  phoneEnquiry: {
+    customer: {
+      name: 'Ron Papadopoulos',
+      email: '',
+      tags: ['Senior'],
+      notes: 'Has no email. Ring after 10, and let it ring.',
+    },
+    title: 'Pool table and garage',
+    source: 'phone',
+    reaches: 'enquired',
+    words:
+      'Slate pool table, 8 ft, and about 20 boxes from the garage. Any weekday suits.',
+    enquired: [-3, '10:40'],
+  },
+  walkInEnquiry: {
+    customer: { name: '王芳 Fang Wang', tags: ['Referral'] },
+    title: 'Pottery studio, with a kiln',
+    source: 'manual',
+    reaches: 'enquired',
+    words:
+      'Came by the depot. The kiln weighs about 180 kg, so it needs the tail lift.',
+    enquired: [-6, '14:15'],
+  },
+  draftQuote: {
+    customer: { name: 'Hamish & Inés Calloway' },
+    title: 'Three-bedroom house',
+    source: 'phone',
+    reaches: 'drafted',
+    order: {
+      crew: 7,
+      extraMover: 7,
+      callOut: 1,
+      piano: 1,
+      cartons: 36,
+      permit: 1,
+    },
+    depositPct: '20',
+    enquired: [-1, '11:05'],
+    start: [24, '07:30'],
+    end: [24, '15:00'],
+    touches: [survey],
+  },
+  sentQuote: {
+    customer: { name: 'Siobhán O’Dwyer' },
+    title: 'Terrace to townhouse',
+    source: 'web',
+    reaches: 'quoted',
+    words:
+      'The stairs are very tight. The bed base came in through the balcony.',
+    order: { crew: 5, callOut: 1, wardrobes: 3, permit: 1 },
+    depositPct: '20',
+    enquired: [-2, '09:20'],
+    start: [16, '08:00'],
+    end: [16, '13:00'],
+  },
+  bouncedQuote: {
+    customer: { name: 'Dev Malhotra', email: 'dev.malhotra@exmaple.invalid' },
+    title: 'Studio move',
+    source: 'phone',
+    reaches: 'quoted',
+    order: PACKAGES['Studio move'],
+    enquired: [-1, '15:10'],
+    start: [12, '13:00'],
+    end: [12, '15:30'],
+  },
+  expiringQuote: {
+    customer: { name: 'François Lefèvre' },
+    title: 'Apartment and wine cellar',
+    source: 'email',
+    reaches: 'quoted',
+    words:
+      'Two bedrooms and about 400 bottles, which must not sit in a hot truck.',
+    order: { crew: 6, callOut: 1, packing: 1, cartons: 34, cover: 1 },
+    enquired: [-29, '10:00'],
+    start: [21, '07:00'],
+    end: [21, '13:00'],
+    touches: [
+      phoneCall(
+        'quoted',
+        'Happy with the price. Waiting on a settlement date before he says yes.',
+      ),
+    ],
+  },
+  expiredQuote: {
+    customer: { name: 'Tamsin Okoro' },
+    title: 'One-bedroom unit',
+    source: 'web',
+    reaches: 'quoted',
+    words: 'No date yet, just after a rough price.',
+    order: PACKAGES['One-bedroom unit'],
+    enquired: [-36, '12:30'],
+  },
+  declinedQuote: {
+    customer: { name: 'Björn Lindqvist' },
+    title: 'Home office and gym',
+    source: 'web',
+    reaches: 'quoted',
+    words: 'Standing desk, treadmill and a rack of weights.',
+    declined: 'A bit over our budget. Is a weekday any cheaper?',
+    order: { crew: 3, extraMover: 3, callOut: 1 },
+    enquired: [-5, '08:45'],
+    start: [15, '09:00'],
+    end: [15, '12:00'],
+  },
+  acceptedQuote: {
+    customer: { name: 'Mele Taufa' },
+    title: 'Four-bedroom house',
+    source: 'web',
+    reaches: 'accepted',
+    words: 'Family of six, with a trampoline.',
+    order: { crew: 8, extraMover: 8, callOut: 1, cartons: 60, cover: 1 },
+    depositPct: '20',
+    enquired: [-4, '16:00'],
+    start: [23, '07:00'],
+    end: [23, '15:30'],
+  },
+  lostEnquiry: {
+    customer: { name: 'Craig Hollis' },
+    title: 'Move to Perth',
+    source: 'phone',
+    reaches: 'enquired',
+    lost: 'Outside our area',
+    enquired: [-9, '13:25'],
+  },
+} satisfies Record<string, Feature>;
