@@ -23,7 +23,7 @@ const FIRST_TABLES: Record<string, string> = {
   customerMerges: 'intoId',
   addresses: 'customerId label line suburb postcode lat lng',
   jobs: `businessId customerId title stage lost lostAt lostReason source
-    fromAddressId toAddressId start end ongoing wasOngoing instructions
+    fromAddressId toAddressId start end ongoing wasOngoing wasInvoiced instructions
     startedAt completedAt formerMemberIds createdAt updatedAt version`,
   assignments: 'jobId memberId',
   vehicleAssignments: 'jobId vehicleId',
@@ -78,7 +78,7 @@ const list = (names: string): string =>
     .map(name => `"${name}"`)
     .join(', ');
 
-/** Numbered by position. One that adds synced tables or columns must also delete the `cursor` state, so that everything is pulled again. */
+/** Numbered by position. One that adds synced tables or columns must also set the `cursor` state's version to '0', so that everything is pulled again. */
 const MIGRATIONS: string[][] = [
   [
     ...Object.entries(FIRST_TABLES).map(

@@ -72,14 +72,22 @@ function versionsOf(changes: Change[]): Record<string, number> {
   return versions;
 }
 
+/** No row has this version. */
+const STALE = -1;
+
 /**
- * A device can only predict the version that its earlier edit will produce, and someone else's change can match a
- * prediction by chance. No row has version 0, so whatever follows a refused edit is stale.
+ * A device can only predict the version that its earlier edit will produce. The prediction holds only if that edit
+ * really produced it: someone else's change can match it by chance, or slip in ahead of an edit that names no version.
  */
-function rebase(args: unknown, versions: Record<string, number>): unknown {
-  const given = args as { id: string };
+function checkPrediction(
+  args: unknown,
+  produced: Record<string, number>,
+): unknown {
+  const given = args as { id: string } & Record<string, unknown>;
   const counter = ['version', 'revision'].find(name => name in given);
-  return counter ? { ...given, [counter]: versions[given.id] ?? 0 } : given;
+  return counter && given[counter] !== produced[given.id]
+    ? { ...given, [counter]: STALE }
+    : given;
 }
 
 /** Judges one operation. Its writes are added to `records` only if it succeeds. */
@@ -113,7 +121,7 @@ export async function runOperation(
     };
     const answer = await operation.apply(
       context,
-      earlierVersions ? rebase(args, earlierVersions) : args,
+      earlierVersions ? checkPrediction(args, earlierVersions) : args,
     );
     await followThrough?.(context);
 

@@ -3,12 +3,16 @@ import { defineOperation, EVERYONE } from '../engine/defineOperation.ts';
 import { notFound, refuse } from '../engine/Refusal.ts';
 import * as field from '../records/fields.ts';
 import { breakSchema } from '../records/jobs.ts';
+import { addMinutes } from '../rules/zones.ts';
 import {
   changeJob,
   mayWorkOn,
   requireJob,
   requireOrder,
 } from './steps/jobSteps.ts';
+
+/** A phone's clock may run a little ahead of the server's. */
+const CLOCK_SLACK_MINUTES = 5;
 
 /** Starts, ends or corrects a break. */
 export const saveBreak = defineOperation({
@@ -49,6 +53,11 @@ export const correctTimes = defineOperation({
     if (!job.startedAt) throw refuse('not_started', 'Start the job first.');
     if (times.completedAt && !job.completedAt) {
       throw refuse('not_completed', 'Complete the job first.', 'completedAt');
+    }
+    const latest = addMinutes(context.now, CLOCK_SLACK_MINUTES);
+    for (const [name, time] of Object.entries(times)) {
+      if (time > latest)
+        throw refuse('in_the_future', 'That time has not come yet.', name);
     }
     const corrected = changeJob(context, job, times);
     requireOrder(corrected.startedAt, corrected.completedAt, 'completedAt');

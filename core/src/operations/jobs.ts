@@ -94,6 +94,7 @@ export const createJob = defineOperation({
         end: null,
         ongoing: false,
         wasOngoing: false,
+        wasInvoiced: false,
         instructions: '',
         startedAt: null,
         completedAt: null,

@@ -113,9 +113,16 @@ export const saveQuote = defineOperation({
           'This quote has been accepted. Change its invoice instead.',
         );
       }
+    } else if (revision || (await context.records.get('retiredNumbers', id))) {
+      // A save that was queued before the quote was deleted must not bring it back.
+      throw notFound('quotes');
     }
 
-    const edited = withFields(before ?? blankQuote(context, id, jobId), given);
+    const edited = withFields(before ?? blankQuote(context, id, jobId), {
+      // An amount that comes alone replaces a percentage.
+      ...(given.depositCents !== undefined && { depositPct: null }),
+      ...given,
+    });
     const totals = requireTotals(items, edited.taxRatePct);
     const depositCents = edited.depositPct
       ? percentOf(totals.totalCents, edited.depositPct)

@@ -26,6 +26,7 @@ const EFFECTS: Partial<Record<`${Stage} > ${Stage}`, Effect>> = {
     const end = job.start && job.start < completedAt ? completedAt : null;
     return { completedAt, end, ongoing: false, wasOngoing: true };
   },
+  'completed > invoiced': () => ({ wasInvoiced: true }),
   'completed > in_progress': job => ({
     completedAt: null,
     ...(job.wasOngoing && { end: null, ongoing: true, wasOngoing: false }),

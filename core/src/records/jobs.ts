@@ -32,6 +32,8 @@ export const jobSchema = z.object({
   ongoing: z.boolean(),
   /** Completion ended this ongoing job, so stepping back makes it ongoing again. */
   wasOngoing: z.boolean(),
+  /** It has reached Invoiced, so it cannot be deleted even after a step back. */
+  wasInvoiced: z.boolean(),
   instructions: field.longText,
   startedAt: field.instant.nullable(),
   completedAt: field.instant.nullable(),

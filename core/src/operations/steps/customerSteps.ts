@@ -2,6 +2,7 @@ import type { Context } from '../../engine/defineOperation.ts';
 import { notFound } from '../../engine/Refusal.ts';
 import type { Customer } from '../../records/customers.ts';
 import { phoneKey } from '../../rules/contacts.ts';
+import { later } from '../../rules/zones.ts';
 
 export type CustomerDetails = Partial<
   Pick<Customer, 'name' | 'phone' | 'email' | 'tags' | 'notes' | 'archived'>
@@ -31,7 +32,7 @@ export function changeCustomer(
       details.phone === undefined
         ? undefined
         : phoneKey(details.phone, business.country),
-    updatedAt: at,
+    updatedAt: later(at, customer.updatedAt),
   });
 }
 

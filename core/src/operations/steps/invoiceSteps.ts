@@ -14,6 +14,7 @@ import { invoiceStatus, usualDueDate } from '../../rules/invoices.ts';
 import { LIMITS } from '../../rules/limits.ts';
 import { formatMoney } from '../../rules/money.ts';
 import { dayOf } from '../../rules/zones.ts';
+import { timeOn } from './jobSteps.ts';
 import { linesOf, replaceLines } from './lineSteps.ts';
 
 /** The id of the invoice that is made from a quote, or reissued from a void invoice. */
@@ -45,7 +46,8 @@ export async function draftInvoice(
   context: Context,
   origin: Quote | Invoice,
 ): Promise<Invoice> {
-  const { records, business, at } = context;
+  const { records, business } = context;
+  const at = timeOn(origin, context);
   const id = invoiceIdFrom(origin.id);
   const reissued = 'quoteId' in origin;
   const lines = await linesOf(
@@ -92,7 +94,7 @@ export async function addPayment(
   payment: Omit<Payment, 'createdAt' | 'correctsId'> &
     Partial<Pick<Payment, 'correctsId'>>,
 ): Promise<void> {
-  const { records, business, at } = context;
+  const { records, business } = context;
   const invoice = await requireLiveInvoice(context, payment.invoiceId);
   const paidCents = invoice.paidCents + payment.amountCents;
   if (paidCents < 0) {
@@ -109,7 +111,7 @@ export async function addPayment(
   await records.insert('payments', {
     correctsId: null,
     ...payment,
-    createdAt: at,
+    createdAt: timeOn(invoice, context),
   });
   changeInvoice(context, invoice, { paidCents });
 }
@@ -120,7 +122,8 @@ export async function moveMoney(
   from: Invoice,
   toInvoiceId: string,
 ): Promise<Invoice> {
-  const { records, business, operationId, at } = context;
+  const { records, business, operationId } = context;
+  const at = timeOn(from, context);
   if (!from.paidCents) return from;
   const half = {
     kind: 'moved',
@@ -159,7 +162,8 @@ export async function voidInvoice(
   invoice: Invoice,
   { money, method = 'transfer', toInvoiceId }: z.infer<typeof settlementSchema>,
 ): Promise<string | undefined> {
-  const { records, business, operationId, at } = context;
+  const { records, business, operationId } = context;
+  const at = timeOn(invoice, context);
   let movedTo: string | undefined;
   if (money === 'refund' && invoice.paidCents) {
     await addPayment(context, {

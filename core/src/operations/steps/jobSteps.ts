@@ -37,9 +37,11 @@ export async function requireJobWorkedOn(
     : requireJob(context, id);
 }
 
-/** When something happened on a job: at the tap, but never before the job existed. */
-export const timeOn = (job: Job, { at }: Context): string =>
-  later(at, job.createdAt);
+/** When something happened to a record: at the tap, but never before the record existed. */
+export const timeOn = (
+  record: { createdAt: string },
+  { at }: Context,
+): string => later(at, record.createdAt);
 
 export function changeJob(
   context: Context,
@@ -80,7 +82,7 @@ export async function hasBeenInvoiced(
     invoices.map(invoice => invoice.id),
   );
   return (
-    job.stage === 'invoiced' ||
+    job.wasInvoiced ||
     invoices.some(invoice => invoice.sentAt) ||
     payments.length > 0
   );

@@ -65,7 +65,8 @@ const OUTLINES: Record<string, TableOutline> = {
   jobs: synced(
     `customerId title stage lost:boolean lostAt? lostReason source
       fromAddressId? toAddressId? start? end? ongoing:boolean
-      wasOngoing:boolean instructions startedAt? completedAt?
+      wasOngoing:boolean
+     wasInvoiced:boolean instructions startedAt? completedAt?
       formerMemberIds createdAt updatedAt version:bigint`,
     ['businessId customerId', 'businessId end start', 'businessId ongoing'],
   ),
