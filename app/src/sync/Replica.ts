@@ -157,7 +157,12 @@ export class Replica {
       [seq],
     );
     const records = new Records(remembering(cachedRows(sql)));
-    const produced = new Map<string | undefined, Record<string, number>>();
+    const refused = edits.some(edit => edit.after)
+      ? await selectEntries(sql, this.owner, "verdict = 'refused'")
+      : [];
+    const produced = new Map<string | undefined, Record<string, number>>(
+      refused.map(({ id }) => [id, {}]),
+    );
     const versionedBy = new Map<string, string>();
     await preload(records, edits);
     for (const edit of edits) {

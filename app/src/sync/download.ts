@@ -8,6 +8,7 @@ import {
   cachedRows,
   type RowChanges,
 } from '../repositories/cachedRows';
+import { requeueAccepted } from '../repositories/outbox';
 import { readState, writeState, type Cursor } from '../repositories/state';
 import type { Replica } from './Replica';
 import { gatherReset } from './reset';
@@ -70,7 +71,10 @@ export async function storePage(
     const cursor = await readState(sql, 'cursor');
     const gathering = await readState(sql, 'gathering');
     const place = gathering ?? cursor;
-    if (!page.reset) {
+    if (page.reset) {
+      // The page's `seq` cannot vouch for them: a later edit may have reached a restored server first.
+      await requeueAccepted(sql, replica.owner);
+    } else {
       if (place?.epoch !== page.epoch) return false;
       if (place.version !== since) {
         // Pulls and events overtake each other. Only plain revisions compare: a cursor in the backlog is not a number.

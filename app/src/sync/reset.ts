@@ -6,7 +6,6 @@ import {
   clearRows,
   type RowChanges,
 } from '../repositories/cachedRows';
-import { requeueAccepted } from '../repositories/outbox';
 import { rescueMissingRows } from '../repositories/rescuedRows';
 import { writeState, type Cursor } from '../repositories/state';
 import type { Replica } from './Replica';
@@ -65,7 +64,6 @@ export async function gatherReset(
   await replica.rebase(sql, seq, async () => {
     if (restoreMarkOf(epoch) !== restoreMarkOf(cursor.epoch))
       await rescue(sql, replica);
-    await requeueAccepted(sql, replica.owner);
     await clearRows(sql);
     await forEachGathered(sql, gathered => applyRows(sql, gathered));
   });

@@ -10,10 +10,13 @@ import {
 import { deliverySchema } from '@vanbook/core/protocol/sync';
 import { id as idSchema } from '@vanbook/core/records/fields';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { Caller, type MemberCaller } from '../auth/Caller.ts';
 import { Verdicts } from './Verdicts.ts';
 
 type Request = FastifyRequest<{ Params: { id: string } }>;
+
+const fieldsSchema = z.record(z.string(), z.unknown(), 'Send a JSON object.');
 
 function operationIdOf({ headers }: Request): string {
   const key = headers['idempotency-key'];
@@ -87,7 +90,7 @@ export class OperationRoutes {
     caller: MemberCaller,
     request: Request,
   ): Promise<object> {
-    const body = request.body ?? {};
+    const body = validate(fieldsSchema, request.body ?? {});
     const id = operationIdOf(request);
     const delivery = validate(deliverySchema, body);
     // A payment posted with no id of its own takes the operation's.

@@ -13,7 +13,8 @@ import { Ledger } from './Ledger.ts';
 const REVISIONS_PER_PAGE = 4000;
 
 /** A revision, then the backlog's position while there is one. */
-const CURSOR = /^(\d{1,15})(?:\.(\d{1,15})\.(\d{1,15}|[\da-f-]{36}))?$/;
+const CURSOR =
+  /^(\d{1,15})(?:\.(\d{1,15})\.(\d{1,15}|[\da-f]{8}-[\da-f-]{27}))?$/;
 
 export const pullQuerySchema = z.object({
   since: z
@@ -76,7 +77,7 @@ export class Pulls {
         const delta = await readDelta(stored, counter, since, until);
         const slice = reset
           ? await firstSlice(reader, counter.rev, this.clock.now())
-          : backlog && (await nextSlice(reader, backlog));
+          : backlog && (await nextSlice(reader, backlog, delta));
         if (slice) delta.rows.push(slice.rows);
 
         const current = until === counter.rev;

@@ -13,6 +13,7 @@ import {
 } from '@vanbook/core/rules/crewScope';
 import { addMinutes } from '@vanbook/core/rules/zones';
 import type { BusinessRows } from '../database/BusinessRows.ts';
+import type { Delta } from './Delta.ts';
 
 /** Where the next slice begins. */
 export interface BacklogPosition {
@@ -124,6 +125,7 @@ async function assignedJobIds({ stored, member }: Reader): Promise<string[]> {
 async function crewSlice(
   reader: Reader,
   { head, mark }: BacklogPosition,
+  delta: Delta,
 ): Promise<Slice> {
   const assigned = await assignedJobIds(reader);
   const left = assigned.filter(id => id > mark);
@@ -134,7 +136,14 @@ async function crewSlice(
         progress: 1 - left.length / assigned.length,
       }
     : {};
-  return { rows: await rowsAroundJobs(reader.records, jobIds), ...rest };
+  // A job that has just changed may share its customer with one that is still to come, and then never does.
+  const changed = delta.rows
+    .flatMap(({ jobs = [] }) => jobs.map(job => job.id))
+    .filter(id => assigned.includes(id));
+  return {
+    rows: await rowsAroundJobs(reader.records, [...jobIds, ...changed]),
+    ...rest,
+  };
 }
 
 async function firstCrewSlice(
@@ -173,5 +182,8 @@ export async function firstSlice(
 export const nextSlice = (
   reader: Reader,
   position: BacklogPosition,
+  delta: Delta,
 ): Promise<Slice> =>
-  (reader.member.role === 'crew' ? crewSlice : officeSlice)(reader, position);
+  reader.member.role === 'crew'
+    ? crewSlice(reader, position, delta)
+    : officeSlice(reader, position);
