@@ -1,11 +1,11 @@
 import { DOCUMENT_STYLES, FONT_STACK } from './documentStyles.ts';
 import { html } from './html.ts';
-import { PAGE_MARGIN, typeSizeOf } from './paper.ts';
+import { typeSizeOf } from './paper.ts';
 import { fullTitle, type Printable } from './printable.ts';
 import { toHtml } from './toHtml.ts';
 
 /** A whole page, for a phone to print to PDF. */
-export const printPage = (printable: Printable): string =>
+export const printPage = (printable: Printable, marginPoints: number): string =>
   html`<!doctype html>
     <html lang="en">
       <head>
@@ -14,7 +14,7 @@ export const printPage = (printable: Printable): string =>
         ${DOCUMENT_STYLES}
         <style>
           @page {
-            margin: ${PAGE_MARGIN}pt;
+            margin: ${marginPoints}pt;
           }
           body {
             margin: 0;

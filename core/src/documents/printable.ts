@@ -69,6 +69,14 @@ export const TONES: Record<Tone, { text: string; fill: string }> = {
 export const fullTitle = ({ title, reference }: Printable): string =>
   `${title} ${reference}`.trim();
 
+export const withLogo = (
+  printable: Printable,
+  logo: string | undefined,
+): Printable => ({
+  ...printable,
+  letterhead: { ...printable.letterhead, logo },
+});
+
 /** Short enough for any file system, even at four bytes a character. */
 export function pdfFileName(printable: Printable): string {
   const words = fullTitle(printable).replace(/[\s/\\:*?"<>|%#.,]+/g, ' ');

@@ -86,9 +86,12 @@ function table({ columns, rows }: DataTable): Html {
   const attributes = columns.map(attributesOf);
   const folded = (row: string[]): Html | '' => {
     const text = columns
-      .flatMap(({ minor, heading }, at) =>
-        minor && row[at] ? `${heading}: ${row[at]}` : [],
-      )
+      .flatMap(({ minor, numeric, heading }, at) => {
+        if (!minor || !row[at]) return [];
+        return numeric
+          ? `${heading} ${row[at]}`.replace(/ /g, '\u00a0')
+          : row[at];
+      })
       .join(' · ');
     return (
       text &&

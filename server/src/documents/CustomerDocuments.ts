@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { buildDocument } from '@vanbook/core/documents/buildDocument';
 import type { Html } from '@vanbook/core/documents/html';
-import { fullTitle } from '@vanbook/core/documents/printable';
+import { fullTitle, withLogo } from '@vanbook/core/documents/printable';
 import { toHtml } from '@vanbook/core/documents/toHtml';
 import { Clock } from '../config/Clock.ts';
 import { Ledger } from '../sync/Ledger.ts';
@@ -36,10 +36,7 @@ export class CustomerDocuments {
     return {
       title: fullTitle(printable),
       // Mail clients refuse an image that is a data URI.
-      html: toHtml({
-        ...printable,
-        letterhead: { ...printable.letterhead, logo: undefined },
-      }),
+      html: toHtml(withLogo(printable, undefined)),
       link: this.links.urlOf(businessId, kind, id),
       pdf: await this.press.print(printable),
     };

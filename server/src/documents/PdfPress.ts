@@ -1,6 +1,10 @@
 import { extname } from 'node:path';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
-import { pdfFileName, type Printable } from '@vanbook/core/documents/printable';
+import {
+  pdfFileName,
+  withLogo,
+  type Printable,
+} from '@vanbook/core/documents/printable';
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
 
@@ -13,6 +17,7 @@ export interface PdfFile {
 
 // Beside this file in the source, and beside the bundle once built.
 const WORKER = new URL(`pdfWorker${extname(import.meta.url)}`, import.meta.url);
+const PATIENCE_MS = 60_000;
 const IDLE_MS = 10 * 60_000;
 
 /** Encoded afresh, because pdfkit trusts an image's bytes. A logo that cannot be read is left off. */
@@ -45,12 +50,11 @@ export class PdfPress implements OnApplicationShutdown {
   });
 
   async print(printable: Printable): Promise<PdfFile> {
-    const { letterhead } = printable;
-    const logo = letterhead.logo && (await soundLogo(letterhead.logo));
-    const bytes = await this.pool.run({
-      ...printable,
-      letterhead: { ...letterhead, logo },
-    });
+    const { logo } = printable.letterhead;
+    const bytes = await this.pool.run(
+      withLogo(printable, logo && (await soundLogo(logo))),
+      { signal: AbortSignal.timeout(PATIENCE_MS) },
+    );
     return {
       filename: pdfFileName(printable),
       content: Buffer.from(bytes),

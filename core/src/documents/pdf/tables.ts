@@ -1,6 +1,11 @@
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake';
 import { sum } from '../../rules/money.ts';
-import { INK, type BlockOf, type DataTable } from '../printable.ts';
+import {
+  INK,
+  type BlockOf,
+  type DataTable,
+  type TableColumn,
+} from '../printable.ts';
 import type { Typesetter } from './typesetting.ts';
 
 /** What laying out any part of a page needs. Lengths are in points. */
@@ -11,11 +16,15 @@ export interface Sheet {
 }
 
 const PADDING = 6;
-/** In ems: a little more than a digit, and than a heading's capital. */
-const CHARACTER_WIDTH = 0.66;
+/** In ems. */
+const DIGIT_WIDTH = 0.66;
+const LETTER_WIDTH = 0.54;
 const WIDEST_CHARACTERS = 48;
-/** Tabular figures switch off pdfkit's cache of words, which a long export needs more. */
-const MOST_ROWS_WITH_TABULAR_FIGURES = 500;
+/** Shaping Inter is most of the work, so a longer table is set in PDF's own Helvetica wherever that has the letters. */
+const MOST_ROWS_IN_INTER = 500;
+const IN_HELVETICA = /^(?!.*\S{49})[\n -~\u00a0-\u00ff–—‘’“”€]*$/s;
+/** A row with a longer cell may run over a page's end, rather than leave most of a page empty. */
+const LONGEST_UNBROKEN_CELL = 600;
 
 export const padded = (x: number, y: number): CustomTableLayout => ({
   hLineWidth: () => 0,
@@ -26,19 +35,30 @@ export const padded = (x: number, y: number): CustomTableLayout => ({
   paddingBottom: () => y,
 });
 
+/** A number never wraps. Text gets room for nine cells in ten, and some for the longest. */
+function wantedEms({ heading, numeric }: TableColumn, cells: string[]): number {
+  const lengths = cells.map(cell => cell.length).sort((a, b) => b - a);
+  const [longest = 0] = lengths;
+  if (numeric) return (Math.max(heading.length, longest) + 1) * DIGIT_WIDTH;
+  const usual = lengths[Math.floor(lengths.length / 10)] ?? 0;
+  const characters = Math.max(heading.length, usual, 2 * Math.sqrt(longest));
+  return Math.min(characters + 1, WIDEST_CHARACTERS) * LETTER_WIDTH;
+}
+
 /**
  * Widths are fixed, because pdfmake lets one long word push a flexible table off the page. Narrow columns get all
  * that they want, and the rest share what is left.
  */
 function columnWidths({ columns, rows }: DataTable, sheet: Sheet): number[] {
-  const wants = columns.map(({ heading, numeric }, at) => {
-    const longest = rows.reduce(
-      (most, row) => Math.max(most, row[at]?.length ?? 0),
-      heading.length,
-    );
-    const characters = Math.min(longest + 1, WIDEST_CHARACTERS);
-    return { numeric, width: characters * CHARACTER_WIDTH * sheet.fontSize };
-  });
+  const wants = columns.map((column, at) => ({
+    numeric: column.numeric,
+    width:
+      sheet.fontSize *
+      wantedEms(
+        column,
+        rows.map(row => row[at] ?? ''),
+      ),
+  }));
   let left = sheet.width - 2 * PADDING * columns.length;
   for (const [served, column] of [...wants]
     .sort((a, b) => a.width - b.width)
@@ -54,24 +74,30 @@ function columnWidths({ columns, rows }: DataTable, sheet: Sheet): number[] {
 
 export function dataTable(table: DataTable, sheet: Sheet): Content {
   const { columns, rows } = table;
-  const figures =
-    rows.length > MOST_ROWS_WITH_TABULAR_FIGURES ? 'right' : 'figures';
+  const long = rows.length > MOST_ROWS_IN_INTER;
+  const cell = ({ numeric }: TableColumn, text = ''): TableCell => ({
+    ...(long && IN_HELVETICA.test(text)
+      ? { text, font: 'helvetica' }
+      : { text: sheet.set(text) }),
+    ...(numeric && { style: long ? 'right' : 'figures' }),
+  });
   const head = columns.map(({ heading, numeric }): TableCell => ({
     text: sheet.set(heading.toUpperCase()),
     style: numeric ? ['label', 'right'] : 'label',
     fillColor: INK.tint,
   }));
   const body = rows.map(row =>
-    columns.map(({ numeric }, at): TableCell => ({
-      text: sheet.set(row[at] ?? ''),
-      ...(numeric && { style: figures }),
-    })),
+    columns.map((column, at) => cell(column, row[at])),
+  );
+  const unbroken = rows.every(row =>
+    row.every(text => text.length <= LONGEST_UNBROKEN_CELL),
   );
   return {
     marginTop: 14,
     table: {
       headerRows: 1,
-      keepWithHeaderRows: 1,
+      dontBreakRows: unbroken,
+      keepWithHeaderRows: unbroken ? 1 : 0,
       widths: columnWidths(table, sheet),
       body: [head, ...body],
     },
@@ -89,10 +115,7 @@ export function totalsTable(
 ): Content {
   const longest = Math.max(...rows.map(row => row.value.length));
   const strongSize = 11;
-  const widths = [
-    135,
-    Math.max(90, (longest + 1) * CHARACTER_WIDTH * strongSize),
-  ];
+  const widths = [135, Math.max(90, (longest + 1) * DIGIT_WIDTH * strongSize)];
   return {
     unbreakable: true,
     margin: [sheet.width - sum(widths) - 4 * PADDING, 8, 0, 0],

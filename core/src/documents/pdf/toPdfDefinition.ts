@@ -12,11 +12,11 @@ export type PdfFont = 'inter' | 'interBold' | ScriptFont;
 interface PdfPlan<File> {
   definition: Definition;
   /** For pdfmake's `setFonts`. */
-  fonts: Record<string, { normal: File; bold: File }>;
+  fonts: Record<string, { normal: File | 'Helvetica'; bold?: File }>;
 }
 
 /** How far down a page a section's heading, or a paragraph's, may start and still have something under it. */
-const LOWEST_START: Record<number, number> = { 1: 0.8, 2: 0.93 };
+const LOWEST_START: Record<number, number> = { 1: 0.87, 2: 0.95 };
 const FOOTER_CHARACTERS = 70;
 /** The same height whichever fonts a line mixes. */
 const EVEN_LINES = { lineHeight: 1.42, lineHeightMode: 'css' };
@@ -125,6 +125,7 @@ export async function toPdfDefinition<File>(
   };
 
   const fonts: PdfPlan<File>['fonts'] = {
+    helvetica: { normal: 'Helvetica' },
     inter: { normal: await fileOf('inter'), bold: await fileOf('interBold') },
   };
   for (const font of needed) {

@@ -28,11 +28,15 @@ export const SCRIPT_FONT_NAMES = Object.keys(SCRIPT_FONTS) as ScriptFont[];
 interface Run {
   text: string;
   font?: ScriptFont;
+  wordBreak?: 'break-all';
 }
 export type Typesetter = (text: string) => string | Run[];
 
 const PLAINLY_INTER = /^[\n -\u02ff\u2010-\u2027]*$/;
-const LETTER_WITH_MARKS = /.[\p{M}\p{Join_Control}]*/gsu;
+const LETTER_WITH_MARKS = /.[\p{M}\p{Join_Control}]{0,8}/gsu;
+/** pdfmake takes minutes to wrap a word of thousands of letters, so a longer one is given places to break. */
+const LONGEST_WORD = 48;
+const LETTERS_BETWEEN_BREAKS = 8;
 
 const RTL_WORD = String.raw`(?:(?!\p{N})[\p{sc=Arabic}\p{sc=Hebrew}،؛؟ـ][\p{M}\p{Join_Control}]*)+`;
 const RTL_PHRASE = new RegExp(
@@ -62,14 +66,22 @@ const inVisualOrder = (text: string): string =>
 function runsOf(text: string): Run[] {
   const runs: Run[] = [];
   let open: Run | undefined;
+  let wordLength = 0;
   for (const [letter] of text.matchAll(LETTER_WITH_MARKS)) {
-    const font = SCRIPT_FONT_NAMES.find(name =>
-      SCRIPT_FONTS[name].test(letter),
-    );
+    const font = PLAINLY_INTER.test(letter)
+      ? undefined
+      : SCRIPT_FONT_NAMES.find(name => SCRIPT_FONTS[name].test(letter));
+    wordLength = letter === ' ' || letter === '\n' ? 0 : wordLength + 1;
+    const breaks =
+      wordLength > LONGEST_WORD && wordLength % LETTERS_BETWEEN_BREAKS === 0;
     // The font would turn a number round like a word, so each digit stands alone.
-    const alone = font === 'arabic' && /\p{N}/u.test(letter);
+    const alone = breaks || (font === 'arabic' && /\p{N}/u.test(letter));
     if (!open || open.font !== font || alone) {
-      open = { text: '', ...(font && { font }) };
+      open = {
+        text: '',
+        ...(font && { font }),
+        ...(breaks && { wordBreak: 'break-all' }),
+      };
       runs.push(open);
     }
     open.text += letter;
@@ -82,7 +94,7 @@ function runsOf(text: string): Run[] {
 export const typesetter =
   (needed: Set<ScriptFont>): Typesetter =>
   text => {
-    if (PLAINLY_INTER.test(text)) return text;
+    if (text.length <= LONGEST_WORD && PLAINLY_INTER.test(text)) return text;
     const printable = text
       .normalize('NFC')
       .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')

@@ -1,0 +1,79 @@
+// Phones' browsers show no PDF in a frame, so the pages are drawn here. The legacy build is the one for Safari.
+import {
+  getDocument,
+  GlobalWorkerOptions,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  useEffect,
+  useRef,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+import { shadows, space } from '../theme';
+import type { PdfViewerProps } from './PdfViewer';
+
+GlobalWorkerOptions.workerSrc = new URL(
+  'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  import.meta.url,
+).href;
+
+/** Sharp at a desk, and when pinched on a phone. */
+const PAGE_PIXELS = 1500;
+
+async function draw(page: PDFPageProxy): Promise<HTMLCanvasElement> {
+  const viewport = page.getViewport({
+    scale: PAGE_PIXELS / page.getViewport({ scale: 1 }).width,
+  });
+  const canvas = document.createElement('canvas');
+  canvas.width = viewport.width;
+  canvas.height = viewport.height;
+  Object.assign(canvas.style, PAGE);
+  await page.render({ canvas, viewport }).promise;
+  // A screen reader reads what is inside a canvas.
+  const { items } = await page.getTextContent();
+  canvas.textContent = items
+    .map(item => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
+    .join('');
+  return canvas;
+}
+
+export function PdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
+  const pages = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    const loading = getDocument({ url: uri, isEvalSupported: false });
+    const show = async (): Promise<void> => {
+      const pdf = await loading.promise;
+      for (let number = 1; number <= pdf.numPages; number++) {
+        const canvas = await draw(await pdf.getPage(number));
+        if (loading.destroyed) return;
+        if (number === 1) pages.current?.replaceChildren();
+        pages.current?.append(canvas);
+      }
+    };
+    show().catch((error: unknown) => loading.destroyed || onError(error));
+    return () => void loading.destroy();
+  }, [uri, onError]);
+  return (
+    <div
+      ref={pages}
+      role="document"
+      aria-label="Pages"
+      tabIndex={0}
+      style={PAGES}
+    />
+  );
+}
+
+const PAGES: CSSProperties = {
+  flex: '1 1 0',
+  overflowY: 'auto',
+  padding: `${space.md}px ${space.md}px 0`,
+};
+
+const PAGE: Partial<CSSStyleDeclaration> = {
+  display: 'block',
+  width: '100%',
+  marginBottom: `${space.md}px`,
+  boxShadow: shadows.card,
+};
