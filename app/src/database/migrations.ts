@@ -69,7 +69,7 @@ const FIRST_INDEXES: Record<string, string[]> = {
   invoices: ['jobId'],
   lineItems: ['parentId'],
   payments: ['invoiceId'],
-  messages: ['jobId', 'customerId'],
+  messages: ['jobId', 'customerId', 'status direction sendAt'],
 };
 
 const list = (names: string): string =>

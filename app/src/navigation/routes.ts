@@ -4,11 +4,7 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { Stage } from '@vanbook/core/records/jobs';
-import type {
-  Channel,
-  Message,
-  TemplateKind,
-} from '@vanbook/core/records/messages';
+import type { Message, TemplateKind } from '@vanbook/core/records/messages';
 
 // Every parameter is text, because it travels in the screen's URL.
 
@@ -51,7 +47,7 @@ export type StackRoutes = {
   ImportCustomers: undefined;
 
   Attention: undefined;
-  Messages: { status?: Message['status'] } | undefined;
+  Messages: { status?: Message['status'] | 'received' } | undefined;
   Notices: undefined;
   Reports: undefined;
   ReportRecords: { figure: string; first: string; last: string; key?: string };
@@ -68,7 +64,7 @@ export type StackRoutes = {
   PriceList: undefined;
   HouseholdItems: undefined;
   Templates: undefined;
-  Template: { kind: TemplateKind; channel?: Channel };
+  Template: { kind: TemplateKind };
   Intake: undefined;
   Backups: undefined;
   CalendarFeed: undefined;

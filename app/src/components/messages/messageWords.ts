@@ -1,0 +1,80 @@
+import type { Message } from '@vanbook/core/records/messages';
+import { NO_CONTACT } from '@vanbook/core/rules/messageFacts';
+import {
+  clockOf,
+  dayOf,
+  daysBetween,
+  formatDay,
+} from '@vanbook/core/rules/zones';
+import type { Tone } from '../../theme';
+import type { IconName } from '../ui';
+
+export const KIND_LABELS: Record<
+  Exclude<Message['kind'], 'manual_log'>,
+  string
+> = {
+  quote: 'Quote',
+  invoice: 'Invoice',
+  receipt: 'Receipt',
+  confirmation: 'Confirmation',
+  reminder: 'Reminder',
+  follow_up: 'Follow-up',
+  quote_nudge: 'Quote nudge',
+  invoice_reminder: 'Overdue reminder',
+  invitation: 'Invitation',
+  crew_notice: 'Crew notice',
+  test: 'Test message',
+};
+
+export const CHANNEL_WORDS: Record<
+  Message['channel'],
+  { label: string; icon: IconName }
+> = {
+  phone: { label: 'Call', icon: 'call-outline' },
+  email: { label: 'Email', icon: 'mail-outline' },
+  sms: { label: 'SMS', icon: 'chatbubble-outline' },
+};
+
+/** Failed for a reason that a retry might get past, as opposed to having nowhere to go. */
+export const hasFailed = ({ status, error }: Message): boolean =>
+  status === 'failed' && error !== NO_CONTACT;
+
+export const titleOf = ({ kind, channel, direction }: Message): string =>
+  kind === 'manual_log'
+    ? `${CHANNEL_WORDS[channel].label} ${direction === 'in' ? 'from' : 'to'} customer`
+    : KIND_LABELS[kind];
+
+export function progressOf({ status, error }: Message): {
+  word: string;
+  tone: Tone;
+} {
+  if (status === 'sent') return { word: 'sent', tone: 'success' };
+  if (status === 'queued')
+    return error
+      ? { word: 'retrying', tone: 'warning' }
+      : { word: 'queued', tone: 'info' };
+  return error === NO_CONTACT
+    ? { word: `failed: ${NO_CONTACT}`, tone: 'neutral' }
+    : { word: 'failed', tone: 'danger' };
+}
+
+/** "Tomorrow, 10:00". */
+export function timeOf(
+  { sentAt, sendAt }: Message,
+  today: string,
+  zone: string,
+): string {
+  const instant = sentAt ?? sendAt;
+  const day = dayOf(instant, zone);
+  const near = ['Yesterday', 'Today', 'Tomorrow'][daysBetween(today, day) + 1];
+  const pattern =
+    day.slice(0, 4) === today.slice(0, 4) ? 'ddd D MMM' : 'ddd D MMM YYYY';
+  return `${near ?? formatDay(day, pattern)}, ${clockOf(instant, zone)}`;
+}
+
+/** Its words on one line, without a greeting that stands alone. */
+export const gistOf = ({ body }: Message): string =>
+  body
+    .slice(0, 400)
+    .replace(/^.*,\n\n/, '')
+    .replace(/\s+/g, ' ');

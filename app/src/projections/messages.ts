@@ -1,0 +1,128 @@
+import { deriveId } from '@vanbook/core/engine/deriveId';
+import {
+  CHANNELS,
+  type Message,
+  type Template,
+} from '@vanbook/core/records/messages';
+import { NO_CONTACT } from '@vanbook/core/rules/messageFacts';
+import type { Reader } from '../repositories/Reader';
+
+/** One message, with each channel that it goes by. */
+export interface MessageEntry {
+  /** The channel that brought it into the list. */
+  lead: Message;
+  channels: Message[];
+  /** The customer or member at the other end. */
+  name: string;
+  authorName?: string;
+}
+
+export interface MessagePage {
+  entries: MessageEntry[];
+  more: boolean;
+}
+
+const OUT = "direction = 'out' AND status";
+const FAILURES = `${OUT} = 'failed' AND error != '${NO_CONTACT}'`;
+
+const FILTERS = {
+  queued: `${OUT} = 'queued' ORDER BY sendAt`,
+  sent: `${OUT} = 'sent' ORDER BY sendAt DESC`,
+  failed: `${OUT} = 'failed' ORDER BY error = '${NO_CONTACT}', sendAt DESC`,
+  received: "direction = 'in' AND status = 'sent' ORDER BY sendAt DESC",
+};
+export type MessageFilter = keyof typeof FILTERS;
+
+async function pageOf(
+  { records }: Reader,
+  rows: Message[],
+  limit: number,
+): Promise<MessagePage> {
+  const groups = new Map<string, Message>();
+  for (const row of rows)
+    if (!groups.has(row.groupId)) groups.set(row.groupId, row);
+  const leads = [...groups.values()].slice(0, limit);
+  const channels = await records.find(
+    'messages',
+    'id',
+    leads.flatMap(({ id, groupId, channel }) => [
+      id,
+      ...CHANNELS.filter(other => other !== channel).map(other =>
+        deriveId(groupId, other),
+      ),
+    ]),
+  );
+  channels.sort((a, b) => (a.channel < b.channel ? -1 : 1));
+  const people = [
+    ...(await records.find(
+      'customers',
+      'id',
+      leads.flatMap(lead => lead.customerId ?? []),
+    )),
+    ...(await records.all('members')),
+  ];
+  const names = new Map<string | null, string>(
+    people.map(({ id, name }) => [id, name]),
+  );
+  return {
+    more: groups.size > limit,
+    entries: leads.map(lead => ({
+      lead,
+      channels: channels.filter(({ groupId }) => groupId === lead.groupId),
+      name: names.get(lead.customerId ?? lead.memberId) ?? '',
+      authorName: names.get(lead.authorId),
+    })),
+  };
+}
+
+/** Enough rows to tell whether there is an entry past the limit. */
+const rowsFor = (limit: number): number => limit * CHANNELS.length + 1;
+
+export const messageList = async (
+  reader: Reader,
+  filter: MessageFilter,
+  limit: number,
+): Promise<MessagePage> =>
+  pageOf(
+    reader,
+    await reader.rows('messages', `${FILTERS[filter]}, channel LIMIT ?`, [
+      rowsFor(limit),
+    ]),
+    limit,
+  );
+
+/** A job's messages, its crew's notices among them, or without a job all of the customer's. Failures come first, then the newest. */
+export async function messageLog(
+  reader: Reader,
+  { customerId, jobId }: { customerId: string; jobId?: string },
+  limit: number,
+): Promise<MessagePage> {
+  const rows = await reader.rows(
+    'messages',
+    `${jobId ? 'jobId' : 'customerId'} = ? ORDER BY (${FAILURES}) DESC, sendAt DESC, channel LIMIT ?`,
+    [jobId ?? customerId, rowsFor(limit)],
+  );
+  return pageOf(reader, rows, limit);
+}
+
+export async function messageCounts({
+  sql,
+}: Reader): Promise<Partial<Record<MessageFilter, number>>> {
+  const count = 'SELECT COUNT(DISTINCT groupId) FROM messages WHERE';
+  const [counts] = await sql<{ queued: number; failed: number }>(
+    `SELECT (${count} ${OUT} = 'queued') AS queued, (${count} ${FAILURES}) AS failed`,
+    [],
+  );
+  return counts ?? {};
+}
+
+export const failedMessages = (reader: Reader): Promise<Message[]> =>
+  reader.rows('messages', FAILURES);
+
+export const savedTemplates = ({ records }: Reader): Promise<Template[]> =>
+  records.all('templates');
+
+export const messageById = (
+  { records }: Reader,
+  id: string | null,
+): Promise<Message | undefined> => records.get('messages', id);
