@@ -4,9 +4,11 @@ import { BusinessesModule } from './businesses/BusinessesModule.ts';
 import { DatabaseModule } from './database/DatabaseModule.ts';
 import { EventsModule } from './events/EventsModule.ts';
 import { HttpModule } from './http/HttpModule.ts';
+import { ImportsModule } from './imports/ImportsModule.ts';
 import { IntakeModule } from './intake/IntakeModule.ts';
 import { MailModule } from './mail/MailModule.ts';
 import { MessagingModule } from './messaging/MessagingModule.ts';
+import { PhotosModule } from './photos/PhotosModule.ts';
 import { StatusModule } from './status/StatusModule.ts';
 import { SyncModule } from './sync/SyncModule.ts';
 import { CalendarFeedModule } from './calendarFeed/CalendarFeedModule.ts';
@@ -22,10 +24,12 @@ import { CustomerPagesModule } from './customerPages/CustomerPagesModule.ts';
     StatusModule,
     SyncModule,
     EventsModule,
+    PhotosModule,
     CustomerPagesModule,
     CalendarFeedModule,
     MessagingModule,
     IntakeModule,
+    ImportsModule,
   ],
 })
 export class AppModule {}
