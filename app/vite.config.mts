@@ -3,6 +3,7 @@ import react from '@vitejs/plugin-react';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -28,10 +29,28 @@ const worklets = {
   rolldown: { filter: { code: /react-native-reanimated/ } },
 };
 
+const offlineCopy = VitePWA({
+  injectRegister: false,
+  manifest: {
+    name: 'Vanbook',
+    short_name: 'Vanbook',
+    description: 'Every job, from first call to paid.',
+    theme_color: '#FFFFFF',
+    icons: [{ src: 'icon.png', sizes: '512x512', type: 'image/png' }],
+  },
+  workbox: {
+    globPatterns: ['**/*.{html,css,js,mjs,wasm,woff2,ttf,svg}'],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    clientsClaim: true,
+  },
+});
+
 export default defineConfig(({ mode }) => ({
   root: here('web'),
   base: '/app/',
-  plugins: [react(), babel({ presets: [worklets] })],
+  plugins: [react(), babel({ presets: [worklets] }), offlineCopy],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     extensions,

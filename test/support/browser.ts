@@ -11,6 +11,7 @@ import {
 } from 'playwright-core';
 import type { Site } from './api.ts';
 import { startTestServer, type TestServerOptions } from './server.ts';
+import { waitFor } from './waitFor.ts';
 
 const WEB_DIR =
   process.env.VANBOOK_WEB_DIR ??
@@ -137,8 +138,10 @@ export class Visitor {
   async setOffline(offline: boolean) {
     // The app fetches its other screens' code soon after it opens.
     if (offline)
-      await this.page.waitForFunction(
-        () => performance.getEntriesByName('screens-loaded').length,
+      await waitFor('the screens to load', () =>
+        this.page.evaluate(
+          "performance.getEntriesByName('screens-loaded')[0]?.name",
+        ),
       );
     this.offline = offline;
     await this.context.setOffline(offline);

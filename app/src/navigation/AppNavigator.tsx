@@ -37,6 +37,7 @@ import {
 } from './screenMap';
 import { SideBar } from './SideBar';
 import { TabBar } from './TabBar';
+import { UnsentWatch } from './UnsentWatch';
 
 const PRELOAD_AFTER_MS = 1000;
 
@@ -154,7 +155,9 @@ export function AppNavigator(): ReactElement {
               onOpen={open}
             />
           )}
-          <View style={styles.screens}>{SCREEN_STACK}</View>
+          <View style={styles.screens}>
+            <UnsentWatch>{SCREEN_STACK}</UnsentWatch>
+          </View>
         </View>
       </NavigationContainer>
     </Destinations>

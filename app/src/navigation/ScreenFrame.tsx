@@ -13,6 +13,7 @@ import { PagePlacement } from '../components/ui/Page';
 import { useDesk } from '../hooks/useDesk';
 import { useLoaded } from '../hooks/useLoaded';
 import { useMe } from '../hooks/useBusiness';
+import { ConnectionBanner } from './ConnectionBanner';
 import type { ScreenName, ScreenProps } from './routes';
 import type { ScreenEntry } from './screenEntry';
 import { SCREENS } from './screenList';
@@ -51,7 +52,8 @@ export function ScreenFrame({
   const desk = useDesk();
   const insets = useSafeAreaInsets();
   const topLevel = useContext(Destinations).some(
-    ({ name, group }) => name === route.name && (desk || group === 'Tabs'),
+    ({ name, group }) =>
+      name === route.name && (desk ? group !== 'Account' : group === 'Tabs'),
   );
   const placement = useMemo(
     () =>
@@ -81,6 +83,7 @@ export function ScreenFrame({
       style={styles.fill}
     >
       <View role="main" style={[styles.fill, safeArea]}>
+        <ConnectionBanner />
         <PagePlacement value={placement}>
           <CrashGuard renderFailure={renderFailure}>
             {mayOpen(entry, role) ? (

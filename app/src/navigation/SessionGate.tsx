@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { CrashGuard } from '../components/ui/CrashGuard';
+import { useLoaded } from '../hooks/useLoaded';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import {
   CannotStart,
@@ -10,6 +11,14 @@ import { useSession } from '../store/session';
 import { startApp } from '../usecases/session';
 import { AppNavigator } from './AppNavigator';
 
+const loadJoinScreen = async (): Promise<ComponentType> =>
+  (await import('../screens/auth/JoinScreen')).JoinScreen;
+
+function Join(): ReactElement {
+  const JoinScreen = useLoaded(loadJoinScreen);
+  return JoinScreen ? <JoinScreen /> : <Splash />;
+}
+
 function CurrentPhase(): ReactElement {
   const phase = useSession(state => state.phase);
   const problem = useSession(state => state.problem);
@@ -19,8 +28,9 @@ function CurrentPhase(): ReactElement {
     case 'failed':
       return <CannotStart problem={problem} onRetry={startApp} />;
     case 'signedOut':
-    case 'noBusiness':
       return <SignInScreen />;
+    case 'noBusiness':
+      return <Join />;
     case 'loading':
       return <FirstSync />;
     case 'ready':
@@ -33,6 +43,7 @@ const renderFailure = (error: Error, retry: () => void): ReactElement => (
 );
 
 export function SessionGate(): ReactElement {
+  useEffect(() => void startApp(), []);
   return (
     <CrashGuard renderFailure={renderFailure}>
       <CurrentPhase />

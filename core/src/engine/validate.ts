@@ -19,7 +19,7 @@ const TYPES: Record<string, string> = {
 const LABELS: Record<string, string> = { body: 'The text', qty: 'Quantity' };
 
 /** "unitPriceCents" reads "Unit price". */
-function labelOf(path: readonly PropertyKey[] = []): string {
+export function labelOf(path: readonly PropertyKey[] = []): string {
   const key = path.filter(part => typeof part === 'string').pop() ?? 'this';
   const words = key
     .replace(/Cents$|Pct$/, '')

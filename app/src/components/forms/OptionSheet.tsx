@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
+import { fold } from '../../repositories/searchText';
 import { space, target } from '../../theme';
 import {
   Icon,
@@ -23,19 +24,13 @@ interface OptionSheetProps<T> {
   onClose: () => void;
 }
 
-const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 function matching<T>(
   options: readonly Option<T>[],
   search: string,
 ): Option<T>[] {
-  const words = plain(search).split(/\s+/);
+  const words = fold(search).split(/\s+/);
   return options.filter(({ label, detail = '' }) => {
-    const text = plain(`${label} ${detail}`);
+    const text = fold(`${label} ${detail}`);
     return words.every(word => text.includes(word));
   });
 }

@@ -14,6 +14,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { changedValues, useFormDraft } from '../../hooks/useFormDraft';
 import { messageOf } from '../../store/toasts';
 
 /** The fields on screen, each with what is wrong with its text if that cannot be read. */
@@ -76,6 +77,7 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
   schema,
   defaults,
   onSubmit,
+  draft,
 }: FormOptions<In, Out>): AppForm<In, Out> {
   const [shownFields] = useState<ShownFields>(() => new Map());
   const [failure, setFailure] = useState<string>();
@@ -84,14 +86,12 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
     defaultValues: defaults as DefaultValues<In>,
     resolver: resolverFor(schema, shownFields),
   });
-  const { isDirty, isSubmitting, defaultValues } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
+  useFormDraft(form, draft);
 
   function changedIn(values: Out): Partial<Out> {
-    const typed = form.getValues();
-    const changed = Object.entries(values).filter(
-      ([key]) =>
-        JSON.stringify(typed[key]) !== JSON.stringify(get(defaultValues, key)),
-    );
+    const typed = changedValues(form);
+    const changed = Object.entries(values).filter(([key]) => key in typed);
     return Object.fromEntries(changed) as Partial<Out>;
   }
 

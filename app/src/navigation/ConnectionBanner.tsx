@@ -1,0 +1,151 @@
+import { useContext, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import {
+  counted,
+  Icon,
+  ProgressBar,
+  Text,
+  Touchable,
+  useGutter,
+  type IconName,
+} from '../components/ui';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useConnection, type ConnectionState } from '../store/connection';
+import { space, target, useTheme, type Tone } from '../theme';
+import { Unsent } from './UnsentWatch';
+
+interface Trouble {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  detail?: string;
+}
+
+function troubleWith(
+  status: ConnectionState['status'],
+  problem: string | undefined,
+  waiting: number,
+): Trouble | undefined {
+  const detail = waiting
+    ? `${counted(waiting, 'change')} waiting`
+    : 'You can keep working';
+  switch (status) {
+    case 'online':
+      return undefined;
+    case 'offline':
+      return {
+        tone: 'warning',
+        icon: 'cloud-offline-outline',
+        title: 'You’re offline',
+        detail,
+      };
+    case 'unreachable':
+      return {
+        tone: 'warning',
+        icon: 'cloud-offline-outline',
+        title: "Can't reach the server",
+        detail,
+      };
+    case 'outdated':
+      return {
+        tone: 'danger',
+        icon: 'arrow-up-circle-outline',
+        title: 'Update needed',
+        detail:
+          Platform.OS === 'web'
+            ? 'Reload this page. Your unsent work is kept.'
+            : problem,
+      };
+    case 'troubled':
+      return {
+        tone: 'danger',
+        icon: 'alert-circle-outline',
+        title: 'Not syncing',
+        detail: problem,
+      };
+  }
+}
+
+function Strip({ tone, icon, title, detail }: Trouble): ReactElement {
+  const { tones } = useTheme();
+  const navigation = useAppNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Unsent')}
+      style={[
+        styles.strip,
+        { backgroundColor: tones[tone].soft, paddingHorizontal: useGutter() },
+      ]}
+    >
+      <Icon name={icon} size={18} tone={tone} />
+      <View style={styles.words}>
+        <Text variant="label" tone={tone}>
+          {title}
+        </Text>
+        <Text variant="small" tone={tone}>
+          {detail}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={16} tone={tone} />
+    </Touchable>
+  );
+}
+
+function HistoryProgress({ progress }: { progress: number }): ReactElement {
+  const { tones } = useTheme();
+  return (
+    <View
+      style={[
+        styles.strip,
+        { backgroundColor: tones.info.soft, paddingHorizontal: useGutter() },
+      ]}
+    >
+      <Text variant="label" tone="info">
+        Loading older records
+      </Text>
+      <View style={styles.fill}>
+        <ProgressBar label="Older records" tone="info" value={progress} />
+      </View>
+    </View>
+  );
+}
+
+export function ConnectionBanner(): ReactElement {
+  const { waiting, notSaved } = useContext(Unsent);
+  const status = useConnection(state => state.status);
+  const problem = useConnection(state => state.problem);
+  const progress = useConnection(state => state.historyProgress);
+  const trouble = troubleWith(status, problem, waiting);
+  return (
+    <View aria-live="polite">
+      {trouble && <Strip {...trouble} />}
+      {!trouble && progress !== undefined && (
+        <HistoryProgress progress={progress} />
+      )}
+      {notSaved > 0 && (
+        <Strip
+          tone="danger"
+          icon="alert-circle-outline"
+          title={`${counted(notSaved, 'change')} not saved`}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: target.min,
+    paddingVertical: space.xs,
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startBrowserRig, type BrowserRig } from '../support/browser.ts';
+
+let rig: BrowserRig;
+beforeAll(async () => {
+  rig = await startBrowserRig();
+});
+afterAll(() => rig.stop());
+
+test('the app reloads offline, in the theme that was chosen', async () => {
+  const owner = await rig.server.signUp({ name: 'Heron Vans' });
+  const app = await rig.visitAs(owner, { path: 'more', serviceWorker: true });
+  const dark = app.page.getByRole('radio', { name: 'Dark' });
+  await dark.click();
+  await app.page.evaluate('navigator.serviceWorker.ready');
+
+  await rig.server.halt();
+  try {
+    await app.text("Can't reach the server").waitFor();
+    await app.setOffline(true);
+    await app.page.reload();
+    await app.text('Owner at Heron Vans').waitFor();
+    await app.text('You’re offline').waitFor();
+    expect(await dark.isChecked()).toBe(true);
+    expect(await app.accessFaults()).toEqual([]);
+  } finally {
+    await rig.server.restart();
+  }
+  await app.setOffline(false);
+  await app.text('You can keep working').waitFor({ state: 'detached' });
+  expect(app.errors).toEqual([]);
+  await app.close();
+});
+
+test('a second tab takes over, and hands back, with the data whole', async () => {
+  const owner = await rig.server.signUp({ name: 'Ibis Vans' });
+  const app = await rig.visitAs(owner, { path: 'more' });
+  // With sync cut off, whatever shows has come from the device's own database.
+  await app.context.route('**/sync?*', route => route.abort());
+  const second = await app.context.newPage();
+  await second.goto(app.page.url());
+
+  for (const [taking, giving] of [
+    [second, app.page],
+    [app.page, second],
+  ] as const) {
+    await taking.getByRole('button', { name: 'Use it here' }).click();
+    await taking.getByText('Owner at Ibis Vans').waitFor();
+    await giving.getByText('Vanbook is open in another tab').waitFor();
+  }
+  expect(app.errors).toEqual([]);
+  await app.close();
+});
