@@ -18,6 +18,7 @@ import { OperationRunner } from '../sync/OperationRunner.ts';
 import { enquiryPage, refusalPage, thankYouPage } from './enquiryPages.ts';
 import { Intake } from './Intake.ts';
 import { newIntakeKey } from './intakeKey.ts';
+import { postedBody } from './postedBody.ts';
 import { readForm } from './readForm.ts';
 
 const FROM_ONE_CALLER = {
@@ -84,10 +85,12 @@ export class IntakeController {
   async take(
     @Query('key') key: unknown,
     @CallerNetwork() network: string,
-    @Req() { body, headers }: FastifyRequest,
+    @Req() request: FastifyRequest,
     @Res() reply: FastifyReply,
   ): Promise<FastifyReply> {
     reply.headers(CORS);
+    const { headers } = request;
+    const body = await postedBody(request);
     const form = Buffer.isBuffer(body) ? undefined : readForm(body);
     const business = await this.intake.businessWithKey(key ?? form?.key);
     try {
