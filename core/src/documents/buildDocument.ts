@@ -14,6 +14,7 @@ const BUILDERS = {
   runSheet,
 };
 export type DocumentKind = keyof typeof BUILDERS;
+export const DOCUMENT_KINDS = Object.keys(BUILDERS) as DocumentKind[];
 
 /** `id` is the payment's for a receipt, the job's for a job sheet, and the day for a run sheet. */
 export async function buildDocument(

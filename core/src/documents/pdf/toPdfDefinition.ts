@@ -18,6 +18,7 @@ interface PdfPlan<File> {
 /** How far down a page a section's heading, or a paragraph's, may start and still have something under it. */
 const LOWEST_START: Record<number, number> = { 1: 0.87, 2: 0.95 };
 const FOOTER_CHARACTERS = 70;
+const PAGE_NUMBER_WIDTH = 90;
 /** The same height whichever fonts a line mixes. */
 const EVEN_LINES = { lineHeight: 1.42, lineHeightMode: 'css' };
 
@@ -69,7 +70,10 @@ function masthead(
   };
 }
 
-function footer(printable: Printable, { set }: Sheet): Definition['footer'] {
+function footer(
+  printable: Printable,
+  { set, width }: Sheet,
+): Definition['footer'] {
   const words = [...`${fullTitle(printable)} · ${printable.letterhead.name}`];
   const line =
     words.slice(0, FOOTER_CHARACTERS).join('') +
@@ -79,8 +83,12 @@ function footer(printable: Printable, { set }: Sheet): Definition['footer'] {
     style: 'muted',
     fontSize: 8,
     columns: [
-      { text: set(line) },
-      { text: `Page ${page} of ${pages}`, style: 'right', width: 90 },
+      { text: set(line), width: width - PAGE_NUMBER_WIDTH },
+      {
+        text: `Page ${page} of ${pages}`,
+        style: 'right',
+        width: PAGE_NUMBER_WIDTH,
+      },
     ],
   });
 }
