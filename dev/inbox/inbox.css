@@ -153,10 +153,9 @@ nav p {
 @media (min-width: 800px) {
   body {
     display: grid;
-    grid-template: 'header header' auto 'nav main' minmax(
-        0,
-        1fr
-      ) / 380px minmax(0, 1fr);
+    grid-template:
+      'header header' auto 'nav main' minmax(0, 1fr)
+      / 380px minmax(0, 1fr);
     height: 100vh;
   }
   header {

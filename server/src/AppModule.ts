@@ -1,7 +1,9 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/AuthModule.ts';
+import { BackupsModule } from './backups/BackupsModule.ts';
 import { BusinessesModule } from './businesses/BusinessesModule.ts';
 import { DatabaseModule } from './database/DatabaseModule.ts';
+import { DownloadModule } from './download/DownloadModule.ts';
 import { EventsModule } from './events/EventsModule.ts';
 import { HttpModule } from './http/HttpModule.ts';
 import { ImportsModule } from './imports/ImportsModule.ts';
@@ -25,6 +27,8 @@ import { CustomerPagesModule } from './customerPages/CustomerPagesModule.ts';
     SyncModule,
     EventsModule,
     PhotosModule,
+    BackupsModule,
+    DownloadModule,
     CustomerPagesModule,
     CalendarFeedModule,
     MessagingModule,

@@ -1,10 +1,19 @@
 import { StartupError } from '../config/StartupError.ts';
+import { backUp, restore } from './backups.ts';
 import { PROGRAM, type Command } from './Command.ts';
 import { keyNew, keySaved, keyShow } from './key.ts';
 import { serve } from './serve.ts';
 import { signInCode } from './signInCode.ts';
 
-const COMMANDS: Command[] = [serve, signInCode, keyShow, keySaved, keyNew];
+const COMMANDS: Command[] = [
+  serve,
+  backUp,
+  restore,
+  signInCode,
+  keyShow,
+  keySaved,
+  keyNew,
+];
 
 const usageOf = ({ name, operands = [], switches = [] }: Command): string =>
   [name, ...operands, ...switches.map(flag => `[${flag}]`)].join(' ');

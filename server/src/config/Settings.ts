@@ -33,8 +33,11 @@ export class Settings {
   readonly imapUrl?: string;
   readonly intakeAddress?: string;
 
-  /** `needsData` is for a command that would otherwise make a key and an empty database in the wrong place. */
-  constructor(env: Environment, { needsData = false } = {}) {
+  /**
+   * `needsData` is for a command that would otherwise make a key and an empty database in the wrong place.
+   * `needsKey` is for one that reads what an earlier key encrypted.
+   */
+  constructor(env: Environment, { needsData = false, needsKey = false } = {}) {
     const given = readEnvironment(env);
     const folders = envPaths('vanbook', { suffix: '' });
     this.host = given.HOST ?? '127.0.0.1';
@@ -71,7 +74,9 @@ export class Settings {
       );
     } else {
       this.keyFile = resolve(given.VANBOOK_CONFIG_DIR ?? folders.config, 'key');
-      this.key = keyFromFile(this.keyFile, { mayMake: !holdsData });
+      this.key = keyFromFile(this.keyFile, {
+        mayMake: !holdsData && !needsKey,
+      });
     }
   }
 

@@ -13,6 +13,8 @@ import { Database } from './Database.ts';
 /** `resumed` says that broadcasts from other instances may have been missed. */
 type Topic = 'changed' | 'signed-out' | 'resumed';
 
+/** Each running instance has one connection of this name. */
+export const LISTENER_NAME = 'vanbook-listener';
 const CHANNEL = 'vanbook';
 const RECONNECT_MS = 500;
 
@@ -61,7 +63,7 @@ export class Broadcasts implements OnModuleInit, OnModuleDestroy {
   private async listen(): Promise<void> {
     const client = new pg.Client({
       connectionString: this.settings.databaseUrl,
-      application_name: 'vanbook-listener',
+      application_name: LISTENER_NAME,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
     });

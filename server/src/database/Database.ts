@@ -34,13 +34,26 @@ export class Database implements OnApplicationShutdown {
     return new Database(dialect, await source.initialize());
   }
 
-  async migrate(): Promise<void> {
-    const run = (): Promise<unknown> =>
-      this.source.runMigrations({ transaction: 'all' });
-    if (this.source.options.type !== 'postgres') {
-      await this.dialect.exclusively(run);
-      return;
-    }
+  /** One moment, on a connection of its own, for reading that is too long for other callers to wait behind. */
+  static async snapshot<T>(
+    settings: Settings,
+    work: (database: Database, manager: EntityManager) => Promise<T>,
+  ): Promise<T> {
+    const database = await Database.open(settings);
+    return database
+      .read(manager => work(database, manager))
+      .finally(() => database.onApplicationShutdown());
+  }
+
+  /** If `first` throws, nothing is migrated. */
+  async migrate(first?: () => Promise<void>): Promise<void> {
+    const run = async (): Promise<void> => {
+      await first?.();
+      await this.dialect.exclusively(() =>
+        this.source.runMigrations({ transaction: 'all' }),
+      );
+    };
+    if (this.source.options.type !== 'postgres') return run();
     // Instances that start together take turns.
     await this.transaction(async manager => {
       await manager.query(`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);

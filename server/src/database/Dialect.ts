@@ -9,6 +9,9 @@ export interface BulkWrite {
   suffix?: string;
 }
 
+/** Few enough that reading them holds up nobody. */
+export const SCAN_ROWS = 250;
+
 /** All that differs between SQLite and PostgreSQL. */
 export interface Dialect {
   options: DataSourceOptions;
@@ -23,6 +26,12 @@ export interface Dialect {
   /** A test of membership to follow a column's name, and its one parameter. */
   anyOf(values: readonly string[]): [sql: string, parameter: unknown];
   insert(manager: EntityManager, write: BulkWrite): Promise<void>;
+  /** A query's rows, a page at a time, within a transaction. It takes the driver's own placeholders. */
+  scan(
+    manager: EntityManager,
+    sql: string,
+    parameters: unknown[],
+  ): AsyncIterable<object[]>;
 }
 
 export const quoted = (names: readonly string[]): string =>

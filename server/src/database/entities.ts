@@ -1,6 +1,7 @@
 import { COLUMNS } from '@vanbook/core/records/columns';
 import { TABLES, type Row, type Table } from '@vanbook/core/records/tables';
 import { EntitySchema } from 'typeorm';
+import { BackupRecordEntity } from './entities/backups.ts';
 import { MailboxPositionEntity } from './entities/mailboxes.ts';
 import {
   KeyRecordEntity,
@@ -66,4 +67,5 @@ export const ENTITIES: EntitySchema[] = [
   OutboxPositionEntity,
   CalendarFeedEntity,
   MailboxPositionEntity,
+  BackupRecordEntity,
 ];

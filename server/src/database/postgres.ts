@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { quoted, type Dialect } from './Dialect.ts';
+import { quoted, SCAN_ROWS, type Dialect } from './Dialect.ts';
 
 export const postgresDialect = (url: string): Dialect => ({
   options: {
@@ -29,5 +29,16 @@ export const postgresDialect = (url: string): Dialect => ({
        SELECT ${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", $1) ${suffix}`,
       [JSON.stringify(objects)],
     );
+  },
+  async *scan(manager, sql, parameters) {
+    await manager.query(`DECLARE scan NO SCROLL CURSOR FOR ${sql}`, parameters);
+    for (;;) {
+      const page: object[] = await manager.query(
+        `FETCH ${SCAN_ROWS} FROM scan`,
+      );
+      if (!page.length) break;
+      yield page;
+    }
+    await manager.query('CLOSE scan');
   },
 });

@@ -3,9 +3,15 @@ import { join } from 'node:path';
 import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 import { StartupError } from '../config/StartupError.ts';
-import { quoted, type Dialect } from './Dialect.ts';
+import { quoted, SCAN_ROWS, type Dialect } from './Dialect.ts';
 
 export const SQLITE_FILE = 'vanbook.db';
+
+/** The error says that the file is damaged, or was made with another key. */
+export function isUnreadable(error: unknown): boolean {
+  const { code, cause } = Object(error);
+  return /^SQLITE_(NOTADB|CORRUPT)/.test(code ?? cause?.code);
+}
 
 function unlock(connection: Sqlite.Database, key: string): void {
   connection.pragma("cipher='chacha20'");
@@ -17,6 +23,7 @@ function unlock(connection: Sqlite.Database, key: string): void {
     if ((error as { code?: string }).code !== 'SQLITE_NOTADB') throw error;
     throw new StartupError(
       `This key does not open ${connection.name}. Set VANBOOK_KEY to the key that the data was made with. Nothing has been changed.`,
+      { cause: error },
     );
   }
   connection.pragma('synchronous=FULL');
@@ -69,6 +76,14 @@ export function sqliteDialect(dataDir: string, key: string): Dialect {
           ),
         );
       }
+    },
+    async *scan(manager, sql, parameters) {
+      const connection: Sqlite.Database = await manager.queryRunner?.connect();
+      const page: object[] = [];
+      for (const row of connection.prepare(sql).iterate(parameters)) {
+        if (page.push(row as object) === SCAN_ROWS) yield page.splice(0);
+      }
+      if (page.length) yield page;
     },
   };
 }

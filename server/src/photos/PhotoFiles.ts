@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFile, rm } from 'node:fs/promises';
+import { readFile, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Settings } from '../config/Settings.ts';
 import {
@@ -10,13 +10,15 @@ import {
 } from '../files/durableFiles.ts';
 import { seal, unseal } from '../files/sealing.ts';
 
+export const PHOTOS_FOLDER = 'photos';
+
 /** A folder of encrypted photos. Each gets a name of its own and never changes, so a backup needs to copy it only once. */
 export class PhotoFiles {
   readonly folder: string;
   private readonly key: Buffer;
 
   constructor(settings: Settings, parent = settings.dataDir) {
-    this.folder = join(parent, 'photos');
+    this.folder = join(parent, PHOTOS_FOLDER);
     this.key = settings.keyFor('photos');
   }
 
@@ -27,7 +29,7 @@ export class PhotoFiles {
     return storagePath;
   }
 
-  write(storagePath: string, jpeg: Buffer): Promise<void> {
+  private write(storagePath: string, jpeg: Buffer): Promise<void> {
     return writeDurably(
       join(this.folder, storagePath),
       seal(this.key, storagePath, jpeg),
@@ -40,6 +42,25 @@ export class PhotoFiles {
       ifMissing,
     );
     return sealed && unseal(this.key, storagePath, sealed);
+  }
+
+  async has(storagePath: string): Promise<boolean> {
+    return !!(await stat(join(this.folder, storagePath)).catch(ifMissing));
+  }
+
+  /** Unless it is here and whole, copies it from the first folder in which it is. Says whether it now reads back. */
+  async obtain(
+    storagePath: string,
+    sources: readonly PhotoFiles[],
+  ): Promise<boolean> {
+    if (await this.read(storagePath)) return true;
+    for (const source of sources) {
+      const jpeg = await source.read(storagePath);
+      if (!jpeg) continue;
+      await this.write(storagePath, jpeg);
+      return !!(await this.read(storagePath));
+    }
+    return false;
   }
 
   remove(storagePath: string): Promise<void> {

@@ -1,0 +1,136 @@
+// docs/backups.md describes this format.
+import { randomBytes } from 'node:crypto';
+import { open, type FileHandle } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { gunzip, gzip } from 'node:zlib';
+import type { Settings } from '../config/Settings.ts';
+import { StartupError } from '../config/StartupError.ts';
+import { seal, unseal } from '../files/sealing.ts';
+
+const VERSION = '001';
+const HEADER = /^VANBOOK BACKUP (\d{3}) (?:([\da-f]{32}) ([\da-f]{16})\n)?/;
+const HEADER_BYTES = 69;
+const FRAME_CHARACTERS = 256 * 1024;
+
+export interface Opening {
+  madeAt: string;
+  schema: string[];
+}
+
+export interface Heading {
+  table: string;
+  columns: string[];
+}
+
+export interface Closing {
+  /** The `storagePath` of each photo that had no readable file to copy. */
+  lostPhotos: string[];
+}
+
+/** An array is a row of the table that was last headed. */
+export type Entry = Opening | Heading | unknown[] | Closing;
+
+export class UnreadableBackup extends StartupError {}
+
+const keyOf = (settings: Settings, salt: string): Buffer =>
+  settings.keyFor(`backup ${salt}`);
+const keyCheckOf = (settings: Settings, salt: string): string =>
+  settings.keyFor(`backup check ${salt}`).toString('hex', 0, 8);
+
+export async function* encodeBackup(
+  settings: Settings,
+  pages: AsyncIterable<Entry[]>,
+): AsyncGenerator<Buffer> {
+  const salt = randomBytes(16).toString('hex');
+  const key = keyOf(settings, salt);
+  let frames = 0;
+  const frameOf = async (text: string): Promise<Buffer> => {
+    const sealed = seal(
+      key,
+      String(frames++),
+      await promisify(gzip)(text, { level: 3 }),
+    );
+    const length = Buffer.alloc(4);
+    length.writeUInt32BE(sealed.length);
+    return Buffer.concat([length, sealed]);
+  };
+
+  yield Buffer.from(
+    `VANBOOK BACKUP ${VERSION} ${salt} ${keyCheckOf(settings, salt)}\n`,
+  );
+  let lines = '';
+  for await (const page of pages) {
+    for (const entry of page) {
+      if (lines.length >= FRAME_CHARACTERS) {
+        yield await frameOf(lines);
+        lines = '';
+      }
+      lines += `${JSON.stringify(entry)}\n`;
+    }
+  }
+  yield await frameOf(lines);
+}
+
+async function readBytes(file: FileHandle, length: number): Promise<Buffer> {
+  const { buffer, bytesRead } = await file.read(Buffer.alloc(length));
+  return buffer.subarray(0, bytesRead);
+}
+
+function keyFromHeader(
+  settings: Settings,
+  path: string,
+  header: Buffer,
+): Buffer {
+  const [, version, salt = '', keyCheck] =
+    HEADER.exec(header.toString('latin1')) ?? [];
+  if (!version) throw new UnreadableBackup(`${path} is not a Vanbook backup.`);
+  if (version !== VERSION)
+    throw new UnreadableBackup(
+      `${path} was made by a newer Vanbook. Update this one first.`,
+    );
+  if (keyCheck && keyCheck !== keyCheckOf(settings, salt))
+    throw new UnreadableBackup(
+      `This key does not open ${path}. Set VANBOOK_KEY to the key that the backup was made with.`,
+    );
+  return keyOf(settings, salt);
+}
+
+/** Gives the entries a frame at a time. It throws, at the latest at the end, if any byte was changed, added or lost. */
+export async function* decodeBackup(
+  settings: Settings,
+  path: string,
+): AsyncGenerator<Entry[]> {
+  const damaged = new UnreadableBackup(
+    `${path} is damaged or incomplete. Use another backup.`,
+  );
+  const file = await open(path);
+  try {
+    const key = keyFromHeader(
+      settings,
+      path,
+      await readBytes(file, HEADER_BYTES),
+    );
+    const { size } = await file.stat();
+    for (let frame = 0, closed = false; !closed; frame++) {
+      const length = await readBytes(file, 4);
+      if (length.length < 4 || length.readUInt32BE() > size) throw damaged;
+      const packed = unseal(
+        key,
+        String(frame),
+        await readBytes(file, length.readUInt32BE()),
+      );
+      if (!packed) throw damaged;
+      const lines = (
+        await promisify(gunzip)(packed, { chunkSize: 2 * FRAME_CHARACTERS })
+      )
+        .toString()
+        .split('\n');
+      const entries = lines.slice(0, -1).map((line): Entry => JSON.parse(line));
+      closed = entries.some(entry => 'lostPhotos' in entry);
+      yield entries;
+    }
+    if ((await readBytes(file, 1)).length) throw damaged;
+  } finally {
+    await file.close();
+  }
+}

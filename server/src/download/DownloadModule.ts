@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { DownloadController } from './DownloadController.ts';
+
+@Module({ controllers: [DownloadController] })
+export class DownloadModule {}
