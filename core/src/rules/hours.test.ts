@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { billableHours, formatDuration, minutesWorked } from './hours.ts';
+import { addMinutes } from './zones.ts';
+
+const at = minute => addMinutes('2027-03-08T00:00:00Z', minute);
+
+test('time worked is the minutes from Start to Complete that no break covers', () => {
+  const pause = fc.tuple(
+    fc.integer({ min: -60, max: 400 }),
+    fc.option(fc.integer({ min: 1, max: 120 })),
+  );
+  fc.assert(
+    fc.property(
+      fc.nat(360),
+      fc.array(pause, { maxLength: 5 }),
+      (length, pauses) => {
+        const worked = Array.from({ length }, (_, minute) => minute).filter(
+          minute =>
+            !pauses.some(
+              ([start, lasts]) =>
+                minute >= start && minute < start + (lasts ?? Infinity),
+            ),
+        );
+        const breaks = pauses.map(([start, lasts]) => ({
+          start: at(start),
+          end: lasts && at(start + lasts),
+        }));
+        expect(
+          minutesWorked(
+            { startedAt: at(0), completedAt: at(length) },
+            breaks,
+            at(999),
+          ),
+        ).toBe(worked.length);
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test('a job under way counts up to now, and one not started counts nothing', () => {
+  expect(
+    minutesWorked({ startedAt: at(0), completedAt: null }, [], at(75)),
+  ).toBe(75);
+  expect(
+    minutesWorked({ startedAt: null, completedAt: null }, [], at(75)),
+  ).toBe(0);
+});
+
+test.each([
+  [310, 0, 15, '5.25'],
+  [300, 0, 15, '5'],
+  [301, 0, 30, '5.5'],
+  [40, 120, 15, '2'],
+  [310, 0, 1, '5.167'],
+])(
+  '%i minutes, with a minimum of %i in steps of %i, bill as %s hours',
+  (minutes, minimumMinutes, roundingMinutes, hours) => {
+    expect(billableHours(minutes, { minimumMinutes, roundingMinutes })).toBe(
+      hours,
+    );
+  },
+);
+
+test('durations leave out what is zero', () => {
+  expect([0, 45, 120, 310].map(formatDuration)).toEqual([
+    '0 min',
+    '45 min',
+    '2 h',
+    '5 h 10 min',
+  ]);
+});
