@@ -48,8 +48,8 @@ export function BrowserGate({
   const asked = claim !== firstClaim;
   return (
     <Doorway
-      title="Vanbook is open in another tab"
-      line="It runs in one tab at a time. Save anything that you’re typing there before you move it here."
+      title="Open in another tab"
+      line="Vanbook runs in one tab at a time. Save anything that you’re typing there first."
     >
       <Button
         large

@@ -46,7 +46,7 @@ test('a second tab takes over, and hands back, with the data whole', async () =>
   ] as const) {
     await taking.getByRole('button', { name: 'Use it here' }).click();
     await taking.getByText('Owner at Ibis Vans').waitFor();
-    await giving.getByText('Vanbook is open in another tab').waitFor();
+    await giving.getByText('Open in another tab').waitFor();
   }
   expect(app.errors).toEqual([]);
   await app.close();

@@ -28,6 +28,7 @@ test('a newcomer creates a business, with guesses from where they are', async ()
   await app.field('Tax rate').fill('12,5');
   await app.button('Create business').click();
   await app.text('cannot be empty').waitFor();
+  expect(await app.text('Check the marked field').count()).toBe(0);
   expect(await app.accessFaults()).toEqual([]);
   await app.field('Your name').fill('Hana Parata');
   await app.page.keyboard.press('Enter');
@@ -111,9 +112,9 @@ test('on plain HTTP away from localhost, it explains that HTTPS is needed', asyn
   await app.close();
 });
 
-test('with no mail set up, it says that the code is in the terminal', async () => {
+test('with no mail set up, the code is in the terminal; with no zone to go by, nothing is guessed', async () => {
   await rig.server.restart({ SMTP_URL: undefined });
-  const app = await rig.visit();
+  const app = await rig.visit({ timezone: 'UTC' });
   await app.field('Email').fill(anEmail('trying'));
   await app.button('Email me a code').click();
   await app.text('Your code is in the server’s terminal').waitFor();
@@ -121,7 +122,12 @@ test('with no mail set up, it says that the code is in the terminal', async () =
     .findLast(line => /code/.test(line))!
     .match(/\b\d{6}\b/)!;
   await app.field('Six-digit code').fill(code);
-  await app.text('Create your business').waitFor();
+  await app.field('Business name').fill('Nowhere Vans');
+  await app.field('Your name').fill('Noor');
+  await app.field('Tax rate').fill('0');
+  await app.page.keyboard.press('Enter');
+  await app.text('Choose a country').waitFor();
+  await app.text('Check the marked field above.').waitFor();
   expect(app.errors).toEqual([]);
   await app.close();
 });

@@ -42,9 +42,7 @@ const ZONES = zoneNames()
   .map(zone => ({
     value: zone,
     label: zone.replace(/^.*\//, '').replace(/_/g, ' '),
-    detail: [getCountryForTimezone(zone)?.name, zone]
-      .filter(Boolean)
-      .join(' · '),
+    detail: getCountryForTimezone(zone)?.name ?? zone,
     // Names such as "US/Pacific" and "GB" are old spellings of a city's zone.
     country: /^(A|Europe|Indian|Pacific)\w*\/.*[a-z]/.test(zone)
       ? countryOf(zone)

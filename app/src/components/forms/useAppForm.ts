@@ -7,6 +7,7 @@ import {
   set,
   useForm,
   type DefaultValues,
+  type FieldError,
   type FieldErrors,
   type FieldValues,
   type Path,
@@ -86,7 +87,7 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
     defaultValues: defaults as DefaultValues<In>,
     resolver: resolverFor(schema, shownFields),
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, errors } = form.formState;
   useFormDraft(form, draft);
 
   function changedIn(values: Out): Partial<Out> {
@@ -131,13 +132,21 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
     }
   }
 
+  // A text field at fault takes the focus and so scrolls into view. A picker cannot, and may be out of sight.
+  const faults = [...shownFields.keys()].flatMap(
+    name => (get(errors, name) as FieldError | undefined) ?? [],
+  );
+  const mayBeUnseen =
+    faults.length > 0 && !faults.some(fault => fault.ref?.focus);
+
   // Added to the library's own object, which keeps its identity between renders.
   return Object.assign(form, {
     submit: () => submitWith(onSubmit),
     submitWith,
     busy: isSubmitting,
     dirty: isDirty,
-    failure,
+    failure:
+      failure ?? (mayBeUnseen ? 'Check the marked field above.' : undefined),
     isSaving: () => saving.current,
     shownFields,
   });

@@ -11,6 +11,7 @@ import { DARK, LIGHT } from '../../theme/palettes';
 import { CurrentTheme } from '../../theme/useTheme';
 import { ConfirmHost } from './Confirm';
 import { Icon, type IconName } from './Icon';
+import { useOpenOverlays } from './openOverlays';
 import { ToastHost } from './Toasts';
 
 const PAPER_SETTINGS: ProviderProps['settings'] = {
@@ -29,6 +30,7 @@ export function KitProvider({
   const theme =
     (appearance === 'system' ? system : appearance) === 'dark' ? DARK : LIGHT;
   const paper = useMemo(() => paperTheme(theme), [theme]);
+  const covered = useOpenOverlays(open => open.length > 0);
   useEffect(() => void restoreAppearance(), []);
 
   if (!appearance) return null;
@@ -37,7 +39,11 @@ export function KitProvider({
       <CurrentTheme value={theme}>
         <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
           <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-          <View style={[styles.fill, { backgroundColor: theme.colours.page }]}>
+          <View
+            importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+            collapsable={false}
+            style={[styles.fill, { backgroundColor: theme.colours.page }]}
+          >
             {children}
           </View>
           <ConfirmHost />

@@ -17,6 +17,7 @@ import {
   View,
 } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useOverlayCovered } from './openOverlays';
 
 export interface OverlayProps {
   label: string;
@@ -35,6 +36,7 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const covered = useOverlayCovered();
   const close = useEffectEvent(onClose);
 
   // Subscribes once, so that Back reaches the overlay that opened last.
@@ -54,6 +56,7 @@ export function Overlay({
           <KeyboardAvoidingView
             role="dialog"
             aria-modal
+            aria-hidden={covered}
             aria-label={label}
             onAccessibilityEscape={onClose}
             behavior="padding"

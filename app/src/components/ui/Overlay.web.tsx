@@ -1,10 +1,8 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { Modal } from 'react-native';
-import { create } from 'zustand';
+import { useOverlayCovered } from './openOverlays';
 import type { OverlayProps } from './Overlay';
-
-const useOpenOverlays = create<string[]>(() => []);
 
 /** The browser's modal keeps the focus inside, gives it back afterwards, and closes on Escape. */
 export function Overlay({
@@ -12,16 +10,7 @@ export function Overlay({
   onClose,
   children,
 }: OverlayProps): ReactElement {
-  const id = useId();
-  const covered = useOpenOverlays(open => open.slice(0, -1).includes(id));
-  useEffect(() => {
-    useOpenOverlays.setState(open => [...open, id], true);
-    return () =>
-      useOpenOverlays.setState(
-        open => open.filter(other => other !== id),
-        true,
-      );
-  }, [id]);
+  const covered = useOverlayCovered();
   return (
     <Modal
       transparent

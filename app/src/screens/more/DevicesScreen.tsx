@@ -5,8 +5,9 @@ import {
   askToConfirm,
   Badge,
   Button,
-  ErrorState,
+  EmptyState,
   MenuRow,
+  messageOf,
   Page,
   Section,
   Skeleton,
@@ -44,7 +45,13 @@ export function DevicesScreen(): ReactElement {
     return (
       <Page>
         {error ? (
-          <ErrorState error={error} onRetry={reload} />
+          <EmptyState
+            icon="cloud-offline-outline"
+            tone="warning"
+            title="This list needs a connection"
+            message={messageOf(error)}
+            action={{ label: 'Try again', onPress: reload }}
+          />
         ) : (
           <Skeleton cards={2} />
         )}
