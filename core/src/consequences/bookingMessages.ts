@@ -23,9 +23,11 @@ export async function planReminder(context: Context, job: Job): Promise<void> {
   const schedule = await scheduleOf(context, job, 'reminder');
   if (!isAhead(job, now)) return cancel(context, schedule);
   const timing = reminderTiming(business, job.start, now);
-  const sameTime = schedule.tried.filter(one => one.sendAt === timing.sendAt);
-  // After a reminder for another time, the customer needs one for this time again.
-  if (sameTime.length && sameTime.length === schedule.tried.length)
+  if (timing.dueAt >= job.start) return cancel(context, schedule);
+  const [last] = [...schedule.tried].sort((a, b) =>
+    (a.sentAt ?? a.sendAt) < (b.sentAt ?? b.sendAt) ? 1 : -1,
+  );
+  if (last?.sendAt === timing.sendAt)
     return records.remove('messages', schedule.waiting);
   records.remove('messages', stillQueued(schedule.tried));
   await arrange(context, schedule, timing);

@@ -87,7 +87,9 @@ export async function applyMessageSettings(
     if (retimed && profile?.before?.[setting] === null) switchedOn.add(kind);
     if (!retimed && !switchedOn.has(kind)) continue;
     const ids = [
-      ...(await upcoming(context, kind)).flatMap(({ jobId }) => jobId ?? []),
+      ...(await upcoming(context, kind)).flatMap(
+        ({ jobId, attempts }) => (!attempts && jobId) || [],
+      ),
       ...(switchedOn.has(kind) && candidates ? await candidates(context) : []),
     ];
     // One read here saves one for each job.

@@ -9,12 +9,7 @@ import { refuse } from '../engine/Refusal.ts';
 import { enquirySchema } from '../records/enquiries.ts';
 import * as field from '../records/fields.ts';
 import { formatAddress } from '../rules/contacts.ts';
-import {
-  enquiryNote,
-  NO_WAY_TO_REPLY,
-  senderOf,
-  shorten,
-} from '../rules/enquiries.ts';
+import { enquiryNote, senderOf, shorten } from '../rules/enquiries.ts';
 import { LIMITS } from '../rules/limits.ts';
 import { findCustomer } from '../rules/matching.ts';
 import { readDay } from '../rules/typedDays.ts';
@@ -26,6 +21,10 @@ import { addMessage } from './steps/messageSteps.ts';
 
 const USUAL_START = '09:00';
 const TITLE_LENGTH = 100;
+const NO_WAY_TO_REPLY = {
+  web: 'Give an email address or a phone number, so that we can reply.',
+  email: 'This email has no sender to reply to, and gives no phone number.',
+};
 const UNTITLED = { web: 'Website enquiry', email: 'Email enquiry' };
 
 function startOf({ business, now }: Context, typed: string): string | null {
@@ -74,7 +73,7 @@ export const receiveEnquiry = defineOperation({
     const { records, business } = context;
     const sender = senderOf(enquiry);
     if (!sender.email && !sender.phone)
-      throw refuse('no_contact', NO_WAY_TO_REPLY, 'email');
+      throw refuse('no_contact', NO_WAY_TO_REPLY[source], 'email');
     if (await records.get('jobs', id)) return;
 
     const known = await findCustomer(records, sender, business.country);
@@ -125,6 +124,8 @@ export const receiveEmail = defineOperation({
     const { records, now } = context;
     if (await records.get('messages', id)) return;
     const earlier = await records.find('messages', 'id', thread);
+    // An answer to an invitation or a crew notice concerns no customer.
+    if (earlier.some(message => message.memberId)) return;
     const answered = thread
       .map(one => earlier.find(message => message.id === one)?.jobId)
       .find(Boolean);

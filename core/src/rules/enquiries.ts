@@ -4,9 +4,6 @@ import * as field from '../records/fields.ts';
 import { LIMITS } from './limits.ts';
 import { contactKeys } from './matching.ts';
 
-export const NO_WAY_TO_REPLY =
-  'Give an email address or a phone number, so that we can reply.';
-
 export const shorten = (text: string, length: number): string =>
   text.length > length
     ? `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…`

@@ -18,6 +18,9 @@ export interface Letter {
 
 /** Far more than is kept, and little enough that searching it takes no time. */
 const MOST_TEXT = 100_000;
+const MOST_HTML = 2_000_000;
+/** The parser's time grows with the square of the nesting. */
+const MOST_TAGS = 10_000;
 
 const htmlToText = compile({
   wordwrap: false,
@@ -59,7 +62,10 @@ export const letterOf = ({
   html = '',
 }: Email): Letter => ({
   sender: firstOf([...replyTo, from]),
-  text: (text?.trim() || htmlToText(html.slice(0, MOST_TEXT * 10)))
+  text: (
+    text?.trim() ||
+    htmlToText(html.split('<', MOST_TAGS).join('<').slice(0, MOST_HTML))
+  )
     .slice(0, MOST_TEXT)
     .replace(/\r\n/g, '\n'),
 });
@@ -70,12 +76,12 @@ function forwardedInline(text: string): Letter | undefined {
     .replace(/^> ?/gm, '')
     .replace(/^\*([\w-]+:) ?\*/gm, '$1');
   const block =
-    /^(?:From|Von|De|Van|Da) ?:(.*@.*)\n((?:[\p{L} -]{1,15}:.*(?:\n|$))+)/imu.exec(
+    /^(?:From|Von|De|Van|Da) ?:([^@\n]{0,300}@.{0,300})\n((?:[\p{L} -]{1,15}:.*(?:\n|$))+)/imu.exec(
       unquoted,
     );
   if (!block) return undefined;
   const [whole, from = '', headers = ''] = block;
-  const written = /^Reply-To:(.*)/im.exec(headers)?.[1] ?? from;
+  const written = /^Reply-To:(.{0,600})/im.exec(headers)?.[1] ?? from;
   return {
     // Outlook writes "Name [mailto:a@b]" or "Name <a@b<mailto:a@b>>".
     sender: firstOf(

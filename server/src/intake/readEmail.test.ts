@@ -126,3 +126,11 @@ test.each(['Auto-Submitted: no', 'Subject: Out of office furniture to move'])(
     expect(await read([header, 'From: kim@example.org'])).toBeDefined();
   },
 );
+
+test('an email with endless nesting is read as far as it is sensible', async () => {
+  const enquiry = await read(
+    ['From: kim@example.org', 'Content-Type: text/html'],
+    `One piano.${'<div>'.repeat(500_000)}`,
+  );
+  expect(enquiry?.message).toContain('One piano.');
+});

@@ -19,7 +19,8 @@ import { isAutomaticAnswer, isBulk } from './robots.ts';
 export const MOST_EMAIL_BYTES = 40 * 1024 * 1024;
 
 const NOBODY_READS =
-  /^(.*(no|do-?_?not)[-_.]?reply.*|wordpress|www-data|(web)?forms?|website)@/i;
+  /^(.{0,40}(no|do[-_.]?not)[-_.]?reply.{0,40}|wordpress|www-data|(web)?forms?|website)@/i;
+const FORM_LINES = 300;
 const THREAD_LENGTH = 50;
 /** Leaves room for the rest of the enquiry's note. */
 const MESSAGE_LENGTH = LIMITS.textLength - 2000;
@@ -36,8 +37,8 @@ const loggedId = (messageId: string): string =>
 function labelledFields(text: string): Partial<Enquiry> {
   const fields: Partial<Enquiry> = {};
   const lines = text
-    .split('\n')
-    .map(line => line.trim())
+    .split('\n', FORM_LINES)
+    .map(line => line.trim().slice(0, LIMITS.nameLength))
     .filter(line => line && !line.startsWith('>'));
   for (const [index, line] of lines.entries()) {
     const [label = '', rest = ''] = line.split(/[:\t][*\s]*(.*)/);
@@ -45,13 +46,7 @@ function labelledFields(text: string): Partial<Enquiry> {
     const name = fieldCalled(label);
     const value = rest || (/[:\t]/.test(next) || fieldCalled(next) ? '' : next);
     // Here begin the headers of an earlier email.
-    if (
-      name === 'from' &&
-      value.includes('@') &&
-      fields.email === undefined &&
-      index > 0
-    )
-      break;
+    if (name === 'from' && value.includes('@') && index > 0) break;
     if (!name || !value || (name !== 'email' && value.includes('@'))) continue;
     if (name === 'name' && fields.name && /last|sur/i.test(label))
       fields.name += ` ${value}`;

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { Message } from '@vanbook/core/records/messages';
 import {
   factsOf,
@@ -18,6 +19,8 @@ import { Undelivered } from './Undelivered.ts';
 
 function asUndelivered(error: unknown): Undelivered {
   if (error instanceof Undelivered) return error;
+  if (error instanceof Refusal)
+    return new Undelivered('permanent', error.message);
   logFailure('Preparing a message', error);
   return new Undelivered(
     'passing',

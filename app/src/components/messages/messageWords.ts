@@ -72,9 +72,8 @@ export function timeOf(
   return `${near ?? formatDay(day, pattern)}, ${clockOf(instant, zone)}`;
 }
 
-/** Its words on one line, without a greeting that stands alone. */
-export const gistOf = ({ body }: Message): string =>
-  body
-    .slice(0, 400)
-    .replace(/^.*,\n\n/, '')
-    .replace(/\s+/g, ' ');
+/** Its first paragraph after any greeting, on one line. */
+export function gistOf({ body }: Message): string {
+  const [first = '', second = first] = body.slice(0, 400).split('\n\n');
+  return (first.endsWith(',') ? second : first).replace(/\s+/g, ' ');
+}

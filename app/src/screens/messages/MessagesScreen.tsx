@@ -127,30 +127,32 @@ export function MessagesScreen({
         </>
       }
       toolbar={
-        <>
-          <ChipRow>
-            {FILTERS.map(({ value, label }) => (
-              <Chip
-                exclusive
-                key={value}
-                label={label}
-                count={counts?.[value] || undefined}
-                selected={value === filter.value}
-                onPress={() => {
-                  setLimit(PAGE_SIZE);
-                  navigation.setParams({ status: value });
-                }}
-              />
-            ))}
-          </ChipRow>
-          {filter.value === 'failed' && !!counts?.failed && <SetUpWarning />}
-        </>
+        <ChipRow>
+          {FILTERS.map(({ value, label }) => (
+            <Chip
+              exclusive
+              key={value}
+              label={label}
+              count={counts?.[value] || undefined}
+              selected={value === filter.value}
+              onPress={() => {
+                setLimit(PAGE_SIZE);
+                navigation.setParams({ status: value });
+              }}
+            />
+          ))}
+        </ChipRow>
       }
     >
       <PagedList
         key={filter.value}
         items={page?.entries}
         keyOf={({ lead }) => lead.groupId}
+        header={
+          filter.value === 'failed' && counts?.failed ? (
+            <SetUpWarning />
+          ) : undefined
+        }
         onRefresh={syncNow}
         onEndReached={() => page?.more && setLimit(limit + PAGE_SIZE)}
         empty={

@@ -3,7 +3,7 @@ import { PLACEHOLDERS } from '@vanbook/core/rules/templates';
 import { useRef, type ReactElement } from 'react';
 import { MultilineField } from '../../components/forms';
 import { CHANNEL_WORDS } from '../../components/messages/messageWords';
-import { Chip, Row, Stack, Text } from '../../components/ui';
+import { Chip, ChipRow, Stack, Text } from '../../components/ui';
 import type { TemplateForm } from './templateForm';
 
 export function WordingEditor({
@@ -39,9 +39,9 @@ export function WordingEditor({
         }}
       />
       <Text variant="small" colour="muted">
-        Add a detail that is filled in for each customer:
+        These are filled in for each customer:
       </Text>
-      <Row wrap>
+      <ChipRow>
         {PLACEHOLDERS.map(word => `{${word}}`).map(placeholder => (
           <Chip
             key={placeholder}
@@ -49,7 +49,7 @@ export function WordingEditor({
             onPress={() => insert(placeholder)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Stack>
   );
 }

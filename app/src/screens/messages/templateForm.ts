@@ -19,7 +19,7 @@ const wordingSchema = z.object({
   enabled: z.boolean(),
   body: templateSchema.shape.body.superRefine((body, check) => {
     const problem = placeholderProblem(body);
-    if (problem) check.addIssue(problem);
+    if (problem) check.addIssue({ code: 'custom', message: problem });
   }),
 });
 
