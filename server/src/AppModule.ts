@@ -12,6 +12,7 @@ import { MailModule } from './mail/MailModule.ts';
 import { MessagingModule } from './messaging/MessagingModule.ts';
 import { PhotosModule } from './photos/PhotosModule.ts';
 import { StatusModule } from './status/StatusModule.ts';
+import { OpenApiModule } from './openApi/OpenApiModule.ts';
 import { SyncModule } from './sync/SyncModule.ts';
 import { CalendarFeedModule } from './calendarFeed/CalendarFeedModule.ts';
 import { CustomerPagesModule } from './customerPages/CustomerPagesModule.ts';
@@ -33,6 +34,7 @@ import { CustomerPagesModule } from './customerPages/CustomerPagesModule.ts';
     CalendarFeedModule,
     MessagingModule,
     IntakeModule,
+    OpenApiModule,
     ImportsModule,
   ],
 })

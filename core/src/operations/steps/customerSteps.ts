@@ -44,16 +44,14 @@ export const distinctTags = (tags: readonly string[]): string[] =>
   );
 
 /** Adds another record's details without losing either: blanks are filled, and what differs joins the notes. */
-export function absorbDetails(
-  context: Context,
-  kept: Customer,
+export function combineDetails(
+  kept: Required<CustomerDetails> & Pick<Customer, 'phoneKey'>,
   other: CustomerDetails,
-): Customer {
-  const { name, phone, email, notes = '', tags = [] } = other;
+  country: string,
+): Pick<Customer, 'phone' | 'email' | 'tags' | 'notes'> {
+  const { name, phone = '', email = '', notes = '', tags = [] } = other;
   const otherPhone =
-    phone &&
-    kept.phone &&
-    phoneKey(phone, context.business.country) !== kept.phoneKey;
+    phone && kept.phone && phoneKey(phone, country) !== kept.phoneKey;
   const keptLines = kept.notes.split('\n');
   const additions = [
     name && name !== kept.name ? `Also known as: ${name}` : '',
@@ -61,11 +59,20 @@ export function absorbDetails(
     email && kept.email && email !== kept.email ? `Other email: ${email}` : '',
     ...notes.split('\n'),
   ].filter(line => line && !keptLines.includes(line));
-  return changeCustomer(context, kept, {
+  return {
     phone: kept.phone || phone,
     email: kept.email || email,
-    tags: [...kept.tags, ...tags],
+    tags: distinctTags([...kept.tags, ...tags]),
     notes: [kept.notes, ...additions].join('\n').trim(),
+  };
+}
+
+export const absorbDetails = (
+  context: Context,
+  kept: Customer,
+  other: CustomerDetails,
+): Customer =>
+  changeCustomer(context, kept, {
+    ...combineDetails(kept, other, context.business.country),
     archived: kept.archived && other.archived,
   });
-}

@@ -1,0 +1,126 @@
+import { Refusal, refuse } from '@vanbook/core/engine/Refusal';
+import type { Failure } from '@vanbook/core/engine/runOperation';
+import {
+  hasNames,
+  IMPORT_LIMITS,
+  NO_NAME_COLUMN,
+  type ImportAnswer,
+  type ImportChoices,
+  type ImportColumn,
+} from '@vanbook/core/protocol/imports';
+import {
+  best,
+  findHeadings,
+  recogniseColumns,
+  TOP_ROWS,
+  type SheetRow,
+} from './layout.ts';
+import { customerReader, type CustomerRow } from './readCustomer.ts';
+import { likeness, readSheets, tooLarge } from './readSheets.ts';
+
+export interface FileToRead extends ImportChoices {
+  bytes: Uint8Array;
+  country: string;
+}
+
+export type NumberedRow = CustomerRow & { row: number };
+
+interface ReadRows extends Pick<ImportAnswer, 'problems'> {
+  /** Each is the JSON of some `NumberedRow`s, so that the main thread need not unpack them all at once. */
+  chunks: string[];
+  skipped: number;
+}
+
+export type ReadFile = ReadRows &
+  Pick<ImportAnswer, 'sheets' | 'sheet' | 'columns'>;
+
+const ROWS_PER_CHUNK = 200;
+
+function readRows(
+  rows: readonly SheetRow[],
+  columns: readonly ImportColumn[],
+  country: string,
+): ReadRows {
+  const readCustomer = customerReader(columns, country);
+  const read: ReadRows = { chunks: [], problems: [], skipped: 0 };
+  const chunk: NumberedRow[] = [];
+  for (const { row, cells } of rows) {
+    try {
+      if (cells.slice(columns.length).some(cell => cell.trim())) {
+        throw refuse(
+          'too_many_cells',
+          'It has more cells than there are columns. Put quotation marks round any text that holds a comma.',
+        );
+      }
+      const { customer, problems } = readCustomer(cells);
+      for (const message of problems) read.problems.push({ row, message });
+      if (chunk.push({ ...customer, row }) === ROWS_PER_CHUNK)
+        read.chunks.push(JSON.stringify(chunk.splice(0)));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      read.skipped++;
+      read.problems.push({ row, message: `Left out. ${error.message}` });
+    }
+  }
+  if (chunk.length) read.chunks.push(JSON.stringify(chunk));
+  return read;
+}
+
+async function readFile(file: FileToRead): Promise<ReadFile> {
+  const sheets = await readSheets(file.bytes);
+  const sheet = file.sheet
+    ? sheets.find(({ name }) => name === file.sheet)
+    : best(sheets, ({ rows }) => likeness(rows));
+  if (!sheet) {
+    throw refuse(
+      'empty_file',
+      sheets.length ? 'The file has no such sheet.' : 'This file is empty.',
+    );
+  }
+  const headings = findHeadings(sheet.rows);
+  const below = sheet.rows.filter(({ row }) => row > (headings?.row ?? 0));
+  const width =
+    headings?.cells.length ??
+    Math.max(...below.slice(0, TOP_ROWS).map(({ cells }) => cells.length));
+  if (below.length > IMPORT_LIMITS.rows || width > IMPORT_LIMITS.columns)
+    throw tooLarge();
+  // Lists that were pasted together repeat their headings.
+  const rows = below.filter(
+    ({ cells }) => !headings?.cells.every((cell, at) => cell === cells[at]),
+  );
+  if (!rows.length) {
+    throw refuse('empty_file', 'This file has no rows under its headings.');
+  }
+
+  const columns = recogniseColumns(
+    headings?.cells ?? Array<string>(width).fill(''),
+    rows,
+    file.country,
+  ).map((column, at) =>
+    file.columns ? { ...column, use: file.columns[at] ?? 'skip' } : column,
+  );
+  return {
+    sheets: sheets.map(({ name }) => name).filter(Boolean),
+    sheet: sheet.name,
+    columns,
+    ...(hasNames(columns)
+      ? readRows(rows, columns, file.country)
+      : {
+          chunks: [],
+          skipped: rows.length,
+          problems: [{ row: headings?.row ?? 1, message: NO_NAME_COLUMN }],
+        }),
+  };
+}
+
+/** A refusal comes back as data, since an error loses its class between threads. */
+export async function readCustomerFile(
+  file: FileToRead,
+): Promise<ReadFile | Failure> {
+  try {
+    return await readFile(file);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { status: error.status, body: error.body };
+  }
+}

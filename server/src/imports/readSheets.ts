@@ -1,0 +1,130 @@
+import { Refusal, refuse } from '@vanbook/core/engine/Refusal';
+import { IMPORT_LIMITS } from '@vanbook/core/protocol/imports';
+import { sum } from '@vanbook/core/rules/money';
+import { detect } from 'chardet';
+import { CsvError, parse } from 'csv-parse/sync';
+import { unzipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import readWorkbook from 'read-excel-file/universal';
+import {
+  best,
+  filledIn,
+  headingScore,
+  TOP_ROWS,
+  type SheetRow,
+} from './layout.ts';
+
+export interface Sheet {
+  /** Empty for a CSV file. */
+  name: string;
+  rows: SheetRow[];
+}
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const ZIP_SIGNATURE = '504b0304';
+const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
+const MOST_UNZIPPED_BYTES = 250e6;
+
+export const tooLarge = (): Refusal =>
+  new Refusal(413, {
+    code: 'too_big',
+    message: `A file can hold up to ${IMPORT_LIMITS.rows.toLocaleString('en')} rows and ${IMPORT_LIMITS.columns} columns. Split this one, and import each part.`,
+  });
+
+const unreadable = (
+  message = 'This is not a CSV or Excel (.xlsx) file, or it is damaged. Open it in your spreadsheet and save it as one of those.',
+): Refusal => refuse('unreadable_file', message);
+
+/** How well the best of its top rows would do as headings. */
+export const likeness = (rows: readonly SheetRow[]): number =>
+  Math.max(0, ...rows.slice(0, TOP_ROWS).map(headingScore));
+
+function parseRows(
+  text: string,
+  delimiter: string,
+  most: number,
+): { rows: SheetRow[]; brokenRow?: number } {
+  const rows: SheetRow[] = [];
+  let records = 0;
+  try {
+    parse(text, {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+      to: most,
+      on_record(cells, { empty_lines }) {
+        const row = { row: ++records + empty_lines, cells };
+        return filledIn(row) && rows.push(row) ? cells : null;
+      },
+    });
+    return { rows };
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    return { rows, brokenRow: records + Number(error.empty_lines) + 1 };
+  }
+}
+
+function readCsv(bytes: Buffer): Sheet {
+  const text = iconv.decode(bytes, detect(bytes) ?? '');
+  if (/^\s*(%PDF|BEGIN:VCARD|<[?!a-z]|[[{]\s*["{])|\0\0[^\0\s,;"]/i.test(text))
+    throw unreadable();
+  // The separator is the one that reveals known headings or, with none, splits the most rows.
+  const separator = best(SEPARATORS, candidate => {
+    const { rows } = parseRows(text.slice(0, 100_000), candidate, TOP_ROWS);
+    const cells = sum(rows.map(row => Math.min(row.cells.length, 10)));
+    return likeness(rows) * 1000 + cells;
+  });
+  const { rows, brokenRow } = parseRows(
+    text,
+    separator as string,
+    IMPORT_LIMITS.rows + TOP_ROWS + 1,
+  );
+  if (brokenRow) {
+    throw unreadable(
+      `Row ${brokenRow} opens a quotation mark (") that is never closed. Remove or close it, and try again.`,
+    );
+  }
+  return { name: '', rows };
+}
+
+const textOf = (cell: unknown): string =>
+  cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
+
+async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
+  let unzipped = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      unzipped += originalSize;
+      return false;
+    },
+  });
+  if (unzipped > MOST_UNZIPPED_BYTES) throw tooLarge();
+  const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data
+      .map((cells, index) => ({ row: index + 1, cells: cells.map(textOf) }))
+      .filter(filledIn),
+  }));
+}
+
+/** The sheets of a CSV or xlsx file that have anything on them. */
+export async function readSheets(file: Uint8Array): Promise<Sheet[]> {
+  const bytes = Buffer.from(file.buffer, file.byteOffset, file.length);
+  const signature = bytes.toString('hex', 0, 4);
+  if (signature === OLD_OFFICE_SIGNATURE) {
+    throw unreadable(
+      'This is an old Excel (.xls) file, or has a password. Save it as .xlsx or CSV, with no password.',
+    );
+  }
+  try {
+    const sheets =
+      signature === ZIP_SIGNATURE ? await readXlsx(bytes) : [readCsv(bytes)];
+    return sheets.filter(sheet => sheet.rows.length);
+  } catch (error) {
+    throw error instanceof Refusal ? error : unreadable();
+  }
+}
