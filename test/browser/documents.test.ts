@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { anEmail, type Client } from '../support/api.ts';
+import { anEmail, ok, type Client } from '../support/api.ts';
 import { addJob } from '../support/apiBuilders.ts';
 import {
   startBrowserRig,
   type BrowserRig,
   type Visitor,
 } from '../support/browser.ts';
-import { pdfText } from '../support/poppler.ts';
+import { pdfImageCount, pdfText } from '../support/poppler.ts';
 
 let rig: BrowserRig;
 let owner: Client;
@@ -52,12 +53,10 @@ test('a quote is previewed and downloaded despite a corrupt logo, and follows th
   expect(await app.accessFaults()).toEqual([]);
 
   const { text } = await rig.server.mail.next(email, /quote/i);
-  const customer = await app.context
-    .browser()!
-    .newPage({
-      javaScriptEnabled: false,
-      viewport: { width: 360, height: 720 },
-    });
+  const customer = await app.context.browser()!.newPage({
+    javaScriptEnabled: false,
+    viewport: { width: 360, height: 720 },
+  });
   await customer.goto(/http\S+\/view\/quote\/[\w-]+/.exec(text!)![0]);
   await customer.getByLabel('Your full name').fill('Fang Wang');
   await customer.getByRole('button', { name: 'Accept quote' }).click();
@@ -75,11 +74,25 @@ test('crew get their job sheet, no quote, and a calendar link that they can turn
     stage: 'completed',
     crew: [crew],
   });
-  await crew.create('note.add', {
+  const noteId = await crew.create('note.add', {
     jobId,
     body: 'Scratched lid',
     damage: 'new',
   });
+  const jpeg = await sharp({
+    create: { width: 80, height: 60, channels: 3, background: 'tan' },
+  })
+    .jpeg()
+    .toBuffer();
+  const form = new FormData();
+  for (const [name, value] of Object.entries({
+    id: randomUUID(),
+    jobId,
+    noteId,
+  }))
+    form.append(name, value);
+  form.append('file', new Blob([new Uint8Array(jpeg)], { type: 'image/jpeg' }));
+  ok(await owner.post('/photos', form));
   await crew.must('job.signOff', {
     id: randomUUID(),
     jobId,
@@ -91,6 +104,7 @@ test('crew get their job sheet, no quote, and a calendar link that they can turn
   const { pdf } = await download(app);
   expect(pdfText(pdf)).toContain('Scratched lid');
   expect(pdfText(pdf)).not.toContain('$');
+  expect(pdfImageCount(pdf)).toBe(1);
 
   await app.goto(`preview/quote/${quoteId}`);
   await app.text('Nothing to preview').waitFor();

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 const poppler = (program: string, args: string[], input: Uint8Array) =>
-  execFileSync(program, args, { input, encoding: 'utf8', maxBuffer: 1 << 28 });
+  execFileSync(program, args, { input, encoding: 'utf8', maxBuffer: 256e6 });
 
 /** The text as it is laid out, with each run of spaces as one. Pages end in a form feed. */
 export const pdfText = (pdf: Uint8Array) =>

@@ -18,12 +18,13 @@ GlobalWorkerOptions.workerSrc = new URL(
   import.meta.url,
 ).href;
 
-/** Sharp at a desk, and when pinched on a phone. */
-const PAGE_PIXELS = 1500;
+/** Twice what the screen shows, to stay sharp when pinched. Any more and a browser shrinks it badly. */
+const pagePixels = (): number =>
+  Math.min(1600, 2 * window.innerWidth * window.devicePixelRatio);
 
 async function draw(page: PDFPageProxy): Promise<HTMLCanvasElement> {
   const viewport = page.getViewport({
-    scale: PAGE_PIXELS / page.getViewport({ scale: 1 }).width,
+    scale: pagePixels() / page.getViewport({ scale: 1 }).width,
   });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;

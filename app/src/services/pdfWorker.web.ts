@@ -19,6 +19,8 @@ async function loadFont(font: PdfFont): Promise<string> {
     () => undefined,
   );
   if (!response?.ok) {
+    // A name in boxes would spoil a document. A smiley in a note would not.
+    if (font === 'emoji') return 'inter';
     throw new Error(
       'This document needs a font that is not in this browser yet. Try again when you are online.',
     );

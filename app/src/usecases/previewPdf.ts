@@ -1,8 +1,8 @@
 import type { Printable } from '@vanbook/core/documents/printable';
 import { printableOf, type DocumentRequest } from '../projections/documents';
 import { jpegDataUri, makePdf, type MadePdf } from '../services/pdf';
-import { photoUri } from '../services/photoFiles';
 import { read } from './edit';
+import { fetchPhoto } from './fetchPhoto';
 
 export interface Preview {
   printable: Printable;
@@ -11,7 +11,7 @@ export interface Preview {
 
 /** With no signal, a job sheet does without the photos that this device has never shown. */
 async function photoOf(id: string): Promise<string | undefined> {
-  const uri = await photoUri(id).catch(() => null);
+  const uri = await fetchPhoto(id).catch(() => null);
   return uri ? jpegDataUri(uri) : undefined;
 }
 

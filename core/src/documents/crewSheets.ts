@@ -1,4 +1,6 @@
 // Crew print these, so they hold no prices and read only rows that crew have.
+import { validate } from '../engine/validate.ts';
+import * as field from '../records/fields.ts';
 import type { Job } from '../records/jobs.ts';
 import { STAGE_LABELS } from '../records/labels.ts';
 import { bookedOn } from '../rules/availability.ts';
@@ -193,7 +195,7 @@ async function jobsOn(
 
 export async function runSheet(desk: Desk, day: string): Promise<Printable> {
   const { records, business, now } = desk;
-  const jobs = await jobsOn(desk, day);
+  const jobs = await jobsOn(desk, validate(field.day, day));
   const blocks: Block[] = [];
   for (const [at, job] of jobs.entries()) {
     blocks.push({
