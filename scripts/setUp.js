@@ -35,6 +35,19 @@ function requireNode() {
   }
 }
 
+/** npm would link the global package to its temporary clone, and then delete the clone. */
+function refuseGlobalGitInstall() {
+  if (
+    process.env.npm_config_global === 'true' &&
+    /_cacache.tmp.git-clone/.test(process.cwd())
+  ) {
+    console.error(
+      'npm cannot build a git URL straight into a global install. Run "npm pack URL", then "npm install --global" on the file that it makes.',
+    );
+    process.exit(1);
+  }
+}
+
 function isInstalled() {
   if (!existsSync(INSTALLED)) return false;
   const { packages } = readJson(INSTALLED);
@@ -47,6 +60,7 @@ function isInstalled() {
 // Installing runs `prepare`, which is this script again.
 if (!process.env.VANBOOK_SETTING_UP) {
   requireNode();
+  refuseGlobalGitInstall();
   const installing = !isInstalled();
   if (installing) {
     console.error(
