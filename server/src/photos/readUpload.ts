@@ -13,7 +13,7 @@ const LIMITS = {
 };
 const NO_FILE = 'Attach the photo as a file.';
 
-const uploadSchema = z.object({
+export const uploadSchema = z.object({
   id: field.id,
   jobId: field.id,
   noteId: field.id.optional(),
