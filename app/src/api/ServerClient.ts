@@ -145,11 +145,7 @@ export class ServerClient {
     request: AxiosRequestConfig,
   ): Promise<AxiosResponse<unknown>> {
     const response = await this.http.request(request).catch(() => undefined);
-    if (
-      !response ||
-      String(response.headers['content-type']).includes('text/html')
-    )
-      throw new Unreachable();
+    if (!response?.headers[PROTOCOL_HEADER]) throw new Unreachable();
     // A file may come from a cache, with the date on which it was first sent.
     if (!request.responseType) {
       const offset = Date.parse(response.headers.date) - Date.now();

@@ -5,6 +5,7 @@ import type { RowsByTable } from '../rules/crewScope.ts';
 
 /** Rises when an app and a server can no longer understand each other. The server then answers 426. */
 export const PROTOCOL_VERSION = 1;
+/** The server puts it on every answer too, which tells its answers from a hotspot's or a proxy's. */
 export const PROTOCOL_HEADER = 'x-vanbook-protocol';
 
 /** What the app adds to an operation. Other callers may leave it out. */

@@ -88,6 +88,7 @@ export async function createAdapter(
     reply.header('cache-control', 'no-store');
     // Devices correct their clocks by this.
     reply.header('date', new Date(clock.now()).toUTCString());
+    reply.header(PROTOCOL_HEADER, PROTOCOL_VERSION);
     done(protocolRefusal(request));
   });
   // Nest answers a POST with 201. Here a replay answers as the first call did, so every success is 200.
