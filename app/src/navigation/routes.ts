@@ -23,6 +23,7 @@ export type StackRoutes = {
   NewEnquiry: { customerId?: string; day?: string } | undefined;
   Job: { jobId: string };
   JobEdit: { jobId: string };
+  JobDates: { jobId: string; next?: 'confirm' };
   JobHistory: { jobId: string };
   LostJobs: undefined;
   Photo: { jobId: string; photoId: string };
@@ -56,6 +57,7 @@ export type StackRoutes = {
   Settings: undefined;
   BusinessProfile: undefined;
   Billing: undefined;
+  Accounting: undefined;
   Team: undefined;
   InviteMember: undefined;
   Member: { memberId: string };

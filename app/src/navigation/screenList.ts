@@ -6,12 +6,113 @@ const OFFICE = ['owner', 'office'] as const;
 /** Every screen behind Sign in. Menus list theirs in this order. */
 export const SCREENS: ScreenList = {
   // Jobs
+  Pipeline: {
+    title: 'Pipeline',
+    path: 'pipeline',
+    roles: OFFICE,
+    tabIcon: 'albums',
+    load: async () =>
+      (await import('../screens/pipeline/PipelineScreen')).PipelineScreen,
+  },
+  Enquiries: {
+    title: 'Enquiries',
+    path: 'enquiries',
+    roles: OFFICE,
+    tabIcon: 'file-tray',
+    load: async () =>
+      (await import('../screens/pipeline/EnquiriesScreen')).EnquiriesScreen,
+  },
+  MySchedule: {
+    title: 'My Schedule',
+    path: 'schedule',
+    tabIcon: 'today',
+    menu: { icon: 'today', group: 'Work' },
+    load: async () =>
+      (await import('../screens/schedule/MyScheduleScreen')).MyScheduleScreen,
+  },
+  LostJobs: {
+    title: 'Lost and cancelled',
+    path: 'lost',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/pipeline/LostJobsScreen')).LostJobsScreen,
+  },
+  NewEnquiry: {
+    title: 'New enquiry',
+    path: 'enquiries/new',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/jobForms/NewEnquiryScreen')).NewEnquiryScreen,
+  },
+  Job: {
+    title: 'Job',
+    path: 'jobs/:jobId',
+    load: async () => (await import('../screens/jobs/JobScreen')).JobScreen,
+  },
+  JobEdit: {
+    title: 'Edit job',
+    path: 'jobs/:jobId/edit',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/jobForms/JobEditScreen')).JobEditScreen,
+  },
+  JobDates: {
+    title: 'Date and time',
+    path: 'jobs/:jobId/date',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/jobForms/JobDatesScreen')).JobDatesScreen,
+  },
+  JobHistory: {
+    title: 'History',
+    path: 'jobs/:jobId/history',
+    load: async () =>
+      (await import('../screens/jobs/JobHistoryScreen')).JobHistoryScreen,
+  },
 
   // On site
 
   // Calendar
 
   // Customers
+  Customers: {
+    title: 'Customers',
+    path: 'customers',
+    roles: OFFICE,
+    tabIcon: 'people',
+    load: async () =>
+      (await import('../screens/customers/CustomersScreen')).CustomersScreen,
+  },
+  Customer: {
+    title: 'Customer',
+    path: 'customers/:customerId',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/customers/CustomerScreen')).CustomerScreen,
+  },
+  CustomerEdit: {
+    title: 'Edit customer',
+    path: 'customers/edit/:customerId?',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/customers/CustomerEditScreen'))
+        .CustomerEditScreen,
+  },
+  MergeCustomers: {
+    title: 'Merge customers',
+    path: 'customers/:customerId/merge',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/customers/MergeCustomersScreen'))
+        .MergeCustomersScreen,
+  },
+  ImportCustomers: {
+    title: 'Import customers',
+    path: 'customers/import',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/customers/ImportScreen')).ImportScreen,
+  },
 
   // Quotes and invoices
   Preview: {
@@ -53,8 +154,29 @@ export const SCREENS: ScreenList = {
   },
 
   // Reports
+  Export: {
+    title: 'Export',
+    path: 'export',
+    roles: OWNER,
+    load: async () =>
+      (await import('../screens/export/ExportScreen')).ExportScreen,
+  },
 
   // Settings
+  Accounting: {
+    title: 'Accounting',
+    path: 'settings/accounting',
+    roles: OWNER,
+    load: async () =>
+      (await import('../screens/export/AccountingScreen')).AccountingScreen,
+  },
+  Backups: {
+    title: 'Backups',
+    path: 'settings/backups',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/backups/BackupsScreen')).BackupsScreen,
+  },
 
   // Account
   CalendarFeed: {

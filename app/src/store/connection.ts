@@ -8,6 +8,8 @@ export interface ConnectionState {
   historyProgress?: number;
   /** Of the photo that is being uploaded, by its id. */
   photoProgress: Record<string, number>;
+  /** The jobs with edits or photos that are held up by the connection. */
+  waitingJobIds: string[];
   /** The latest refusal that no screen was waiting for. It is in "Not saved". */
   refused?: { id: string; message: string };
 }
@@ -15,6 +17,7 @@ export interface ConnectionState {
 export const FRESH_CONNECTION: ConnectionState = {
   status: 'online',
   photoProgress: {},
+  waitingJobIds: [],
 };
 
 export const useConnection = create<ConnectionState>(() => FRESH_CONNECTION);

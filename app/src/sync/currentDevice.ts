@@ -3,6 +3,7 @@ import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { Membership } from '@vanbook/core/protocol/auth';
 import { Unreachable, type ServerClient } from '../api/ServerClient';
 import type { LocalDatabase } from '../database/LocalDatabase';
+import { unsentCounts } from '../projections/unsent';
 import type { PhotoUpload } from '../repositories/photoUploads';
 import { readState } from '../repositories/state';
 import { watchConnectivity } from '../services/connectivity';
@@ -17,6 +18,8 @@ import { useSession } from '../store/session';
 import { Device } from './Device';
 import type { NewsListener } from './download';
 import { Replica } from './Replica';
+
+const BADGE_DELAY_MS = 500;
 
 let current: { device: Device; unwatch: (() => void)[] } | undefined;
 const newsListeners = new Set<NewsListener>();
@@ -72,6 +75,24 @@ async function mirrorToStores({ replica }: Device): Promise<void> {
   }));
 }
 
+/** Looks after a moment, so that an edit which goes straight through never flashes a badge. */
+function mirrorWaitingJobs({ replica }: Device): () => void {
+  const look = async (): Promise<void> => {
+    const { jobIds } = await unsentCounts(replica.reader());
+    useConnection.setState({ waitingJobIds: jobIds });
+  };
+  let timer = setTimeout(look, 0);
+  const unwatch = replica.database.onChange(tables => {
+    if (!tables.has('outbox') && !tables.has('photoUploads')) return;
+    clearTimeout(timer);
+    timer = setTimeout(look, BADGE_DELAY_MS);
+  });
+  return () => {
+    clearTimeout(timer);
+    unwatch();
+  };
+}
+
 export async function startDevice(
   database: LocalDatabase,
   client: ServerClient,
@@ -103,6 +124,7 @@ export async function startDevice(
       if (loading || tables.has('businesses') || tables.has('members'))
         void mirrorToStores(device);
     }),
+    mirrorWaitingJobs(device),
     watchForeground(active => active && courier.start()),
     watchConnectivity(client.server, online => {
       const asAssumed = online && hasSignal === undefined;

@@ -1,5 +1,6 @@
 import type { Stage } from '@vanbook/core/records/jobs';
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
+import { lostLabel } from '@vanbook/core/rules/stages';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge as PaperBadge } from 'react-native-paper';
@@ -44,7 +45,7 @@ export function StageBadge({
   lost?: boolean;
 }): ReactElement {
   return lost ? (
-    <Badge label="Lost" tone="danger" />
+    <Badge label={lostLabel({ stage })} tone="danger" />
   ) : (
     <Badge label={STAGE_LABELS[stage]} tone={stage} />
   );

@@ -1,0 +1,97 @@
+import { ROLE_LABELS } from '@vanbook/core/records/labels';
+import { formatJobDates } from '@vanbook/core/rules/calendar';
+import { capacityLitres, formatVolume } from '@vanbook/core/rules/volumes';
+import type { Business } from '@vanbook/core/records/business';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBusiness } from '../../hooks/useBusiness';
+import type { BookingChoice } from '../../projections/bookingChoices';
+import { space, target, type Tone } from '../../theme';
+import { Avatar, Badge, Callout, Icon, Stack, Text, Touchable } from '../ui';
+import { usePress } from '../ui/usePress';
+
+interface BookingRowProps {
+  choice: BookingChoice;
+  /** Why the last tap on it was refused. */
+  conflict?: string;
+  onToggle: () => Promise<void>;
+}
+
+function availabilityOf({ assigned, clash, row }: BookingChoice): {
+  label: string;
+  tone: Tone;
+} {
+  if (!row.active || clash?.unavailability)
+    return { label: 'Unavailable', tone: 'danger' };
+  if (clash) return { label: 'Booked', tone: 'warning' };
+  return assigned
+    ? { label: 'On this job', tone: 'info' }
+    : { label: 'Free', tone: 'success' };
+}
+
+function detailOf(
+  { row, clash }: BookingChoice,
+  { timezone, volumeUnit }: Business,
+): string {
+  if (clash?.job) return formatJobDates(clash.job, timezone, 'ddd D');
+  if (clash?.unavailability) return clash.unavailability.reason || 'Time off';
+  if ('role' in row) return ROLE_LABELS[row.role];
+  const litres = capacityLitres([row]);
+  return litres ? formatVolume(litres, volumeUnit) : '';
+}
+
+export function BookingRow({
+  choice,
+  conflict,
+  onToggle,
+}: BookingRowProps): ReactElement {
+  const { row, assigned } = choice;
+  const detail = detailOf(choice, useBusiness());
+  const tap = usePress(onToggle);
+  return (
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-checked={assigned}
+        disabled={tap.locked}
+        onPress={tap.press}
+        style={styles.row}
+      >
+        <Icon
+          name={assigned ? 'checkbox' : 'square-outline'}
+          size={24}
+          colour={assigned ? 'action' : 'muted'}
+        />
+        {'colour' in row && (
+          <Avatar name={row.name} colour={row.colour} size={32} />
+        )}
+        <Stack fill gap="none">
+          <Text weight="medium">{row.name}</Text>
+          {!!detail && (
+            <Text variant="caption" colour="muted">
+              {detail}
+            </Text>
+          )}
+        </Stack>
+        <Badge {...availabilityOf(choice)} />
+      </Touchable>
+      {!!conflict && (
+        <View style={styles.conflict}>
+          <Callout tone="danger" title="Not assigned" message={conflict} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: target.main,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  conflict: { paddingHorizontal: space.md, paddingBottom: 12 },
+});

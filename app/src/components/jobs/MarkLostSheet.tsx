@@ -1,0 +1,64 @@
+import { markLost } from '@vanbook/core/operations/stages';
+import { hasReached } from '@vanbook/core/rules/stages';
+import type { ReactElement } from 'react';
+import type { JobSummary } from '../../projections/jobCards';
+import { edit } from '../../usecases/edit';
+import { FormSheet, TextField, useAppForm } from '../forms';
+import { Chip, Row, Text, toast } from '../ui';
+
+const schema = markLost.args.omit({ id: true });
+const USUAL_REASONS = [
+  'Price',
+  'Went elsewhere',
+  'No reply',
+  'Date not free',
+  'Plans changed',
+];
+
+export const markLostLabel = ({ job }: JobSummary): string =>
+  hasReached(job, 'confirmed') ? 'Cancel job' : 'Mark lost';
+
+export function MarkLostSheet({
+  summary,
+  onClose,
+}: {
+  summary: JobSummary;
+  onClose: () => void;
+}): ReactElement {
+  const { job, customer } = summary;
+  const label = markLostLabel(summary);
+  const form = useAppForm({
+    schema,
+    defaults: { reason: '' },
+    async onSubmit(values) {
+      await edit('job.markLost', { ...values, id: job.id });
+      toast('Moved to Lost and cancelled');
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      danger
+      form={form}
+      title={label}
+      subtitle={customer?.name}
+      submitLabel={label}
+      onClose={onClose}
+    >
+      <TextField form={form} name="reason" label="Reason" optional />
+      <Row wrap gap="xs">
+        {USUAL_REASONS.map(reason => (
+          <Chip
+            key={reason}
+            label={reason}
+            onPress={() => form.setValue('reason', reason)}
+          />
+        ))}
+      </Row>
+      <Text variant="small" colour="muted">
+        Its crew are freed and its reminders stop. It stays in the customer’s
+        history, and can be reopened.
+      </Text>
+    </FormSheet>
+  );
+}

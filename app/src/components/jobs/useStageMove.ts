@@ -1,0 +1,116 @@
+import { Refusal } from '@vanbook/core/engine/Refusal';
+import type { Job, Stage } from '@vanbook/core/records/jobs';
+import { STAGE_LABELS } from '@vanbook/core/records/labels';
+import { formatMoney } from '@vanbook/core/rules/money';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBusiness } from '../../hooks/useBusiness';
+import { jobSummary } from '../../projections/jobCards';
+import { sentQuotes } from '../../projections/jobDetail';
+import { edit, read } from '../../usecases/edit';
+import { askToConfirm } from '../ui';
+import { offerToUnassign } from './offerToUnassign';
+
+type MoveStage = (
+  job: Pick<Job, 'id' | 'stage' | 'version'>,
+  stage: Stage,
+) => Promise<void>;
+
+interface Remedy {
+  message?: string;
+  confirmLabel: string;
+  apply(): unknown;
+}
+
+const askToComplete = (): Promise<boolean> =>
+  askToConfirm({
+    title: 'Complete this job?',
+    message: 'This stops the clock on the hours worked.',
+    confirmLabel: 'Complete job',
+    cancelLabel: 'Not yet',
+  });
+
+/** Moves a job to a stage. When something is missing, it says what, and offers to see to it. */
+export function useStageMove(): MoveStage {
+  const navigation = useAppNavigation();
+  const { currency } = useBusiness();
+
+  async function remedyFor(
+    code: string,
+    jobId: string,
+    retry: () => Promise<void>,
+  ): Promise<Remedy | undefined> {
+    const { quote, invoice } = (await read(jobSummary, jobId)) ?? {};
+    const toQuote: Remedy = {
+      confirmLabel: quote ? 'Open quote' : 'Create quote',
+      apply: () => navigation.navigate('Quote', { jobId, quoteId: quote?.id }),
+    };
+    switch (code) {
+      case 'needs_sent_quote':
+        return toQuote;
+      case 'needs_accepted_quote': {
+        const [sent, another] = await read(sentQuotes, jobId);
+        if (!sent) return toQuote;
+        if (another)
+          return {
+            confirmLabel: 'Choose a quote',
+            apply: () => navigation.navigate('Job', { jobId }),
+          };
+        return {
+          message: `Has the customer accepted the quote for ${formatMoney(sent.totalCents, currency)}?`,
+          confirmLabel: 'Mark accepted',
+          apply: () =>
+            edit('quote.accept', { id: sent.id, revision: sent.revision }).then(
+              retry,
+            ),
+        };
+      }
+      case 'needs_start':
+        return {
+          confirmLabel: 'Set the date',
+          apply: () =>
+            navigation.navigate('JobDates', { jobId, next: 'confirm' }),
+        };
+      case 'needs_invoice':
+        return (
+          invoice && {
+            confirmLabel: 'Open invoice',
+            apply: () =>
+              navigation.navigate('Invoice', { invoiceId: invoice.id }),
+          }
+        );
+    }
+  }
+
+  const move: MoveStage = async (job, stage) => {
+    const { id, version } = job;
+    if (
+      job.stage === 'in_progress' &&
+      stage === 'completed' &&
+      !(await askToComplete())
+    )
+      return;
+    try {
+      await offerToUnassign('Move and unassign', unassignClashes =>
+        edit('job.setStage', { id, stage, version, unassignClashes }),
+      );
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const remedy = await remedyFor(error.body.code, id, () =>
+        move(job, stage),
+      );
+      if (!remedy) throw error;
+      const { message = error.message, confirmLabel } = remedy;
+      const title = `Before it moves to ${STAGE_LABELS[stage]}`;
+      if (
+        await askToConfirm({
+          title,
+          message,
+          confirmLabel,
+          cancelLabel: 'Not now',
+        })
+      )
+        await remedy.apply();
+    }
+  };
+  return move;
+}

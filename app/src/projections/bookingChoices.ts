@@ -1,0 +1,43 @@
+import type { Job } from '@vanbook/core/records/jobs';
+import type { Member, Vehicle } from '@vanbook/core/records/team';
+import {
+  bookedOn,
+  clashesWith,
+  type Bookable,
+  type Commitment,
+} from '@vanbook/core/rules/availability';
+import type { Reader } from '../repositories/Reader';
+
+export interface BookingChoice extends Bookable {
+  row: Member | Vehicle;
+  assigned: boolean;
+  /** What else holds their time during the job. */
+  clash?: Commitment;
+}
+
+/** Everyone and every vehicle that is on the job or could be. */
+export async function bookingChoices(
+  { records, rows }: Reader,
+  jobId: string,
+  zone: string,
+): Promise<{ job: Job; choices: BookingChoice[] } | null> {
+  const job = await records.get('jobs', jobId);
+  if (!job) return null;
+  const team = await rows('members', "TRUE ORDER BY role <> 'crew', name");
+  const vehicles = await rows('vehicles', 'TRUE ORDER BY name');
+  const all = [
+    ...team.map(row => ({ kind: 'member' as const, id: row.id, row })),
+    ...vehicles.map(row => ({ kind: 'vehicle' as const, id: row.id, row })),
+  ];
+  const booked = await bookedOn(records, [jobId]);
+  const clashes = await clashesWith(records, all, job, zone);
+  const choices = all.map(one => {
+    const same = ({ kind, id }: Bookable): boolean =>
+      kind === one.kind && id === one.id;
+    return { ...one, assigned: booked.some(same), clash: clashes.find(same) };
+  });
+  return {
+    job,
+    choices: choices.filter(({ row, assigned }) => row.active || assigned),
+  };
+}

@@ -1,0 +1,53 @@
+import { hasBeenInvoiced } from '@vanbook/core/operations/steps/jobSteps';
+import type { Quote } from '@vanbook/core/records/billing';
+import type { HistoryEntry, Note } from '@vanbook/core/records/jobs';
+import type { Vehicle } from '@vanbook/core/records/team';
+import type { Reader } from '../repositories/Reader';
+import { jobSummary, type JobSummary } from './jobCards';
+
+export interface JobDetail extends JobSummary {
+  vehicles: Vehicle[];
+  deletable: boolean;
+}
+
+export interface SignedNote extends Note {
+  /** Null when the customer wrote it. */
+  authorName: string | null;
+}
+
+export async function jobDetail(
+  reader: Reader,
+  jobId: string,
+): Promise<JobDetail | null> {
+  const summary = await jobSummary(reader, jobId);
+  return (
+    summary && {
+      ...summary,
+      vehicles: await reader.rows(
+        'vehicles',
+        'id IN (SELECT vehicleId FROM vehicleAssignments WHERE jobId = ?) ORDER BY name',
+        [jobId],
+      ),
+      deletable: !(await hasBeenInvoiced(reader.records, summary.job)),
+    }
+  );
+}
+
+export const jobNotes = (
+  { sql }: Reader,
+  jobId: string,
+): Promise<SignedNote[]> =>
+  sql(
+    `SELECT notes.*, members.name AS authorName FROM notes LEFT JOIN members ON members.id = authorId
+     WHERE jobId = ? ORDER BY createdAt DESC, notes.id DESC`,
+    [jobId],
+  );
+
+export const jobHistory = (
+  { rows }: Reader,
+  jobId: string,
+): Promise<HistoryEntry[]> =>
+  rows('history', 'jobId = ? ORDER BY createdAt DESC, kind DESC, id', [jobId]);
+
+export const sentQuotes = ({ rows }: Reader, jobId: string): Promise<Quote[]> =>
+  rows('quotes', "jobId = ? AND status = 'sent'", [jobId]);

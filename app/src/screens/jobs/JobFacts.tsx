@@ -1,0 +1,179 @@
+import type { Address } from '@vanbook/core/records/customers';
+import { formatJobDates } from '@vanbook/core/rules/calendar';
+import { formatAddress, formatPhone } from '@vanbook/core/rules/contacts';
+import type { ReactElement } from 'react';
+import { tradeWords } from '../../components/jobs/tradeWords';
+import {
+  Button,
+  IconButton,
+  InfoRow,
+  Section,
+  Text,
+  type IconName,
+} from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBusiness } from '../../hooks/useBusiness';
+import type { JobDetail } from '../../projections/jobDetail';
+import { call, email, openInMaps, text } from '../../services/outsideApps';
+
+interface FactsProps {
+  detail: JobDetail;
+  editable?: boolean;
+}
+
+export function JobCustomer({
+  detail: { customer },
+  editable,
+}: FactsProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { country } = useBusiness();
+  if (!customer) return null;
+  const open = (): void =>
+    navigation.navigate('Customer', { customerId: customer.id });
+  return (
+    <Section
+      title="Customer"
+      action={editable && { label: 'Open customer', onPress: open }}
+    >
+      <InfoRow
+        icon="call-outline"
+        label="Phone"
+        value={formatPhone(customer.phone, country)}
+        trailing={
+          !!customer.phone && (
+            <>
+              <IconButton
+                filled
+                colour="action"
+                icon="chatbubble"
+                label="Text"
+                onPress={() => text(customer.phone)}
+              />
+              <IconButton
+                filled
+                colour="action"
+                icon="call"
+                label="Call"
+                onPress={() => call(customer.phone)}
+              />
+            </>
+          )
+        }
+      />
+      <InfoRow
+        icon="mail-outline"
+        label="Email"
+        value={customer.email}
+        trailing={
+          !!customer.email && (
+            <IconButton
+              filled
+              colour="action"
+              icon="mail"
+              label="Write an email"
+              onPress={() => email(customer.email)}
+            />
+          )
+        }
+      />
+    </Section>
+  );
+}
+
+function Place({
+  icon,
+  label,
+  address,
+}: {
+  icon: IconName;
+  label: string;
+  address?: Address;
+}): ReactElement {
+  const written = formatAddress(address);
+  return (
+    <InfoRow
+      icon={icon}
+      label={label}
+      value={written}
+      trailing={
+        address && (
+          <IconButton
+            filled
+            colour="action"
+            icon="navigate"
+            label={`Open in maps: ${written}`}
+            onPress={() => openInMaps(written)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function JobPlaces({
+  detail: { job, from, to },
+  editable,
+}: FactsProps): ReactElement {
+  const navigation = useAppNavigation();
+  const business = useBusiness();
+  const words = tradeWords(business);
+  const jobId = job.id;
+  return (
+    <Section
+      title="When and where"
+      action={
+        editable && {
+          label: 'Edit job',
+          onPress: () => navigation.navigate('JobEdit', { jobId }),
+        }
+      }
+    >
+      <InfoRow
+        icon="calendar-outline"
+        label="Date"
+        value={formatJobDates(job, business.timezone)}
+        placeholder="No date yet"
+        trailing={
+          editable && (
+            <Button
+              variant="secondary"
+              label={job.start ? 'Change date' : 'Set date'}
+              onPress={() => navigation.navigate('JobDates', { jobId })}
+            />
+          )
+        }
+      />
+      <Place icon="location-outline" label={words.from} address={from} />
+      {(words.moves || to) && (
+        <Place icon="flag-outline" label={words.to} address={to} />
+      )}
+    </Section>
+  );
+}
+
+export function JobInstructions({
+  detail: { job },
+  editable,
+}: FactsProps): ReactElement {
+  const navigation = useAppNavigation();
+  const change = (): void => navigation.navigate('JobEdit', { jobId: job.id });
+  return (
+    <Section
+      title="Instructions"
+      action={
+        editable && {
+          label: job.instructions ? 'Change' : 'Add instructions',
+          onPress: change,
+        }
+      }
+    >
+      <Text
+        selectable
+        colour={job.instructions ? 'text' : 'muted'}
+        weight={editable ? undefined : 'medium'}
+      >
+        {job.instructions || 'No special instructions.'}
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,100 @@
+import { STAGES } from '@vanbook/core/records/jobs';
+import { hasReached, lostLabel } from '@vanbook/core/rules/stages';
+import { formatInstant } from '@vanbook/core/rules/zones';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Badge,
+  Callout,
+  Card,
+  Row,
+  Stack,
+  StageBadge,
+  Text,
+} from '../../components/ui';
+import { useBusiness } from '../../hooks/useBusiness';
+import type { JobDetail } from '../../projections/jobDetail';
+import { useConnection } from '../../store/connection';
+import { radius, space, themedStyles, useTheme } from '../../theme';
+
+interface JobHeaderProps {
+  detail: JobDetail;
+  /** Given for those who may change the crew. */
+  onAssign?: () => void;
+}
+
+export function JobHeader({
+  detail: { job, customer, absent },
+  onAssign,
+}: JobHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const { timezone } = useBusiness();
+  const waiting = useConnection(state => state.waitingJobIds.includes(job.id));
+  const tone = job.lost ? 'danger' : job.stage;
+  return (
+    <>
+      <Card tone={tone}>
+        <Row spread align="flex-start">
+          <Stack fill gap="xs">
+            <Text variant="overline" colour="muted">
+              {job.title}
+            </Text>
+            <Text variant="heading">{customer?.name}</Text>
+          </Stack>
+          <StageBadge stage={job.stage} lost={job.lost} />
+        </Row>
+        {waiting && (
+          <Badge
+            tone="info"
+            icon="cloud-upload-outline"
+            label="Waiting to upload"
+          />
+        )}
+        {onAssign && (
+          <Row aria-hidden gap="xs" style={styles.steps}>
+            {STAGES.map(stage => (
+              <View
+                key={stage}
+                style={[
+                  styles.step,
+                  hasReached(job, stage) && {
+                    backgroundColor: tones[tone].solid,
+                  },
+                ]}
+              />
+            ))}
+          </Row>
+        )}
+      </Card>
+      {job.lostAt && (
+        <Callout
+          tone="danger"
+          title={`${lostLabel(job)} on ${formatInstant(job.lostAt, timezone, 'D MMM YYYY')}`}
+          message={job.lostReason}
+        />
+      )}
+      {!onAssign && !job.lost && !hasReached(job, 'confirmed') && (
+        <Callout message="The office has not confirmed this job yet, so it cannot be started." />
+      )}
+      {onAssign && absent.length > 0 && (
+        <Callout
+          tone="warning"
+          title="Needs cover"
+          message={`${absent.map(member => member.name).join(' and ')} cannot work this job.`}
+          actions={[{ label: 'Find cover', onPress: onAssign }]}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  steps: { marginTop: space.sm },
+  step: {
+    flex: 1,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: colours.border,
+  },
+}));

@@ -1,0 +1,55 @@
+import type { HistoryEntry } from '@vanbook/core/records/jobs';
+import { formatInstant } from '@vanbook/core/rules/zones';
+import type { ReactElement } from 'react';
+import {
+  EmptyState,
+  MenuRow,
+  Page,
+  Section,
+  Skeleton,
+  type IconName,
+} from '../../components/ui';
+import { useBusiness } from '../../hooks/useBusiness';
+import { useProjection } from '../../hooks/useProjection';
+import type { ScreenProps } from '../../navigation/routes';
+import { jobSummary } from '../../projections/jobCards';
+import { jobHistory } from '../../projections/jobDetail';
+
+const ICONS: Record<HistoryEntry['kind'], IconName> = {
+  stage: 'flag-outline',
+  dates: 'calendar-outline',
+  crew: 'people-outline',
+  money: 'cash-outline',
+};
+
+export function JobHistoryScreen({
+  route,
+}: ScreenProps<'JobHistory'>): ReactElement {
+  const { timezone } = useBusiness();
+  const summary = useProjection(jobSummary, route.params.jobId);
+  const entries = useProjection(jobHistory, route.params.jobId);
+  return (
+    <Page width="form" subtitle={summary?.customer?.name}>
+      {!entries && <Skeleton />}
+      {entries?.length === 0 && (
+        <EmptyState
+          icon="time-outline"
+          title="No history yet"
+          message="Changes are listed here once the server has them."
+        />
+      )}
+      {!!entries?.length && (
+        <Section ruled>
+          {entries.map(entry => (
+            <MenuRow
+              key={entry.id}
+              icon={ICONS[entry.kind]}
+              label={entry.text}
+              detail={`${entry.actorName} · ${formatInstant(entry.createdAt, timezone)}`}
+            />
+          ))}
+        </Section>
+      )}
+    </Page>
+  );
+}

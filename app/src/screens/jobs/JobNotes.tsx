@@ -1,0 +1,78 @@
+import { noteSchema } from '@vanbook/core/records/jobs';
+import { formatInstant } from '@vanbook/core/rules/zones';
+import { useState, type ReactElement } from 'react';
+import { FormSheet, MultilineField, useAppForm } from '../../components/forms';
+import { Badge, Section, Stack, Text } from '../../components/ui';
+import { useBusiness } from '../../hooks/useBusiness';
+import { useProjection } from '../../hooks/useProjection';
+import { jobNotes } from '../../projections/jobDetail';
+import { edit, newId } from '../../usecases/edit';
+
+const schema = noteSchema.pick({ body: true });
+
+function NoteSheet({
+  jobId,
+  onClose,
+}: {
+  jobId: string;
+  onClose: () => void;
+}): ReactElement {
+  const form = useAppForm({
+    schema,
+    defaults: { body: '' },
+    draft: `note ${jobId}`,
+    async onSubmit({ body }) {
+      await edit('note.add', { id: newId(), jobId, body });
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title="Add note"
+      submitLabel="Save note"
+      onClose={onClose}
+    >
+      <MultilineField
+        autoFocus
+        form={form}
+        name="body"
+        label="Note"
+        lines={4}
+        hint="The office and this job’s crew see it. The customer does not."
+      />
+    </FormSheet>
+  );
+}
+
+export function JobNotes({ jobId }: { jobId: string }): ReactElement {
+  const { timezone } = useBusiness();
+  const notes = useProjection(jobNotes, jobId);
+  const [writing, setWriting] = useState(false);
+  return (
+    <Section
+      title="Notes"
+      action={{ label: 'Add note', onPress: () => setWriting(true) }}
+    >
+      {notes?.length === 0 && <Text colour="muted">No notes yet.</Text>}
+      {notes?.map(note => (
+        <Stack key={note.id} gap="xs">
+          <Text variant="caption" colour="muted">
+            {note.authorName ?? 'From the customer'} ·{' '}
+            {formatInstant(note.createdAt, timezone, 'D MMM YYYY, HH:mm')}
+          </Text>
+          {note.damage && (
+            <Badge
+              tone={note.damage === 'new' ? 'danger' : 'warning'}
+              label={
+                note.damage === 'new' ? 'New damage' : 'Damage already there'
+              }
+            />
+          )}
+          <Text selectable>{note.body}</Text>
+        </Stack>
+      ))}
+      {writing && <NoteSheet jobId={jobId} onClose={() => setWriting(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,135 @@
+import type { Source } from '@vanbook/core/records/jobs';
+import { SOURCE_LABELS } from '@vanbook/core/records/labels';
+import { minutesBetween } from '@vanbook/core/rules/zones';
+import { useState, type ReactElement } from 'react';
+import { JobCard } from '../../components/jobs/JobCard';
+import { MarkLostSheet } from '../../components/jobs/MarkLostSheet';
+import {
+  Badge,
+  Button,
+  counted,
+  EmptyState,
+  IconButton,
+  ListPage,
+  PagedList,
+  Row,
+  Text,
+  type IconName,
+} from '../../components/ui';
+import { useNow } from '../../hooks/useNow';
+import { useProjection } from '../../hooks/useProjection';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  openEnquiries,
+  PAGE_SIZE,
+  type Enquiry,
+} from '../../projections/pipeline';
+import { syncNow } from '../../usecases/unsent';
+
+const DAY_MINUTES = 24 * 60;
+const SOURCE_ICONS: Record<Source, IconName> = {
+  web: 'globe-outline',
+  phone: 'call-outline',
+  email: 'mail-outline',
+  manual: 'create-outline',
+};
+
+function ageOf(minutes: number): string {
+  if (minutes < 1) return 'Just now';
+  if (minutes < 60) return `${Math.floor(minutes)} min ago`;
+  if (minutes < DAY_MINUTES)
+    return `${counted(Math.floor(minutes / 60), 'hour')} ago`;
+  return `${counted(Math.floor(minutes / DAY_MINUTES), 'day')} ago`;
+}
+
+export function EnquiriesScreen({
+  navigation,
+}: ScreenProps<'Enquiries'>): ReactElement {
+  const now = useNow();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [losing, setLosing] = useState<Enquiry>();
+  const enquiries = useProjection(openEnquiries, limit);
+
+  function renderEnquiry(enquiry: Enquiry): ReactElement {
+    const { job, quote, message } = enquiry;
+    const minutes = minutesBetween(job.createdAt, now);
+    return (
+      <JobCard
+        summary={enquiry}
+        actions={
+          <Button
+            variant="quiet"
+            icon="document-text-outline"
+            label={quote ? 'Open quote' : 'Create quote'}
+            onPress={() =>
+              navigation.navigate('Quote', {
+                jobId: job.id,
+                quoteId: quote?.id,
+              })
+            }
+          />
+        }
+        badge={
+          <Button
+            danger
+            variant="quiet"
+            label="Mark lost"
+            onPress={() => setLosing(enquiry)}
+          />
+        }
+      >
+        {!!message && (
+          <Text variant="small" colour="muted" numberOfLines={2}>
+            {message.replace(/\s+/g, ' ')}
+          </Text>
+        )}
+        <Row gap="xs">
+          <Badge
+            icon={SOURCE_ICONS[job.source]}
+            label={SOURCE_LABELS[job.source]}
+          />
+          <Badge
+            icon="time-outline"
+            tone={minutes < DAY_MINUTES ? 'neutral' : 'warning'}
+            label={ageOf(minutes)}
+          />
+        </Row>
+      </JobCard>
+    );
+  }
+
+  return (
+    <ListPage
+      subtitle="Oldest first"
+      add={{
+        label: 'New enquiry',
+        onPress: () => navigation.navigate('NewEnquiry'),
+      }}
+      actions={
+        <IconButton
+          icon="archive-outline"
+          label="Lost and cancelled"
+          onPress={() => navigation.navigate('LostJobs')}
+        />
+      }
+    >
+      <PagedList
+        items={enquiries}
+        keyOf={({ job }) => job.id}
+        renderItem={renderEnquiry}
+        onRefresh={syncNow}
+        onEndReached={() => enquiries?.length === limit && setLimit(limit * 2)}
+        empty={
+          <EmptyState
+            icon="file-tray-outline"
+            title="No open enquiries"
+            message="Those from your website and mailbox arrive here by themselves. Add one when the phone rings."
+          />
+        }
+      />
+      {losing && (
+        <MarkLostSheet summary={losing} onClose={() => setLosing(undefined)} />
+      )}
+    </ListPage>
+  );
+}

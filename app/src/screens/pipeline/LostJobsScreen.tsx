@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { JobCard } from '../../components/jobs/JobCard';
+import { reopenJob } from '../../components/jobs/reopenJob';
+import {
+  Button,
+  EmptyState,
+  ListPage,
+  PagedList,
+  SearchField,
+  Text,
+} from '../../components/ui';
+import { useProjection } from '../../hooks/useProjection';
+import { lostJobs, PAGE_SIZE } from '../../projections/pipeline';
+
+export function LostJobsScreen(): ReactElement {
+  const [text, setText] = useState('');
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const cards = useProjection(lostJobs, text, limit);
+  return (
+    <ListPage
+      toolbar={
+        <SearchField
+          label="Search"
+          placeholder="Customer’s name or email"
+          value={text}
+          onChange={setText}
+        />
+      }
+    >
+      <PagedList
+        items={cards}
+        keyOf={({ job }) => job.id}
+        onEndReached={() => cards?.length === limit && setLimit(limit * 2)}
+        renderItem={summary => (
+          <JobCard
+            summary={summary}
+            actions={
+              <Button
+                variant="quiet"
+                icon="refresh"
+                label="Reopen"
+                onPress={() => reopenJob(summary.job.id)}
+              />
+            }
+          >
+            {!!summary.job.lostReason && (
+              <Text variant="small" colour="muted" numberOfLines={2}>
+                Reason: {summary.job.lostReason}
+              </Text>
+            )}
+          </JobCard>
+        )}
+        empty={
+          <EmptyState
+            icon="archive-outline"
+            title={text ? 'Nothing matches' : 'Nothing lost or cancelled'}
+            message="Jobs that fall through are kept here, and can be reopened."
+          />
+        }
+      />
+    </ListPage>
+  );
+}

@@ -1,0 +1,69 @@
+import { STAGE_LABELS } from '@vanbook/core/records/labels';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { PagedList, Text } from '../../components/ui';
+import type { JobSummary } from '../../projections/jobCards';
+import type { PipelineColumn } from '../../projections/pipeline';
+import { radius, space, themedStyles } from '../../theme';
+import { syncNow } from '../../usecases/unsent';
+
+export interface BoardProps {
+  columns: PipelineColumn[];
+  onEndReached: (column: PipelineColumn) => void;
+}
+
+interface StageColumnProps extends Pick<BoardProps, 'onEndReached'> {
+  column: PipelineColumn;
+  heading?: ReactNode;
+  /** Its cards are not drawn while it is out of sight. */
+  distant?: boolean;
+  inset: number;
+  style: StyleProp<ViewStyle>;
+  renderCard: (summary: JobSummary) => ReactElement;
+}
+
+export function StageColumn({
+  column,
+  heading,
+  distant,
+  inset,
+  style,
+  renderCard,
+  onEndReached,
+}: StageColumnProps): ReactElement {
+  const styles = useStyles();
+  const empty = (
+    <View style={styles.empty}>
+      <Text variant="small" colour="muted" align="center">
+        No jobs here
+      </Text>
+    </View>
+  );
+  return (
+    <View role="group" aria-label={STAGE_LABELS[column.stage]} style={style}>
+      {heading}
+      {!(distant && column.count) && (
+        <PagedList
+          items={column.cards}
+          keyOf={({ job }) => job.id}
+          renderItem={renderCard}
+          empty={empty}
+          gap={space.sm}
+          inset={inset}
+          onRefresh={syncNow}
+          onEndReached={() => onEndReached(column)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  empty: {
+    paddingVertical: space.xl,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colours.outline,
+    borderRadius: radius.lg,
+  },
+}));

@@ -1,0 +1,55 @@
+import { formatDay } from '@vanbook/core/rules/zones';
+import type { ReactElement } from 'react';
+import {
+  EmptyState,
+  ListPage,
+  PagedList,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { useBusiness, useMe } from '../../hooks/useBusiness';
+import { useToday } from '../../hooks/useNow';
+import { useProjection } from '../../hooks/useProjection';
+import { schedule } from '../../projections/schedule';
+import { syncNow } from '../../usecases/unsent';
+import { ScheduledJob } from './ScheduledJob';
+
+export function MyScheduleScreen(): ReactElement {
+  const today = useToday();
+  const entries = useProjection(
+    schedule,
+    useMe().id,
+    today,
+    useBusiness().timezone,
+  );
+  const freeToday = !!entries?.length && entries[0]?.group !== 'Today';
+  return (
+    <ListPage
+      subtitle={`${formatDay(today, 'dddd D MMMM')}${freeToday ? ' · nothing on today' : ''}`}
+    >
+      <PagedList
+        items={entries}
+        keyOf={({ group, card }) => `${group} ${card.job.id}`}
+        kindOf={({ continued, due }) => `${continued} ${due}`}
+        onRefresh={syncNow}
+        renderItem={(entry, index) => (
+          <Stack gap="sm">
+            {entries?.[index - 1]?.group !== entry.group && (
+              <Text role="heading" aria-level={2} variant="strong">
+                {entry.group}
+              </Text>
+            )}
+            <ScheduledJob {...entry} />
+          </Stack>
+        )}
+        empty={
+          <EmptyState
+            icon="today-outline"
+            title="No jobs yet"
+            message="When the office puts you on a job it appears here, and stays here with no signal."
+          />
+        }
+      />
+    </ListPage>
+  );
+}
