@@ -36,3 +36,7 @@ export async function selectRescuedRows(
     (rescued[tableName] ??= []).push(JSON.parse(copy));
   return rescued as RowsByTable;
 }
+
+export async function dropRescuedRows(sql: Sql, owner: string): Promise<void> {
+  await sql('DELETE FROM rescuedRows WHERE owner = ?', [owner]);
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Button, EmptyState, Page, Section, Text } from '../../components/ui';
+import { useMe } from '../../hooks/useBusiness';
+import { useProjection } from '../../hooks/useProjection';
+import { rescuedCounts } from '../../projections/rescued';
+import { useConnection } from '../../store/connection';
+import { downloadEverything } from '../../usecases/backups';
+import { BackupStanding } from './BackupStanding';
+import { KeyReminder } from './KeyReminder';
+import { RescuedRecords } from './RescuedRecords';
+
+function OwnCopy(): ReactElement {
+  const online = useConnection(state => state.status === 'online');
+  return (
+    <Section title="Your own copy">
+      <Text colour="secondary">
+        One zip file with every customer, job, quote, invoice, message and
+        photo. It is not encrypted, so keep it somewhere safe.
+      </Text>
+      <Button
+        label="Download everything"
+        icon="download-outline"
+        disabledReason={online ? undefined : 'Downloading needs a connection'}
+        onPress={downloadEverything}
+      />
+    </Section>
+  );
+}
+
+/** Office staff see only what their device has kept after a restore. */
+export function BackupsScreen(): ReactElement {
+  const isOwner = useMe().role === 'owner';
+  const counts = useProjection(rescuedCounts);
+  const anyRescued = counts && Object.keys(counts).length > 0;
+  return (
+    <Page>
+      {anyRescued && <RescuedRecords counts={counts} />}
+      {isOwner && (
+        <>
+          <KeyReminder />
+          <BackupStanding />
+          <OwnCopy />
+        </>
+      )}
+      {!isOwner && anyRescued === false && (
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title="Nothing to recover"
+          message="The owner looks after backups. If the server is ever restored from one, any newer records on this device will be kept here."
+        />
+      )}
+    </Page>
+  );
+}
