@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useOnShow } from '../../hooks/useOnShow';
 import { useTheme } from '../../theme';
@@ -24,6 +24,8 @@ interface PagedListProps<T> {
   gap?: number;
   /** Room at each side, where it is not the page's. */
   inset?: number;
+  /** The list goes back to its top whenever this changes, as a search does. */
+  topWhen?: unknown;
 }
 
 export function PagedList<T>({
@@ -39,12 +41,17 @@ export function PagedList<T>({
   footer,
   gap = 12,
   inset,
+  topWhen,
 }: PagedListProps<T>): ReactElement | null {
   const { colours } = useTheme();
   const gutter = useGutter();
   const refresh = usePress(() => onRefresh?.());
   const list = useRef<FlashListRef<T>>(null);
   const scrolledTo = useRef(0);
+  useEffect(() => {
+    if (scrolledTo.current)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [topWhen]);
 
   // A browser gives a covered screen no height, and the list would then mount every row.
   if (!useOnShow() && Platform.OS === 'web') return null;

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { EmptyState, Page, Skeleton } from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useProjection } from '../../hooks/useProjection';
+import {
+  customerRecord,
+  type CustomerRecord,
+} from '../../projections/customers';
+
+interface CustomerLoaderProps {
+  customerId: string;
+  children: (customer: CustomerRecord) => ReactElement;
+}
+
+/** The loading and deleted states of a screen about one customer. */
+export function CustomerLoader({
+  customerId,
+  children,
+}: CustomerLoaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  const customer = useProjection(customerRecord, customerId);
+  if (customer) return children(customer);
+  return (
+    <Page>
+      {customer === undefined ? (
+        <Skeleton />
+      ) : (
+        <EmptyState
+          icon="person-outline"
+          tone="neutral"
+          title="This customer is not here"
+          message="They may have been deleted."
+          action={{
+            label: 'See all customers',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Customers' }),
+          }}
+        />
+      )}
+    </Page>
+  );
+}

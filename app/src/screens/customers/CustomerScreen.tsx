@@ -1,0 +1,244 @@
+import { formatAddress, formatPhone } from '@vanbook/core/rules/contacts';
+import { formatMoney, sum } from '@vanbook/core/rules/money';
+import { formatInstant } from '@vanbook/core/rules/zones';
+import type { ReactElement } from 'react';
+import { MessageLog } from '../../components/messages/MessageLog';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Callout,
+  Card,
+  DetailPage,
+  IconButton,
+  InfoRow,
+  OverflowMenu,
+  Row,
+  Section,
+  Split,
+  Stack,
+  Text,
+  toast,
+  type Action,
+} from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBusiness } from '../../hooks/useBusiness';
+import { useDesk } from '../../hooks/useDesk';
+import type { ScreenProps } from '../../navigation/routes';
+import type { CustomerRecord } from '../../projections/customers';
+import * as outside from '../../services/outsideApps';
+import { edit, newId } from '../../usecases/edit';
+import { CustomerLoader } from './CustomerLoader';
+import { CustomerDebts, CustomerJobs } from './CustomerWork';
+import { removalOf } from './removalOf';
+
+interface Props {
+  customer: CustomerRecord;
+}
+
+function Heading({ customer }: Props): ReactElement {
+  const { timezone, currency } = useBusiness();
+  const paid = sum(customer.invoices.map(invoice => invoice.paidCents));
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={customer.name} size={56} />
+        <Stack fill gap="xs">
+          <Text selectable variant="heading">
+            {customer.name}
+          </Text>
+          <Text variant="small" colour="muted">
+            Since {formatInstant(customer.createdAt, timezone, 'MMM YYYY')}
+            {paid > 0 && ` · ${formatMoney(paid, currency)} paid`}
+          </Text>
+          {customer.tags.length > 0 && (
+            <Row wrap gap="xs">
+              {customer.tags.map(tag => (
+                <Badge key={tag} label={tag} icon="pricetag-outline" />
+              ))}
+            </Row>
+          )}
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const Reach = (action: Required<Action>): ReactElement => (
+  <IconButton filled colour="action" {...action} />
+);
+
+function Details({ customer }: Props): ReactElement {
+  const { country } = useBusiness();
+  const { phone, email, addresses, notes } = customer;
+  return (
+    <>
+      <Section title="Contact">
+        <InfoRow
+          icon="call-outline"
+          label="Phone"
+          value={formatPhone(phone, country)}
+          trailing={
+            phone && (
+              <>
+                <Reach
+                  icon="chatbubble-outline"
+                  label="Text"
+                  onPress={() => outside.text(phone)}
+                />
+                <Reach
+                  icon="call-outline"
+                  label="Call"
+                  onPress={() => outside.call(phone)}
+                />
+              </>
+            )
+          }
+        />
+        <InfoRow
+          icon="mail-outline"
+          label="Email"
+          value={email}
+          trailing={
+            email && (
+              <Reach
+                icon="mail-outline"
+                label="Email"
+                onPress={() => outside.email(email)}
+              />
+            )
+          }
+        />
+        {addresses.length === 0 && (
+          <InfoRow icon="location-outline" label="Address" />
+        )}
+        {addresses.map(address => (
+          <InfoRow
+            key={address.id}
+            icon="location-outline"
+            label={address.label || 'Address'}
+            value={formatAddress(address)}
+            trailing={
+              <Reach
+                icon="navigate-outline"
+                label="Open in maps"
+                onPress={() => outside.openInMaps(formatAddress(address))}
+              />
+            }
+          />
+        ))}
+      </Section>
+      {!!notes && (
+        <Section title="Notes">
+          <Text selectable>{notes}</Text>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function CustomerDetail({ customer }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const desk = useDesk();
+  const { id: customerId, jobs } = customer;
+  const lastJob =
+    jobs.find(job => !job.lost && job.stage !== 'enquiry') ?? jobs[0];
+
+  async function bookAgain(jobId: string): Promise<void> {
+    const id = newId();
+    const { quoteId } = await edit('job.bookAgain', { id, jobId });
+    toast(
+      quoteId
+        ? 'New enquiry, with a draft of the last quote'
+        : 'New enquiry, copied from the last job',
+    );
+    navigation.push('Job', { jobId: id });
+  }
+
+  const details = <Details customer={customer} />;
+  return (
+    <DetailPage
+      actions={
+        <>
+          <Button
+            variant="quiet"
+            icon="create-outline"
+            label="Edit"
+            onPress={() => navigation.navigate('CustomerEdit', { customerId })}
+          />
+          <OverflowMenu
+            items={[
+              {
+                label: 'Merge with a duplicate',
+                icon: 'git-merge-outline',
+                onPress: () =>
+                  navigation.navigate('MergeCustomers', { customerId }),
+              },
+              removalOf(customer, () =>
+                navigation.popTo('Tabs', { screen: 'Customers' }),
+              ),
+            ]}
+          />
+        </>
+      }
+      header={
+        <>
+          {customer.archived && (
+            <Callout
+              tone="neutral"
+              icon="archive-outline"
+              title="Archived"
+              message="They are left off the customer list, but a search still finds them."
+              actions={[
+                {
+                  label: 'Unarchive',
+                  onPress: () =>
+                    edit('customer.update', {
+                      id: customerId,
+                      archived: false,
+                    }),
+                },
+              ]}
+            />
+          )}
+          <Heading customer={customer} />
+        </>
+      }
+      side={desk && details}
+      footer={
+        <Split>
+          {lastJob && (
+            <Button
+              large
+              variant="secondary"
+              icon="repeat"
+              label="Book again"
+              onPress={() => bookAgain(lastJob.id)}
+            />
+          )}
+          <Button
+            large
+            icon="add"
+            label="New job"
+            onPress={() => navigation.navigate('NewEnquiry', { customerId })}
+          />
+        </Split>
+      }
+    >
+      {!desk && details}
+      <CustomerDebts customer={customer} />
+      <CustomerJobs customer={customer} />
+      <MessageLog customerId={customerId} />
+    </DetailPage>
+  );
+}
+
+export function CustomerScreen({
+  route,
+}: ScreenProps<'Customer'>): ReactElement {
+  return (
+    <CustomerLoader customerId={route.params.customerId}>
+      {customer => <CustomerDetail customer={customer} />}
+    </CustomerLoader>
+  );
+}

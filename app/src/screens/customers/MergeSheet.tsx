@@ -1,0 +1,92 @@
+import { combineDetails } from '@vanbook/core/operations/steps/customerSteps';
+import { formatPhone } from '@vanbook/core/rules/contacts';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  counted,
+  InfoRow,
+  Section,
+  Sheet,
+  Text,
+  toast,
+} from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBusiness } from '../../hooks/useBusiness';
+import type { CustomerRecord } from '../../projections/customers';
+import { edit } from '../../usecases/edit';
+
+interface MergeSheetProps {
+  pair: [CustomerRecord, CustomerRecord];
+  onClose: () => void;
+}
+
+/** Shows the one record that the two would become. */
+export function MergeSheet({ pair, onClose }: MergeSheetProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { country } = useBusiness();
+  const [swapped, setSwapped] = useState(false);
+  const [kept, merged] = swapped ? [pair[1], pair[0]] : pair;
+  const { phone, email, tags, notes } = combineDetails(kept, merged, country);
+  const together = (part: 'jobs' | 'invoices' | 'addresses'): number =>
+    kept[part].length + merged[part].length;
+
+  async function merge(): Promise<void> {
+    const { customerId } = await edit('customer.merge', {
+      id: merged.id,
+      intoId: kept.id,
+    });
+    toast(`Merged into ${kept.name}`);
+    navigation.popTo('Customer', { customerId });
+  }
+
+  return (
+    <Sheet
+      title="Merge these two?"
+      subtitle={`${pair[0].name} and ${pair[1].name}`}
+      onClose={onClose}
+      footer={
+        <Button
+          large
+          icon="git-merge-outline"
+          label="Merge customers"
+          onPress={merge}
+        />
+      }
+    >
+      <Section
+        title="Afterwards"
+        action={{
+          label: 'Use the other’s details',
+          icon: 'swap-horizontal',
+          onPress: () => setSwapped(!swapped),
+        }}
+      >
+        <InfoRow icon="person-outline" label="Name" value={kept.name} />
+        <InfoRow
+          icon="call-outline"
+          label="Phone"
+          value={formatPhone(phone, country)}
+        />
+        <InfoRow icon="mail-outline" label="Email" value={email} />
+        {tags.length > 0 && (
+          <InfoRow
+            icon="pricetag-outline"
+            label="Tags"
+            value={tags.join(', ')}
+          />
+        )}
+        {!!notes && (
+          <InfoRow icon="document-text-outline" label="Notes" value={notes} />
+        )}
+        <InfoRow
+          icon="albums-outline"
+          label="From both"
+          value={`${counted(together('jobs'), 'job')}, ${counted(together('invoices'), 'invoice')}, ${counted(together('addresses'), 'address', 'addresses')} and all messages`}
+        />
+      </Section>
+      <Text variant="small" colour="muted">
+        Nothing is lost, but a merge cannot be undone.
+      </Text>
+    </Sheet>
+  );
+}
