@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { anEmail, ok, type Client } from '../support/api.ts';
 import { addJob } from '../support/apiBuilders.ts';
@@ -9,6 +8,7 @@ import {
   type BrowserRig,
   type Visitor,
 } from '../support/browser.ts';
+import { aJpeg, postPhoto } from '../support/photos.ts';
 import { pdfImageCount, pdfText } from '../support/poppler.ts';
 
 let rig: BrowserRig;
@@ -79,20 +79,7 @@ test('crew get their job sheet, no quote, and a calendar link that they can turn
     body: 'Scratched lid',
     damage: 'new',
   });
-  const jpeg = await sharp({
-    create: { width: 80, height: 60, channels: 3, background: 'tan' },
-  })
-    .jpeg()
-    .toBuffer();
-  const form = new FormData();
-  for (const [name, value] of Object.entries({
-    id: randomUUID(),
-    jobId,
-    noteId,
-  }))
-    form.append(name, value);
-  form.append('file', new Blob([new Uint8Array(jpeg)], { type: 'image/jpeg' }));
-  ok(await owner.post('/photos', form));
+  ok(await postPhoto(owner, jobId, await aJpeg(), { noteId }));
   await crew.must('job.signOff', {
     id: randomUUID(),
     jobId,
