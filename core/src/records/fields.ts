@@ -29,8 +29,8 @@ export const longText = optionalText(LIMITS.textLength);
 
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(YEARS, OUT_OF_RANGE)
-  .transform(value => new Date(value).toISOString());
+  .transform(value => new Date(value).toISOString())
+  .refine(value => YEARS.test(value), OUT_OF_RANGE);
 
 export const day = z.iso.date({ abort: true }).regex(YEARS, OUT_OF_RANGE);
 
@@ -47,7 +47,10 @@ const decimal = (pattern: RegExp, message: string) =>
     .union([z.string(), z.number()], message)
     .transform(value => String(value).trim())
     .refine(value => pattern.test(value), { message, abort: true })
-    .transform(value => String(Number(value)));
+    // Below a millionth, a number is written with an exponent.
+    .transform(value =>
+      Math.abs(Number(value)) < 1e-6 ? '0' : String(Number(value)),
+    );
 
 export const quantity = decimal(
   /^-?\d{1,7}(\.\d{1,3})?$/,
