@@ -62,10 +62,6 @@ export default defineConfig(({ mode }) => ({
       },
     ],
   },
-  optimizeDeps: {
-    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
-    rolldownOptions: { resolve: { extensions } },
-  },
   worker: { format: 'es' },
   build: {
     outDir: process.env.VANBOOK_WEB_DIR ?? here('../dist/web'),

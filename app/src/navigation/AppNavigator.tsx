@@ -129,8 +129,17 @@ export function AppNavigator(): ReactElement {
         { pop: true },
       );
     const state = container.getRootState() as NavigationState;
-    const routes = [...state.routes.slice(0, 1), { key: name, name }];
-    container.resetRoot({ ...state, routes, index: 1 });
+    // Details and forms close. Other destinations stay underneath, for the browser's Back.
+    const kept = state.routes.filter(
+      route =>
+        route.name === 'Tabs' ||
+        (route.name !== name && names.includes(route.name)),
+    );
+    container.resetRoot({
+      ...state,
+      routes: [...kept, { key: name, name }],
+      index: kept.length,
+    });
   }
 
   return (
