@@ -1,0 +1,81 @@
+import { OPERATIONS } from '@vanbook/core/operations/catalogue';
+import fc from 'fast-check';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer, type TestServer } from '../support/server.ts';
+import { Firm } from './simulation/Firm.ts';
+import { GENERATORS } from './simulation/generators.ts';
+import { HAPPENINGS, history, take } from './simulation/steps.ts';
+import { Tally } from './simulation/Tally.ts';
+
+const USUAL_HISTORIES = 20;
+const HISTORIES = Number(process.env.SIMULATION_HISTORIES ?? USUAL_HISTORIES);
+const SEED = Number(process.env.SIMULATION_SEED ?? 1);
+/** The `path` of a failure runs that history alone, and cuts it down to the steps that matter. */
+const PATH = process.env.SIMULATION_PATH;
+/** A backup holds every business on the server, so the server is replaced before they pile up. */
+const HISTORIES_PER_SERVER = 10;
+
+const TYPES = OPERATIONS.map(({ type }) => type).sort();
+
+let server: TestServer;
+afterAll(() => server?.stop());
+
+test('every operation has a generator', () => {
+  expect(Object.keys(GENERATORS).sort()).toEqual(TYPES);
+});
+
+test(
+  'whatever befalls four devices, they end as a fresh sign-in would, with nothing lost',
+  { timeout: 600_000 + HISTORIES * 10_000 },
+  async () => {
+    const tally = new Tally();
+    const began = performance.now();
+    let played = 0;
+
+    const property = fc.asyncProperty(history, async steps => {
+      if (played++ % HISTORIES_PER_SERVER === 0) {
+        await server?.stop();
+        server = await startTestServer({
+          now: '2027-03-01T01:00:00Z',
+          env: { SMTP_URL: undefined },
+        });
+      }
+      const firm = new Firm(server, tally);
+      try {
+        await firm.open();
+        for (const step of steps) {
+          await take(firm, step);
+          if (step[0] in HAPPENINGS) tally.step(step[0]);
+        }
+        await firm.checkAtRest();
+      } finally {
+        await firm.close();
+      }
+    });
+    await fc.assert(property, {
+      seed: SEED,
+      unbiased: true,
+      ...(PATH
+        ? { path: PATH, numRuns: 1 }
+        : { numRuns: HISTORIES, endOnFailure: true }),
+    });
+
+    if (process.env.SIMULATION_HISTORIES) {
+      console.table(
+        Object.fromEntries(TYPES.map(type => [type, tally.operations[type]])),
+      );
+      console.table(tally.steps);
+      const each = Math.round((performance.now() - began) / played);
+      console.log(
+        `${played} histories at ${each} ms each: ${tally.total('saved')} operations saved, ${tally.total('refused')} refused.`,
+      );
+    }
+    if (played < USUAL_HISTORIES || PATH) return;
+    expect(
+      TYPES.filter(type => !tally.operations[type]?.saved),
+      'operations that were never saved',
+    ).toEqual([]);
+    expect(tally.total('saved')).toBeGreaterThan(3 * tally.total('refused'));
+    expect(tally.total('refused')).toBeGreaterThan(0);
+  },
+);
