@@ -105,8 +105,8 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
   }
 
   // A fault in a field that is not on screen would otherwise stop the form without a word.
-  function showHiddenFault(errors: FieldErrors<In>): void {
-    if ([...shownFields.keys()].some(name => get(errors, `${name}.message`)))
+  function showHiddenFault(found: FieldErrors<In>): void {
+    if ([...shownFields.keys()].some(name => get(found, `${name}.message`)))
       return;
     setFailure(
       schema.safeParse(form.getValues(), { error: plainWords }).error?.issues[0]
