@@ -35,14 +35,14 @@ h2 {
 header {
   display: flex;
   align-items: center;
-  gap: 16px;
+  gap: 12px;
   padding: 10px 16px;
   border-bottom: var(--rule);
-  white-space: nowrap;
+  font-size: 14px;
 }
 header strong {
   flex: 1;
-  font-size: 18px;
+  font-size: 16px;
 }
 .button,
 .attachment {

@@ -37,8 +37,8 @@ export function BackupsScreen(): ReactElement {
       {anyRescued && <RescuedRecords counts={counts} />}
       {isOwner && (
         <>
-          <KeyReminder />
           <BackupStanding />
+          <KeyReminder />
           <OwnCopy />
         </>
       )}
