@@ -22,6 +22,7 @@ import { Destinations, type Destination } from '../components/ui/destinations';
 import { loadSlidingPanel } from '../components/ui/Sheet';
 import { useBusiness, useMe } from '../hooks/useBusiness';
 import { useDesk } from '../hooks/useDesk';
+import { onNotificationOpened } from '../services/notifications';
 import { preload } from '../hooks/useLoaded';
 import { useTheme } from '../theme';
 import { navigationTheme } from '../theme/libraryThemes';
@@ -120,6 +121,16 @@ export function AppNavigator(): ReactElement {
     }, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [role]);
+
+  const ready = trail.length > 0;
+  useEffect(() => {
+    if (!ready) return;
+    return onNotificationOpened(({ jobId }) =>
+      jobId
+        ? container.navigate('Job', { jobId })
+        : container.navigate('Unsent'),
+    );
+  }, [ready, container]);
 
   function open({ name, inTabs }: Pick<Destination, 'name' | 'inTabs'>): void {
     if (inTabs)

@@ -6,6 +6,7 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Bell } from '../components/notices/Bell';
 import { ErrorState, NoPermission, Page, Skeleton } from '../components/ui';
 import { CrashGuard } from '../components/ui/CrashGuard';
 import { Destinations } from '../components/ui/destinations';
@@ -58,7 +59,7 @@ export function ScreenFrame({
   const placement = useMemo(
     () =>
       topLevel
-        ? { title: entry.title }
+        ? { title: entry.title, commonActions: <Bell /> }
         : {
             title: entry.title,
             goBack: () =>

@@ -64,6 +64,7 @@ export type StackRoutes = {
   TimeOff: { memberId?: string } | undefined;
   Vehicles: undefined;
   PriceList: undefined;
+  Package: { packageId?: string } | undefined;
   HouseholdItems: undefined;
   Templates: undefined;
   Template: { kind: TemplateKind };

@@ -115,6 +115,49 @@ export const SCREENS: ScreenList = {
   },
 
   // Quotes and invoices
+  Quote: {
+    title: 'Quote',
+    path: 'jobs/:jobId/quote/:quoteId?',
+    load: async () =>
+      (await import('../screens/quotes/QuoteScreen')).QuoteScreen,
+  },
+  Invoices: {
+    title: 'Invoices',
+    path: 'invoices',
+    roles: OFFICE,
+    menu: { icon: 'receipt', group: 'Work' },
+    load: async () =>
+      (await import('../screens/invoices/InvoicesScreen')).InvoicesScreen,
+  },
+  Invoice: {
+    title: 'Invoice',
+    path: 'invoices/:invoiceId',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/invoices/InvoiceScreen')).InvoiceScreen,
+  },
+  InvoiceEdit: {
+    title: 'Edit invoice',
+    path: 'invoices/:invoiceId/edit',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/invoices/InvoiceEditScreen')).InvoiceEditScreen,
+  },
+  PriceList: {
+    title: 'Price list',
+    path: 'prices',
+    roles: OFFICE,
+    menu: { icon: 'pricetags', group: 'Business' },
+    load: async () =>
+      (await import('../screens/prices/PriceListScreen')).PriceListScreen,
+  },
+  Package: {
+    title: 'Package',
+    path: 'prices/package/:packageId?',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/prices/PackageScreen')).PackageScreen,
+  },
   Preview: {
     title: 'Preview PDF',
     path: 'preview/:kind/:id',
@@ -163,6 +206,64 @@ export const SCREENS: ScreenList = {
   },
 
   // Settings
+  TimeOff: {
+    title: 'Time off',
+    path: 'time-off',
+    roles: OFFICE,
+    menu: { icon: 'airplane', group: 'Work' },
+    load: async () =>
+      (await import('../screens/team/TimeOffScreen')).TimeOffScreen,
+  },
+  Team: {
+    title: 'Team',
+    path: 'team',
+    roles: OWNER,
+    menu: { icon: 'people-circle', group: 'Business' },
+    load: async () => (await import('../screens/team/TeamScreen')).TeamScreen,
+  },
+  InviteMember: {
+    title: 'Invite someone',
+    path: 'team/invite',
+    roles: OWNER,
+    load: async () =>
+      (await import('../screens/team/InviteMemberScreen')).InviteMemberScreen,
+  },
+  Member: {
+    title: 'Team member',
+    path: 'team/:memberId',
+    roles: OWNER,
+    load: async () =>
+      (await import('../screens/team/MemberScreen')).MemberScreen,
+  },
+  Settings: {
+    title: 'Settings',
+    path: 'settings',
+    roles: OFFICE,
+    menu: { icon: 'settings', group: 'Business' },
+    load: async () =>
+      (await import('../screens/settings/SettingsScreen')).SettingsScreen,
+  },
+  BusinessProfile: {
+    title: 'Business profile',
+    path: 'settings/business',
+    roles: OWNER,
+    load: async () =>
+      (await import('../screens/settings/BusinessProfileScreen'))
+        .BusinessProfileScreen,
+  },
+  Billing: {
+    title: 'Quotes and invoices',
+    path: 'settings/billing',
+    roles: OWNER,
+    load: async () =>
+      (await import('../screens/settings/BillingScreen')).BillingScreen,
+  },
+  Notices: {
+    title: 'Notices',
+    path: 'notices',
+    load: async () =>
+      (await import('../screens/notices/NoticesScreen')).NoticesScreen,
+  },
   Accounting: {
     title: 'Accounting',
     path: 'settings/accounting',

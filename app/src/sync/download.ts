@@ -13,12 +13,12 @@ import { readState, writeState, type Cursor } from '../repositories/state';
 import type { Replica } from './Replica';
 import { gatherReset } from './reset';
 
-/** Hears how other people's edits changed the jobs, assignments and history that the device shows. */
+/** Hears how other people's edits changed the jobs, assignments, quotes and history that the device shows. */
 export type NewsListener = (changes: Change[]) => void;
 
 type Place = Pick<Cursor, 'epoch' | 'version'>;
 
-const NEWS_TABLES = ['jobs', 'assignments', 'history'] as const;
+const NEWS_TABLES = ['jobs', 'assignments', 'quotes', 'history'] as const;
 
 /** Reads the rows that a page names. What it gives back reads them again, and pairs the two. */
 async function watchRows(

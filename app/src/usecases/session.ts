@@ -23,6 +23,7 @@ import { dropPhoto, keptPhotoIds } from '../services/photoFiles';
 import { readPreference, writePreference } from '../services/preferences';
 import { useSession } from '../store/session';
 import { startDevice, stopDevice } from '../sync/currentDevice';
+import { listenForNotices } from './notices';
 
 interface Session {
   account: Account;
@@ -34,6 +35,7 @@ const SIGN_OUT_TIMEOUT_MS = 3000;
 
 let database: LocalDatabase | undefined;
 let starting: Promise<void> | undefined;
+let stopNotices: (() => void) | undefined;
 let session: Session | undefined;
 
 /** Drops the files of photos that are neither in the cache nor waiting in anyone's queue. */
@@ -45,6 +47,12 @@ async function dropStrayPhotos({ query }: LocalDatabase): Promise<void> {
   for (const { id } of stray) await dropPhoto(id);
 }
 
+function stopWork(): ReturnType<typeof stopDevice> {
+  stopNotices?.();
+  stopNotices = undefined;
+  return stopDevice();
+}
+
 async function leave(
   erase: 'nothing' | 'cache' | 'everything',
   problem?: string,
@@ -52,7 +60,7 @@ async function leave(
   session = undefined;
   useSession.setState({ phase: 'starting' });
   try {
-    const replica = await stopDevice();
+    const replica = await stopWork();
     if (replica && erase !== 'nothing') {
       await replica.erase({ unsentToo: erase === 'everything' });
       await dropStrayPhotos(replica.database);
@@ -98,6 +106,7 @@ async function enter(): Promise<void> {
   if (!businessId || !memberId)
     return useSession.setState({ phase: 'noBusiness' });
   await startDevice(database, session.client, { businessId, memberId });
+  stopNotices = listenForNotices();
   if (useSession.getState().phase !== 'ready')
     useSession.setState({ phase: 'loading' });
   // Tidying can wait for the next start.
@@ -107,6 +116,9 @@ async function enter(): Promise<void> {
 async function restoreSession(): Promise<void> {
   useSession.setState({ phase: 'starting', problem: undefined });
   database ??= await LocalDatabase.open(await openSqlite());
+  const lastServer = await readPreference(LAST_SERVER);
+  // An iPhone's keychain outlasts the app, and a fresh install must not start signed in.
+  if (!lastServer && !USES_COOKIE) await deleteAccount();
   const account = await readAccount();
   if (account) {
     openSession(account);
@@ -114,7 +126,7 @@ async function restoreSession(): Promise<void> {
   } else {
     useSession.setState({
       phase: 'signedOut',
-      server: (await readPreference(LAST_SERVER)) ?? BUILT_IN_SERVER,
+      server: lastServer ?? BUILT_IN_SERVER,
     });
   }
 }
@@ -132,7 +144,7 @@ export function startApp(): Promise<void> {
 export async function closeApp(): Promise<void> {
   await starting;
   useSession.setState({ phase: 'starting' });
-  await stopDevice();
+  await stopWork();
   await database?.close();
   database = starting = session = undefined;
 }

@@ -7,7 +7,7 @@ import type { JobDetail } from '../../projections/jobDetail';
 
 /** What the office most likely does next with a job, apart from starting or completing it. */
 export function useNextStep(
-  { job, quote, invoice, crew }: JobDetail,
+  { job, quote, invoice, crew, absent }: JobDetail,
   assign: () => void,
 ): Action | undefined {
   const navigation = useAppNavigation();
@@ -48,7 +48,7 @@ export function useNextStep(
           }
         : toQuote;
     case 'confirmed':
-      return crew.length
+      return crew.length && !absent.length
         ? undefined
         : { icon: 'people-outline', label: 'Assign crew', onPress: assign };
     case 'in_progress':

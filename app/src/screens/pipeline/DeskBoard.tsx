@@ -63,8 +63,6 @@ export function DeskBoard({ columns, onEndReached }: BoardProps): ReactElement {
           onEndReached={onEndReached}
           heading={
             <Row
-              spread
-              gap="xs"
               style={[
                 styles.heading,
                 { borderColor: tones[column.stage].solid },

@@ -1,5 +1,6 @@
 import { formatDay } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
+import { NotificationOffer } from '../../components/notices/NotificationOffer';
 import {
   EmptyState,
   ListPage,
@@ -40,6 +41,7 @@ export function MyScheduleScreen(): ReactElement {
               </Text>
             )}
             <ScheduledJob {...entry} />
+            {index === 0 && <NotificationOffer />}
           </Stack>
         )}
         empty={

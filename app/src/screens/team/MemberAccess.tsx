@@ -1,0 +1,117 @@
+import type { Member } from '@vanbook/core/records/team';
+import { formatJobDates } from '@vanbook/core/rules/calendar';
+import type { ReactElement } from 'react';
+import {
+  askToConfirm,
+  counted,
+  MenuRow,
+  Section,
+  toast,
+} from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBusiness, useMe } from '../../hooks/useBusiness';
+import { useNow } from '../../hooks/useNow';
+import type { JobSummary } from '../../projections/jobCards';
+import { edit } from '../../usecases/edit';
+import { StandingBadge } from './StandingBadge';
+
+const MOST_LISTED = 6;
+
+function warningFor(jobs: JobSummary[], zone: string): string {
+  const signedOut =
+    'They are signed out everywhere. Their notes and past jobs stay.';
+  if (!jobs.length) return signedOut;
+  const listed = jobs
+    .slice(0, MOST_LISTED)
+    .map(
+      ({ job, customer }) =>
+        `• ${customer?.name}: ${formatJobDates(job, zone, 'ddd D MMM') || 'no date yet'}`,
+    );
+  const rest =
+    jobs.length > MOST_LISTED ? [`and ${jobs.length - MOST_LISTED} more`] : [];
+  return [
+    signedOut,
+    '',
+    `${counted(jobs.length, 'coming job')} will need cover:`,
+    ...listed,
+    ...rest,
+  ].join('\n');
+}
+
+export function MemberAccess({
+  member,
+  jobs,
+}: {
+  member: Member;
+  jobs: JobSummary[];
+}): ReactElement {
+  const { id, name, active, authUserId } = member;
+  const navigation = useAppNavigation();
+  const { timezone } = useBusiness();
+  const isMe = useMe().id === id;
+  const standing = <StandingBadge member={member} now={useNow()} />;
+  const removal = authUserId ? 'Deactivate' : 'Withdraw invitation';
+
+  async function remove(): Promise<void> {
+    const message =
+      authUserId || jobs.length
+        ? warningFor(jobs, timezone)
+        : 'They will not be able to join.';
+    const title = authUserId
+      ? `Deactivate ${name}?`
+      : 'Withdraw this invitation?';
+    if (
+      await askToConfirm({
+        title,
+        message,
+        confirmLabel: removal,
+        danger: true,
+      })
+    )
+      await edit('member.update', { id, active: false });
+  }
+
+  async function inviteAgain(): Promise<void> {
+    await edit('member.inviteAgain', { id });
+    toast('Invitation sent again');
+  }
+
+  return (
+    <Section ruled>
+      {active && (
+        <MenuRow
+          icon="airplane-outline"
+          label="Add time off"
+          onPress={() => navigation.navigate('TimeOff', { memberId: id })}
+        />
+      )}
+      {!authUserId && (
+        <MenuRow
+          chevron={false}
+          icon="mail-outline"
+          label="Send invitation again"
+          trailing={standing}
+          onPress={inviteAgain}
+        />
+      )}
+      {active && !isMe && (
+        <MenuRow
+          danger
+          chevron={false}
+          icon="person-remove-outline"
+          label={removal}
+          onPress={remove}
+        />
+      )}
+      {!active && !!authUserId && (
+        <MenuRow
+          chevron={false}
+          icon="person-add-outline"
+          label="Reactivate"
+          trailing={standing}
+          onPress={() => edit('member.update', { id, active: true })}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Member } from '@vanbook/core/records/team';
+import type { ReactElement } from 'react';
+import { FormPage, useAppForm } from '../../components/forms';
+import { JobCard } from '../../components/jobs/JobCard';
+import { EmptyState, Page, Skeleton, Text, toast } from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useProjection } from '../../hooks/useProjection';
+import type { ScreenProps } from '../../navigation/routes';
+import { comingJobs, team } from '../../projections/team';
+import { edit } from '../../usecases/edit';
+import { MemberAccess } from './MemberAccess';
+import { MemberFields, memberFieldsSchema } from './MemberFields';
+
+function MemberForm({ member }: { member: Member }): ReactElement {
+  const navigation = useAppNavigation();
+  const { id, name, email, phone, role } = member;
+  const jobs = useProjection(comingJobs, id) ?? [];
+  const form = useAppForm({
+    schema: memberFieldsSchema,
+    defaults: { name, email, phone, role },
+    async onSubmit(_values, changed) {
+      if (Object.keys(changed).length)
+        await edit('member.update', { ...changed, id });
+      navigation.goBack();
+      toast('Saved');
+    },
+  });
+  return (
+    <FormPage form={form} title={name} subtitle={email} submitLabel="Save">
+      <MemberFields form={form} joined={!!member.authUserId} />
+      <MemberAccess member={member} jobs={jobs} />
+      {jobs.length > 0 && (
+        <Text role="heading" aria-level={2} variant="overline" colour="muted">
+          Coming jobs
+        </Text>
+      )}
+      {jobs.map(summary => (
+        <JobCard key={summary.job.id} summary={summary} />
+      ))}
+    </FormPage>
+  );
+}
+
+export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
+  const members = useProjection(team);
+  const member = members?.find(({ id }) => id === route.params.memberId);
+  if (member) return <MemberForm member={member} />;
+  return (
+    <Page>
+      {members ? (
+        <EmptyState
+          tone="neutral"
+          icon="person-outline"
+          title="Nobody on the team has this link"
+        />
+      ) : (
+        <Skeleton />
+      )}
+    </Page>
+  );
+}

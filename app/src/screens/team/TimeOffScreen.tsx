@@ -1,0 +1,133 @@
+import {
+  formatJobDates,
+  periodOfSpan,
+  spanOfPeriod,
+  type Span,
+} from '@vanbook/core/rules/calendar';
+import { formatDay, startOfDay } from '@vanbook/core/rules/zones';
+import { useState, type ReactElement } from 'react';
+import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
+import {
+  askToConfirm,
+  Avatar,
+  Callout,
+  Card,
+  EmptyState,
+  IconButton,
+  ListPage,
+  PagedList,
+  Row,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { useBusiness } from '../../hooks/useBusiness';
+import { useToday } from '../../hooks/useNow';
+import { useProjection } from '../../hooks/useProjection';
+import type { ScreenProps } from '../../navigation/routes';
+import { timeOff, type TimeOff } from '../../projections/team';
+import { edit } from '../../usecases/edit';
+import { TimeOffSheet } from './TimeOffSheet';
+
+function formatTimeOff({ start, end }: Span, zone: string): string {
+  const days = periodOfSpan({ start, end }, zone);
+  const whole = spanOfPeriod(days, zone);
+  if (whole.start !== start || whole.end !== end)
+    return formatJobDates({ start, end, ongoing: false }, zone);
+  const last = formatDay(days.last, 'ddd D MMM YYYY');
+  return days.first === days.last
+    ? last
+    : `${formatDay(days.first, 'ddd D MMM')} – ${last}`;
+}
+
+async function remove({ id, member }: TimeOff): Promise<void> {
+  const message = `${member?.name} can then be booked for that time.`;
+  if (
+    await askToConfirm({
+      title: 'Remove this time off?',
+      message,
+      confirmLabel: 'Remove',
+      danger: true,
+    })
+  ) {
+    await edit('unavailability.remove', { id });
+  }
+}
+
+export function TimeOffScreen({ route }: ScreenProps<'TimeOff'>): ReactElement {
+  const { timezone } = useBusiness();
+  const spells = useProjection(
+    timeOff,
+    startOfDay(useToday(), timezone),
+    timezone,
+  );
+  const [adding, setAdding] = useState(!!route.params?.memberId);
+  const [coveringId, setCoveringId] = useState<string>();
+
+  const renderSpell = (spell: TimeOff): ReactElement => (
+    <Card>
+      <Stack gap="sm">
+        <Row gap="md">
+          {spell.member && (
+            <Avatar name={spell.member.name} colour={spell.member.colour} />
+          )}
+          <Stack fill gap="none">
+            <Text variant="strong">{spell.member?.name}</Text>
+            <Text variant="small" colour="secondary">
+              {formatTimeOff(spell, timezone)}
+            </Text>
+            {!!spell.reason && (
+              <Text variant="small" colour="muted">
+                {spell.reason}
+              </Text>
+            )}
+          </Stack>
+          <IconButton
+            icon="trash-outline"
+            label={`Remove time off for ${spell.member?.name}`}
+            onPress={() => remove(spell)}
+          />
+        </Row>
+        {spell.toCover.map(({ job, customer }) => (
+          <Callout
+            key={job.id}
+            tone="warning"
+            title="Needs cover"
+            message={`${customer?.name}: ${formatJobDates(job, timezone, 'ddd D MMM')}`}
+            actions={[
+              { label: 'Find cover', onPress: () => setCoveringId(job.id) },
+            ]}
+          />
+        ))}
+      </Stack>
+    </Card>
+  );
+
+  return (
+    <ListPage add={{ label: 'Add time off', onPress: () => setAdding(true) }}>
+      <PagedList
+        items={spells}
+        keyOf={spell => spell.id}
+        renderItem={renderSpell}
+        empty={
+          <EmptyState
+            icon="airplane-outline"
+            title="Everyone is available"
+            message="Record leave or a sick day, and nobody can be booked for it."
+          />
+        }
+      />
+      {adding && (
+        <TimeOffSheet
+          memberId={route.params?.memberId}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {coveringId && (
+        <AssignCrewSheet
+          jobId={coveringId}
+          onClose={() => setCoveringId(undefined)}
+        />
+      )}
+    </ListPage>
+  );
+}

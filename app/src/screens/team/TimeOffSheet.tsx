@@ -1,0 +1,93 @@
+import { refuse } from '@vanbook/core/engine/Refusal';
+import * as field from '@vanbook/core/records/fields';
+import { endOfDay, instantAt } from '@vanbook/core/rules/zones';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import {
+  ClockField,
+  DayField,
+  FormSheet,
+  SelectField,
+  TextField,
+  useAppForm,
+} from '../../components/forms';
+import { Split } from '../../components/ui';
+import { useBusiness } from '../../hooks/useBusiness';
+import { useToday } from '../../hooks/useNow';
+import { useProjection } from '../../hooks/useProjection';
+import { team } from '../../projections/team';
+import { edit, newId } from '../../usecases/edit';
+
+const schema = z.object({
+  memberId: field.id.nullable(),
+  firstDay: field.day,
+  lastDay: field.day.nullable(),
+  from: z.string().nullable(),
+  until: z.string().nullable(),
+  reason: field.shortText,
+});
+
+export function TimeOffSheet({
+  memberId,
+  onClose,
+}: {
+  memberId?: string;
+  onClose: () => void;
+}): ReactElement {
+  const { timezone } = useBusiness();
+  const members = useProjection(team) ?? [];
+  const form = useAppForm({
+    schema,
+    defaults: {
+      memberId: memberId ?? null,
+      firstDay: useToday(),
+      lastDay: null,
+      from: null,
+      until: null,
+      reason: '',
+    },
+    async onSubmit({ firstDay, from, until, reason, ...values }) {
+      if (!values.memberId)
+        throw refuse('invalid', 'Choose who is off.', 'memberId');
+      const lastDay = values.lastDay ?? firstDay;
+      await edit('unavailability.add', {
+        id: newId(),
+        memberId: values.memberId,
+        start: instantAt(firstDay, from ?? '00:00', timezone),
+        end: until
+          ? instantAt(lastDay, until, timezone)
+          : endOfDay(lastDay, timezone),
+        reason,
+      });
+      onClose();
+    },
+  });
+  const options = members
+    .filter(member => member.active)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <FormSheet
+      form={form}
+      title="Add time off"
+      submitLabel="Save time off"
+      onClose={onClose}
+    >
+      <SelectField form={form} name="memberId" label="Who" options={options} />
+      <Split>
+        <DayField form={form} name="firstDay" label="First day" />
+        <DayField form={form} name="lastDay" label="Last day" optional />
+      </Split>
+      <Split>
+        <ClockField form={form} name="from" label="From" optional />
+        <ClockField form={form} name="until" label="Until" optional />
+      </Split>
+      <TextField
+        form={form}
+        name="reason"
+        label="Reason"
+        optional
+        hint="Other crew do not see it."
+      />
+    </FormSheet>
+  );
+}
