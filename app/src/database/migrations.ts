@@ -66,7 +66,7 @@ const FIRST_INDEXES: Record<string, string[]> = {
   surveyItems: ['jobId'],
   signOffs: ['jobId'],
   quotes: ['jobId'],
-  invoices: ['jobId'],
+  invoices: ['jobId', 'status dueDate'],
   lineItems: ['parentId'],
   payments: ['invoiceId'],
   messages: ['jobId', 'customerId', 'status direction sendAt'],

@@ -3,10 +3,15 @@ import { hasReached } from '@vanbook/core/rules/stages';
 import type { ReactElement } from 'react';
 import type { JobSummary } from '../../projections/jobCards';
 import { edit } from '../../usecases/edit';
+import {
+  BLANK_SETTLEMENT,
+  holdsMoney,
+  SettlementFields,
+  settlementFormSchema,
+} from '../billing/SettlementFields';
 import { FormSheet, TextField, useAppForm } from '../forms';
 import { Chip, Row, Text, toast } from '../ui';
 
-const schema = markLost.args.omit({ id: true });
 const USUAL_REASONS = [
   'Price',
   'Went elsewhere',
@@ -25,11 +30,13 @@ export function MarkLostSheet({
   summary: JobSummary;
   onClose: () => void;
 }): ReactElement {
-  const { job, customer } = summary;
+  const { job, customer, invoice } = summary;
   const label = markLostLabel(summary);
   const form = useAppForm({
-    schema,
-    defaults: { reason: '' },
+    schema: settlementFormSchema(invoice).extend({
+      reason: markLost.args.shape.reason,
+    }),
+    defaults: { ...BLANK_SETTLEMENT, reason: '' },
     async onSubmit(values) {
       await edit('job.markLost', { ...values, id: job.id });
       toast('Moved to Lost and cancelled');
@@ -55,6 +62,9 @@ export function MarkLostSheet({
           />
         ))}
       </Row>
+      {holdsMoney(invoice) && (
+        <SettlementFields form={form} invoice={invoice} />
+      )}
       <Text variant="small" colour="muted">
         Its crew are freed and its reminders stop. It stays in the customer’s
         history, and can be reopened.

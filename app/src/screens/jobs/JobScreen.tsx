@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { JobBilling } from '../../components/billing/JobBilling';
 import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
 import { JobGone } from '../../components/jobs/JobGone';
 import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
@@ -27,6 +28,7 @@ function CrewView({ detail }: { detail: JobDetail }): ReactElement {
         <>
           <JobNotes jobId={job.id} />
           <JobCrew detail={detail} />
+          <JobBilling jobId={job.id} />
         </>
       }
     >
@@ -43,7 +45,12 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
   const [assigning, setAssigning] = useState(false);
   const assign = (): void => setAssigning(true);
   const nextStep = useNextStep(detail, assign);
-  const arrangements = <JobCrew detail={detail} onAssign={assign} />;
+  const arrangements = (
+    <>
+      <JobCrew detail={detail} onAssign={assign} />
+      <JobBilling jobId={job.id} />
+    </>
+  );
   return (
     <DetailPage
       actions={<JobMenu detail={detail} />}

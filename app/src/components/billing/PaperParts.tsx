@@ -1,0 +1,125 @@
+// What the screens of a quote and an invoice share.
+import type { Customer } from '@vanbook/core/records/customers';
+import type { Job } from '@vanbook/core/records/jobs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDesk } from '../../hooks/useDesk';
+import { space } from '../../theme';
+import {
+  Badge,
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  MenuRow,
+  Page,
+  Row,
+  Skeleton,
+  Stack,
+  StageBadge,
+  Text,
+} from '../ui';
+import type { Standing } from './standing';
+import { useMoney } from './useMoney';
+
+interface PaperHeaderProps {
+  job: Job;
+  customer: Customer | undefined;
+  standing: Standing;
+  label: string;
+  cents: number;
+  detail: string;
+}
+
+export function PaperHeader({
+  job,
+  customer,
+  standing,
+  label,
+  cents,
+  detail,
+}: PaperHeaderProps): ReactElement {
+  const money = useMoney();
+  return (
+    <Card tone={standing.tone}>
+      <Row spread align="flex-start">
+        <Stack fill gap="xs">
+          <Text variant="overline" colour="muted">
+            {job.title}
+          </Text>
+          <Text variant="heading">{customer?.name}</Text>
+        </Stack>
+        <Badge {...standing} />
+      </Row>
+      <Stack role="group" aria-label={label} gap="none" style={styles.figure}>
+        <Text variant="caption" colour="muted">
+          {label}
+        </Text>
+        <Text figures variant="display">
+          {money(cents)}
+        </Text>
+        <Text variant="small" colour="secondary">
+          {detail}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+/** Stands in while a record is being read, which `undefined` means, or when it is not there. */
+export function PaperGone({
+  noun,
+  found,
+}: {
+  noun: string;
+  found: null | undefined;
+}): ReactElement {
+  return (
+    <Page>
+      {found === undefined ? (
+        <Skeleton />
+      ) : (
+        <EmptyState
+          tone="neutral"
+          icon="eye-off-outline"
+          title={`This ${noun} is not here`}
+          message="It has been deleted, or it is not yours to see."
+        />
+      )}
+    </Page>
+  );
+}
+
+export function PreviewButton({
+  onPress,
+}: {
+  onPress: () => unknown;
+}): ReactElement {
+  const action = {
+    icon: 'eye-outline',
+    label: 'Preview PDF',
+    onPress,
+  } as const;
+  return useDesk() ? (
+    <Button variant="secondary" {...action} />
+  ) : (
+    <IconButton {...action} />
+  );
+}
+
+export function JobLink({ job }: { job: Job }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <MenuRow
+      icon="briefcase-outline"
+      label="Open job"
+      trailing={<StageBadge stage={job.stage} lost={job.lost} />}
+      onPress={() =>
+        navigation.navigate('Job', { jobId: job.id }, { pop: true })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ figure: { marginTop: space.sm } });

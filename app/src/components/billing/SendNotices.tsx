@@ -1,0 +1,82 @@
+import type { Customer } from '@vanbook/core/records/customers';
+import * as field from '@vanbook/core/records/fields';
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import { useServerStatus } from '../../hooks/useServerStatus';
+import { useConnection } from '../../store/connection';
+import { edit } from '../../usecases/edit';
+import { EmailField, FormSheet, useAppForm } from '../forms';
+import { Callout } from '../ui';
+
+const schema = z.object({ email: field.email });
+
+/** Why nothing can be emailed to this customer just now, if that is so. */
+export function useWhyNotSend(customer: Customer | undefined): string | false {
+  const online = useConnection(state => state.status === 'online');
+  return customer?.email
+    ? !online && 'Needs a connection'
+    : 'Add an email first';
+}
+
+function AddEmailSheet({
+  customer,
+  onClose,
+}: {
+  customer: Customer;
+  onClose: () => void;
+}): ReactElement {
+  const form = useAppForm({
+    schema,
+    defaults: { email: '' },
+    async onSubmit({ email }) {
+      await edit('customer.update', { id: customer.id, email });
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title="Add email"
+      subtitle={customer.name}
+      submitLabel="Save email"
+      onClose={onClose}
+    >
+      <EmailField autoFocus form={form} name="email" label="Email" />
+    </FormSheet>
+  );
+}
+
+export function NoMailWarning(): ReactElement | null {
+  if (useServerStatus()?.mailSetUp !== false) return null;
+  return (
+    <Callout
+      tone="warning"
+      title="Email is not set up"
+      message="No email will arrive until whoever runs your server sets it up. Until then, share the PDF yourself."
+    />
+  );
+}
+
+/** What stands between an email and the customer, with the way to mend it. */
+export function SendNotices({
+  customer,
+}: {
+  customer: Customer | undefined;
+}): ReactElement {
+  const [adding, setAdding] = useState(false);
+  return (
+    <>
+      {customer && !customer.email && (
+        <Callout
+          icon="mail-outline"
+          message={`${customer.name} has no email address yet.`}
+          actions={[{ label: 'Add email', onPress: () => setAdding(true) }]}
+        />
+      )}
+      <NoMailWarning />
+      {customer && adding && (
+        <AddEmailSheet customer={customer} onClose={() => setAdding(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Business } from '@vanbook/core/records/business';
+import { billableHours, formatDuration } from '@vanbook/core/rules/hours';
+import { isEditable, overpaidCents } from '@vanbook/core/rules/invoices';
+import { formatInstant } from '@vanbook/core/rules/zones';
+import type { ReactElement } from 'react';
+import { SendNotices } from '../../components/billing/SendNotices';
+import { useMoney } from '../../components/billing/useMoney';
+import { Callout, toast } from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBusiness } from '../../hooks/useBusiness';
+import type { InvoiceDetail } from '../../projections/billing';
+import { edit } from '../../usecases/edit';
+
+/** The hours to bill, while an hourly line that can still be changed says otherwise. */
+export function hoursToApply(
+  { invoice, lines, minutes }: InvoiceDetail,
+  business: Business,
+): string | undefined {
+  if (!minutes || !isEditable(invoice)) return undefined;
+  const hours = billableHours(minutes, business);
+  return lines.some(line => line.hourly && line.qty !== hours)
+    ? hours
+    : undefined;
+}
+
+export function InvoiceNotices({
+  detail,
+  onRefund,
+}: {
+  detail: InvoiceDetail;
+  onRefund: () => void;
+}): ReactElement {
+  const { invoice, invoices, customer, minutes = 0 } = detail;
+  const navigation = useAppNavigation();
+  const business = useBusiness();
+  const money = useMoney();
+
+  if (invoice.voidedAt) {
+    const reissue = invoices.find(other => other.replacesId === invoice.id);
+    return (
+      <Callout
+        tone="neutral"
+        title={`Voided on ${formatInstant(invoice.voidedAt, business.timezone, 'D MMM YYYY')}`}
+        message={
+          invoice.paidCents
+            ? `The ${money(invoice.paidCents)} paid was kept.`
+            : 'It takes no payments.'
+        }
+        actions={[
+          reissue && {
+            label: `Reissued as ${reissue.number ?? 'a draft'}`,
+            onPress: () =>
+              navigation.push('Invoice', { invoiceId: reissue.id }),
+          },
+        ]}
+      />
+    );
+  }
+
+  async function applyHours(): Promise<void> {
+    await edit('invoice.applyHours', {
+      id: invoice.id,
+      revision: invoice.revision,
+    });
+    toast('Hours applied');
+  }
+
+  const hours = hoursToApply(detail, business);
+  return (
+    <>
+      {overpaidCents(invoice) > 0 && (
+        <Callout
+          tone="warning"
+          title={`Overpaid by ${money(overpaidCents(invoice))}`}
+          actions={[{ label: 'Record refund', onPress: onRefund }]}
+        />
+      )}
+      {!!hours && (
+        <Callout
+          icon="time-outline"
+          title={`${formatDuration(minutes)} worked`}
+          message={`With your minimum and rounding, hourly lines come to ${hours} h.`}
+          actions={[{ label: 'Apply hours worked', onPress: applyHours }]}
+        />
+      )}
+      {(!invoice.sentAt || invoice.status !== 'paid') && (
+        <SendNotices customer={customer} />
+      )}
+    </>
+  );
+}

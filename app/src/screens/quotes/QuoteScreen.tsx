@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { PaperGone } from '../../components/billing/PaperParts';
+import { NoPermission, Page } from '../../components/ui';
+import { useBusiness, useMe } from '../../hooks/useBusiness';
+import { useProjection } from '../../hooks/useProjection';
+import type { ScreenProps } from '../../navigation/routes';
+import { quoteDetail, type QuoteDetail } from '../../projections/billing';
+import { newId } from '../../usecases/edit';
+import { QuoteEditor } from './QuoteEditor';
+import { SentQuote } from './SentQuote';
+
+interface OpenQuoteProps {
+  detail: QuoteDetail;
+  isNew: boolean;
+  onSaved: () => void;
+}
+
+/** Once open, the editor stays until its own work is done, so that nothing another person does can lose the typing. */
+function OpenQuote({ detail, isNew, onSaved }: OpenQuoteProps): ReactElement {
+  const { quote } = detail;
+  const [editing, setEditing] = useState(isNew);
+  if (quote?.status === 'draft' && !editing) setEditing(true);
+  if (editing || quote?.status === 'draft')
+    return (
+      <QuoteEditor
+        detail={detail}
+        onSaved={onSaved}
+        onDone={() => setEditing(false)}
+      />
+    );
+  if (!quote) return <PaperGone noun="quote" found={null} />;
+  return (
+    <SentQuote detail={detail} quote={quote} onEdit={() => setEditing(true)} />
+  );
+}
+
+export function QuoteScreen({
+  route,
+  navigation,
+}: ScreenProps<'Quote'>): ReactElement {
+  const { jobId, quoteId } = route.params;
+  const [freshId] = useState(newId);
+  const detail = useProjection(quoteDetail, jobId, quoteId ?? freshId);
+  const { crewCanQuote } = useBusiness();
+  if (useMe().role === 'crew' && !crewCanQuote)
+    return (
+      <Page>
+        <NoPermission />
+      </Page>
+    );
+  if (!detail) return <PaperGone noun="quote" found={detail} />;
+  return (
+    <OpenQuote
+      key={detail.id}
+      detail={detail}
+      isNew={!quoteId}
+      onSaved={() => navigation.setParams({ quoteId: detail.id })}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { refuse } from '@vanbook/core/engine/Refusal';
+import type { ArgsOf } from '@vanbook/core/operations/catalogue';
+import type { Invoice, Quote } from '@vanbook/core/records/billing';
+import { quoteStatusOn } from '@vanbook/core/rules/quotes';
+import { edit, editTogether } from './edit';
+
+/** Holds back a quote that would arrive expired. */
+export async function emailQuote(
+  { id, revision, validUntil }: Pick<Quote, 'id' | 'revision' | 'validUntil'>,
+  today: string,
+): Promise<void> {
+  if (quoteStatusOn({ status: 'sent', validUntil }, today) === 'expired') {
+    throw refuse(
+      'in_the_past',
+      'Its last valid day has passed. Choose a later one.',
+      'validUntil',
+    );
+  }
+  await edit('quote.send', { id, revision });
+}
+
+/** Also moves a completed job to Invoiced. */
+export async function emailInvoice({
+  id,
+  revision,
+  jobId,
+}: Invoice): Promise<void> {
+  await edit('invoice.send', { id, revision });
+  await editTogether(async (run, records) => {
+    const { stage, version } = await records.require('jobs', jobId);
+    if (stage === 'completed')
+      await run('job.setStage', { id: jobId, stage: 'invoiced', version });
+  });
+}
+
+export async function takePayment(
+  payment: ArgsOf<'payment.record'>,
+  emailReceipt: boolean,
+): Promise<void> {
+  await edit('payment.record', payment);
+  if (emailReceipt) await edit('payment.sendReceipt', { id: payment.id });
+}
