@@ -121,6 +121,19 @@ test('a permanent failure says why, and waits for Retry or to be dismissed', asy
   });
 });
 
+test('sending a quote again takes the place of its failed email', async () => {
+  server.mail.reject = address => (address === email ? 550 : undefined);
+  const { quoteId, customerId } = await addJob(owner, {
+    stage: 'quoted',
+    customer: { email },
+  });
+  await queueSettled(server, owner);
+  await owner.must('customer.update', { id: customerId, email: anEmail() });
+  await owner.must('quote.send', { id: quoteId });
+  await queueSettled(server, owner);
+  expect(await messagesOf(owner, 'quote')).toMatchObject([{ status: 'sent' }]);
+});
+
 test('with nothing set up a message fails and says so, and can be retried once there is', async () => {
   await server.restart({ SMTP_URL: undefined, SMS_URL: undefined });
   const ids = [await send('email'), await send('sms')];

@@ -7,7 +7,7 @@ export async function confirmCancel(unsent: readonly Message[]): Promise<void> {
   const queued = unsent.some(({ status }) => status === 'queued');
   const agreed = await askToConfirm({
     title: queued ? 'Cancel this message?' : 'Dismiss this message?',
-    message: 'It will not be sent, and it leaves the log.',
+    message: 'Whatever has not gone will not be sent, and leaves the log.',
     confirmLabel: queued ? 'Cancel message' : 'Dismiss',
     cancelLabel: 'Keep it',
     danger: true,

@@ -112,7 +112,7 @@ export function MessageSheet({
                     variant="secondary"
                     icon="refresh"
                     label="Retry"
-                    onPress={() => retry(unsent)}
+                    onPress={() => retry(unsent).then(onClose)}
                   />
                 )}
               </Split>

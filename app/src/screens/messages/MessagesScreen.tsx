@@ -137,6 +137,7 @@ export function MessagesScreen({
               selected={value === filter.value}
               onPress={() => {
                 setLimit(PAGE_SIZE);
+                setOpenId(undefined);
                 navigation.setParams({ status: value });
               }}
             />
@@ -166,7 +167,7 @@ export function MessagesScreen({
           <Stack gap="sm">
             {entry === firstSkipped && (
               <Text variant="overline" colour="muted">
-                No phone or email to send to
+                Missing a phone number or an email
               </Text>
             )}
             <Card

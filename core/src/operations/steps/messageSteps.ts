@@ -57,6 +57,15 @@ export async function emailCustomer(
 ): Promise<void> {
   const customer = await context.records.require('customers', job.customerId);
   if (!customer.email) throw refuse('no_email', 'Add an email first.');
+  // Sending again takes the place of a failed try, which someone might otherwise retry as well.
+  const earlier = await context.records.find('messages', 'jobId', [job.id]);
+  context.records.remove(
+    'messages',
+    earlier.filter(
+      one =>
+        one.status === 'failed' && one.kind === kind && one.aboutId === aboutId,
+    ),
+  );
   addMessage(context, {
     kind,
     aboutId,
