@@ -6,6 +6,7 @@ import {
   customerRecord,
   type CustomerRecord,
 } from '../../projections/customers';
+import { useConnection } from '../../store/connection';
 
 interface CustomerLoaderProps {
   customerId: string;
@@ -19,6 +20,7 @@ export function CustomerLoader({
 }: CustomerLoaderProps): ReactElement {
   const navigation = useAppNavigation();
   const customer = useProjection(customerRecord, customerId);
+  const complete = useConnection(state => state.historyProgress === undefined);
   if (customer) return children(customer);
   return (
     <Page>
@@ -29,7 +31,11 @@ export function CustomerLoader({
           icon="person-outline"
           tone="neutral"
           title="This customer is not here"
-          message="They may have been deleted."
+          message={
+            complete
+              ? 'They may have been deleted.'
+              : 'Older customers are still arriving on this device.'
+          }
           action={{
             label: 'See all customers',
             onPress: () => navigation.popTo('Tabs', { screen: 'Customers' }),

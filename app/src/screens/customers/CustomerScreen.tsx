@@ -27,6 +27,7 @@ import { useDesk } from '../../hooks/useDesk';
 import type { ScreenProps } from '../../navigation/routes';
 import type { CustomerRecord } from '../../projections/customers';
 import * as outside from '../../services/outsideApps';
+import { useConnection } from '../../store/connection';
 import { edit, newId } from '../../usecases/edit';
 import { CustomerLoader } from './CustomerLoader';
 import { CustomerDebts, CustomerJobs } from './CustomerWork';
@@ -38,6 +39,7 @@ interface Props {
 
 function Heading({ customer }: Props): ReactElement {
   const { timezone, currency } = useBusiness();
+  const complete = useConnection(state => state.historyProgress === undefined);
   const paid = sum(customer.invoices.map(invoice => invoice.paidCents));
   return (
     <Card>
@@ -49,7 +51,7 @@ function Heading({ customer }: Props): ReactElement {
           </Text>
           <Text variant="small" colour="muted">
             Since {formatInstant(customer.createdAt, timezone, 'MMM YYYY')}
-            {paid > 0 && ` · ${formatMoney(paid, currency)} paid`}
+            {complete && paid > 0 && ` · ${formatMoney(paid, currency)} paid`}
           </Text>
           {customer.tags.length > 0 && (
             <Row wrap gap="xs">
@@ -140,6 +142,7 @@ function Details({ customer }: Props): ReactElement {
 function CustomerDetail({ customer }: Props): ReactElement {
   const navigation = useAppNavigation();
   const desk = useDesk();
+  const complete = useConnection(state => state.historyProgress === undefined);
   const { id: customerId, jobs } = customer;
   const lastJob =
     jobs.find(job => !job.lost && job.stage !== 'enquiry') ?? jobs[0];
@@ -174,9 +177,11 @@ function CustomerDetail({ customer }: Props): ReactElement {
                 onPress: () =>
                   navigation.navigate('MergeCustomers', { customerId }),
               },
-              removalOf(customer, () =>
-                navigation.popTo('Tabs', { screen: 'Customers' }),
-              ),
+              // Until all their jobs have arrived, the question could not say what would go.
+              complete &&
+                removalOf(customer, () =>
+                  navigation.popTo('Tabs', { screen: 'Customers' }),
+                ),
             ]}
           />
         </>
@@ -225,8 +230,8 @@ function CustomerDetail({ customer }: Props): ReactElement {
         </Split>
       }
     >
-      {!desk && details}
       <CustomerDebts customer={customer} />
+      {!desk && details}
       <CustomerJobs customer={customer} />
       <MessageLog customerId={customerId} />
     </DetailPage>

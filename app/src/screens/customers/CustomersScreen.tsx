@@ -25,6 +25,7 @@ import {
   searchCustomers,
   type CustomerQuery,
 } from '../../projections/customerSearch';
+import { useConnection } from '../../store/connection';
 import { read } from '../../usecases/edit';
 import { syncNow } from '../../usecases/unsent';
 
@@ -70,6 +71,7 @@ export function CustomersScreen({
   const counts = useProjection(customerCounts);
   const owner = useMe().role === 'owner';
   const desk = useDesk();
+  const complete = useConnection(state => state.historyProgress === undefined);
 
   const ask = (change: Partial<CustomerQuery>): void =>
     setAsked({ query: { ...query, ...change }, limit: PAGE_SIZE });
@@ -100,7 +102,7 @@ export function CustomersScreen({
     if (only && !another) open(only.id);
   }
 
-  if (counts?.total === 0) {
+  if (complete && counts?.total === 0) {
     return (
       <Page>
         <EmptyState
@@ -117,7 +119,11 @@ export function CustomersScreen({
   return (
     <ListPage
       width="detail"
-      subtitle={counts && counted(counts.total - counts.archived, 'customer')}
+      subtitle={
+        complete && counts
+          ? counted(counts.total - counts.archived, 'customer')
+          : undefined
+      }
       add={add}
       actions={
         <OverflowMenu
@@ -175,7 +181,11 @@ export function CustomersScreen({
             icon="search-outline"
             tone="neutral"
             title="No customers match"
-            message="Try fewer letters, or take off a filter."
+            message={
+              complete
+                ? 'Try fewer letters, or take off a filter.'
+                : 'Older customers are still arriving on this device.'
+            }
             action={{
               label: 'Show everyone',
               onPress: () =>

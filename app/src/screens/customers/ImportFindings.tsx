@@ -98,7 +98,7 @@ export function ImportedRows({
       {leftOut.length > 0 && (
         <Callout
           title={`${counted(leftOut.length, 'column is', 'columns are')} left out`}
-          message={`${leftOut.map(({ heading }) => heading).join(', ')}. To keep one, say what it holds under Columns.`}
+          message={`${leftOut.map(({ heading }) => heading).join(', ')}\nTo keep one, say what it holds under Columns.`}
         />
       )}
       <Section ruled title="Preview">

@@ -7,7 +7,6 @@ import {
   InfoRow,
   Section,
   Sheet,
-  Text,
   toast,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -42,7 +41,7 @@ export function MergeSheet({ pair, onClose }: MergeSheetProps): ReactElement {
   return (
     <Sheet
       title="Merge these two?"
-      subtitle={`${pair[0].name} and ${pair[1].name}`}
+      subtitle="Nothing is lost, but it cannot be undone."
       onClose={onClose}
       footer={
         <Button
@@ -84,9 +83,6 @@ export function MergeSheet({ pair, onClose }: MergeSheetProps): ReactElement {
           value={`${counted(together('jobs'), 'job')}, ${counted(together('invoices'), 'invoice')}, ${counted(together('addresses'), 'address', 'addresses')} and all messages`}
         />
       </Section>
-      <Text variant="small" colour="muted">
-        Nothing is lost, but a merge cannot be undone.
-      </Text>
     </Sheet>
   );
 }

@@ -4,16 +4,14 @@ import { day } from '@vanbook/core/records/fields';
 import { monthOf } from '@vanbook/core/rules/calendar';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { Field, optionsOf, Switch } from '../../components/forms';
+import { Field, optionsOf, Select, Switch } from '../../components/forms';
 import {
   Button,
   Callout,
-  Chip,
   counted,
   InfoRow,
   Page,
   ProgressBar,
-  Row,
   Section,
   Segmented,
   toast,
@@ -105,19 +103,12 @@ function ExportChoices({
       {historyProgress === undefined && status !== 'online' && (
         <Callout message="The file will hold what this device had when it last synced, with your own changes since." />
       )}
-      <Field label="What to export">
-        <Row wrap role="radiogroup" aria-label="What to export">
-          {DATA_SETS.map(({ value, label }) => (
-            <Chip
-              exclusive
-              key={value}
-              label={label}
-              selected={value === dataSet}
-              onPress={() => setDataSet(value)}
-            />
-          ))}
-        </Row>
-      </Field>
+      <Select
+        label="What to export"
+        options={DATA_SETS}
+        value={dataSet}
+        onChange={setDataSet}
+      />
       <ExportPeriod
         key={dataSet}
         period={period}
