@@ -55,7 +55,13 @@ const FIRST_INDEXES: Record<string, string[]> = {
   unavailabilities: ['memberId', 'end'],
   customers: ['email', 'phoneKey', 'archived sortName search'],
   addresses: ['customerId search'],
-  jobs: ['customerId', 'end start', 'ongoing', 'lost stage updatedAt'],
+  jobs: [
+    'customerId',
+    'end start',
+    'ongoing',
+    'lost stage updatedAt',
+    'completedAt',
+  ],
   assignments: ['jobId memberId', 'memberId jobId'],
   vehicleAssignments: ['jobId'],
   notes: ['jobId'],
@@ -65,10 +71,10 @@ const FIRST_INDEXES: Record<string, string[]> = {
   surveys: ['jobId'],
   surveyItems: ['jobId'],
   signOffs: ['jobId'],
-  quotes: ['jobId'],
+  quotes: ['jobId', 'firstSentAt status validUntil'],
   invoices: ['jobId', 'status dueDate'],
   lineItems: ['parentId'],
-  payments: ['invoiceId'],
+  payments: ['invoiceId', 'paidOn'],
   messages: ['jobId', 'customerId', 'status direction sendAt'],
 };
 

@@ -51,7 +51,12 @@ export type StackRoutes = {
   Messages: { status?: Message['status'] | 'received' } | undefined;
   Notices: undefined;
   Reports: undefined;
-  ReportRecords: { figure: string; first: string; last: string; key?: string };
+  ReportRecords: {
+    figure: 'revenue' | 'jobs' | 'quotes' | 'completed';
+    first: string;
+    last: string;
+    only?: string;
+  };
   Export: { dataSet?: string; first?: string; last?: string } | undefined;
 
   Settings: undefined;

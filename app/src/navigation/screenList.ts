@@ -197,6 +197,22 @@ export const SCREENS: ScreenList = {
   },
 
   // Reports
+  Reports: {
+    title: 'Reports',
+    path: 'reports',
+    roles: OWNER,
+    menu: { icon: 'bar-chart', group: 'Business' },
+    load: async () =>
+      (await import('../screens/reports/ReportsScreen')).ReportsScreen,
+  },
+  ReportRecords: {
+    title: 'Records',
+    path: 'reports/:figure',
+    roles: OWNER,
+    load: async () =>
+      (await import('../screens/reports/ReportRecordsScreen'))
+        .ReportRecordsScreen,
+  },
   Export: {
     title: 'Export',
     path: 'export',

@@ -1,0 +1,182 @@
+import {
+  PAYMENT_KIND_LABELS,
+  PAYMENT_METHOD_LABELS,
+} from '@vanbook/core/records/labels';
+import { formatDuration } from '@vanbook/core/rules/hours';
+import { QUOTE_OUTCOME_LABELS } from '@vanbook/core/rules/reports';
+import { formatDay, formatInstant } from '@vanbook/core/rules/zones';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMoney } from '../../components/billing/useMoney';
+import { JobCard } from '../../components/jobs/JobCard';
+import {
+  Badge,
+  Card,
+  EmptyState,
+  PagedList,
+  Row,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useProjection } from '../../hooks/useProjection';
+import {
+  countedJobs,
+  countedPayments,
+  countedQuotes,
+} from '../../projections/reportRecords';
+import { completedJobs, type ReportScope } from '../../projections/reports';
+import type { Tone } from '../../theme';
+import { OUTCOME_TONES } from './ReportCards';
+
+const FIRST_PAGE = 30;
+
+const NOTHING = (
+  <EmptyState
+    icon="bar-chart-outline"
+    title="Nothing in this period"
+    message="Go back and choose a longer one."
+  />
+);
+
+interface ListProps {
+  scope: ReportScope;
+  /** The stage, outcome or member that the figure counted. */
+  only: string | null;
+}
+
+interface RecordCardProps {
+  tone: Tone;
+  overline: string;
+  name: string;
+  value: string;
+  detail: string;
+  badge?: ReactNode;
+  onPress: () => void;
+}
+
+function RecordCard({
+  tone,
+  overline,
+  name,
+  value,
+  detail,
+  badge,
+  onPress,
+}: RecordCardProps): ReactElement {
+  return (
+    <Card tone={tone} onPress={onPress}>
+      <Text variant="overline" colour="muted" numberOfLines={1}>
+        {overline}
+      </Text>
+      <Row align="flex-start">
+        <Stack fill>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+        </Stack>
+        <Text figures variant="strong">
+          {value}
+        </Text>
+      </Row>
+      <Row>
+        <Stack fill>
+          <Text variant="small" colour="secondary">
+            {detail}
+          </Text>
+        </Stack>
+        {badge}
+      </Row>
+    </Card>
+  );
+}
+
+export function PaymentList({ scope }: ListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const payments = useProjection(countedPayments, scope, limit);
+  return (
+    <PagedList
+      items={payments}
+      keyOf={payment => payment.id}
+      empty={NOTHING}
+      onEndReached={() => payments?.length === limit && setLimit(limit * 2)}
+      renderItem={({ invoiceId, ...payment }) => (
+        <RecordCard
+          tone={payment.amountCents < 0 ? 'danger' : 'success'}
+          overline={`${PAYMENT_KIND_LABELS[payment.kind]} · ${payment.number ?? 'Draft'}`}
+          name={payment.customerName}
+          value={money(payment.amountCents)}
+          detail={`${formatDay(payment.paidOn)} · ${PAYMENT_METHOD_LABELS[payment.method]}`}
+          onPress={() => navigation.navigate('Invoice', { invoiceId })}
+        />
+      )}
+    />
+  );
+}
+
+export function JobList({ scope, only }: ListProps): ReactElement {
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const cards = useProjection(countedJobs, scope, only, limit);
+  return (
+    <PagedList
+      items={cards}
+      keyOf={({ job }) => job.id}
+      empty={NOTHING}
+      onEndReached={() => cards?.length === limit && setLimit(limit * 2)}
+      renderItem={summary => <JobCard summary={summary} />}
+    />
+  );
+}
+
+export function QuoteList({ scope, only }: ListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const money = useMoney();
+  return (
+    <PagedList
+      items={useProjection(countedQuotes, scope, only)}
+      keyOf={quote => quote.id}
+      empty={NOTHING}
+      renderItem={({ id, jobId, status, ...quote }) => (
+        <RecordCard
+          tone={OUTCOME_TONES[status]}
+          overline={quote.number ?? 'Draft'}
+          name={quote.customerName}
+          value={money(quote.totalCents)}
+          detail={`Sent ${formatInstant(quote.firstSentAt, scope.zone, 'D MMM YYYY')}`}
+          badge={
+            <Badge
+              tone={OUTCOME_TONES[status]}
+              label={QUOTE_OUTCOME_LABELS[status]}
+            />
+          }
+          onPress={() => navigation.navigate('Quote', { jobId, quoteId: id })}
+        />
+      )}
+    />
+  );
+}
+
+export function CompletedList({ scope, only }: ListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const jobs = useProjection(completedJobs, scope);
+  return (
+    <PagedList
+      items={jobs
+        ?.filter(job => !only || job.memberIds.includes(only))
+        .reverse()}
+      keyOf={job => job.id}
+      empty={NOTHING}
+      renderItem={job => (
+        <RecordCard
+          tone="completed"
+          overline={job.title}
+          name={job.customerName}
+          value={formatDuration(job.minutes)}
+          detail={`Completed ${formatInstant(job.completedAt, scope.zone)}`}
+          onPress={() => navigation.navigate('Job', { jobId: job.id })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { Period } from '@vanbook/core/rules/calendar';
+import { formatPeriod } from '@vanbook/core/rules/reports';
+import type { ReactElement } from 'react';
+import { Button, Page, Skeleton, Split, Stack } from '../../components/ui';
+import { useBusiness } from '../../hooks/useBusiness';
+import { useDesk } from '../../hooks/useDesk';
+import { useToday } from '../../hooks/useNow';
+import { useProjection } from '../../hooks/useProjection';
+import { useRemembered } from '../../hooks/useRemembered';
+import type { ScreenProps } from '../../navigation/routes';
+import { reportFigures } from '../../projections/reports';
+import { periodChoiceSchema, periodOf, PeriodPicker } from './PeriodPicker';
+import {
+  ConversionCard,
+  Headlines,
+  MembersCard,
+  RevenueCard,
+  StagesCard,
+} from './ReportCards';
+import { WholeHistory } from './WholeHistory';
+
+function Figures({ period }: { period: Period }): ReactElement {
+  const Halves = useDesk() ? Split : Stack;
+  const report = useProjection(reportFigures, {
+    period,
+    zone: useBusiness().timezone,
+    today: useToday(),
+  });
+  if (!report) return <Skeleton />;
+  return (
+    <>
+      <Headlines report={report} />
+      <Halves>
+        <Stack>
+          <RevenueCard report={report} />
+          <StagesCard report={report} />
+        </Stack>
+        <Stack>
+          <ConversionCard report={report} />
+          <MembersCard report={report} />
+        </Stack>
+      </Halves>
+    </>
+  );
+}
+
+export function ReportsScreen({
+  navigation,
+}: ScreenProps<'Reports'>): ReactElement {
+  const today = useToday();
+  const [choice, choose] = useRemembered(
+    'reportPeriod',
+    periodChoiceSchema,
+    'month',
+  );
+  if (!choice) return <Page width="detail" />;
+  const period = periodOf(choice, today);
+  return (
+    <Page
+      width="detail"
+      subtitle={formatPeriod(period)}
+      actions={
+        <Button
+          variant="quiet"
+          icon="share-outline"
+          label="Export"
+          onPress={() =>
+            navigation.navigate('Export', { dataSet: 'summary', ...period })
+          }
+        />
+      }
+    >
+      <PeriodPicker choice={choice} onChange={choose} />
+      <WholeHistory>
+        <Figures period={period} />
+      </WholeHistory>
+    </Page>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { Callout, ProgressBar } from '../../components/ui';
+import { useConnection } from '../../store/connection';
+
+/** Holds figures back until a first sync has brought every record that they count. */
+export function WholeHistory({ children }: { children: ReactNode }): ReactNode {
+  const progress = useConnection(state => state.historyProgress);
+  if (progress === undefined) return children;
+  return (
+    <Callout
+      title="Older records are still arriving"
+      message="The figures will appear once this device has them all."
+    >
+      <ProgressBar label="Older records" value={progress} tone="info" />
+    </Callout>
+  );
+}
