@@ -9,9 +9,7 @@ const KEY = 'cache-key';
 const KEY_MADE = 'cache-key-made';
 
 /** The key is made once. A keychain that has stopped giving it is an error to retry, since a new key would lose unsent work. */
-async function encryptionKey(): Promise<string> {
-  const kept = await readSecret(KEY);
-  if (kept) return kept;
+async function makeKey(): Promise<string> {
   if (await readPreference(KEY_MADE)) {
     throw new Error(
       'The key to this phone’s data could not be read. Unlock the phone and try again.',
@@ -19,8 +17,14 @@ async function encryptionKey(): Promise<string> {
   }
   const key = `${uuid()}${uuid()}`.replace(/-/g, '');
   await writeSecret(KEY, key);
-  await writePreference(KEY_MADE, 'yes');
   return key;
+}
+
+async function encryptionKey(): Promise<string> {
+  const key = (await readSecret(KEY)) ?? (await makeKey());
+  if (!(await readPreference(KEY_MADE))) await writePreference(KEY_MADE, 'yes');
+  // SQLCipher takes anything else for a passphrase, and hashes it 256,000 times at every start.
+  return `x'${key}'`;
 }
 
 export async function openSqlite(): Promise<Sqlite> {

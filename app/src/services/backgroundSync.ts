@@ -3,7 +3,8 @@ import BackgroundFetch from 'react-native-background-fetch';
 /**
  * Runs `task` when the system allows, at most every 15 minutes and for about
  * 30 seconds. Call it at the bundle's top level: Android also runs it with the
- * app closed, when no component is mounted.
+ * app closed, when no component is mounted. A browser needs no twin, since a
+ * hidden tab goes on syncing.
  */
 export function scheduleBackgroundSync(task: () => Promise<void>): void {
   const run = async (taskId: string): Promise<void> => {

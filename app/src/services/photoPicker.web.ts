@@ -1,4 +1,4 @@
-import { chooseFiles } from './browserFiles';
+import { chooseFiles } from './browserFiles.web';
 import type * as Phone from './photoPicker';
 import {
   fitLogo,

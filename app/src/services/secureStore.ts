@@ -10,8 +10,15 @@ const serviceOf = (name: string): string => `app.vanbook.${name}`;
 
 /** Null means that there is no such secret. A locked or failing keychain throws. */
 export async function readSecret(name: string): Promise<string | null> {
-  const found = await getGenericPassword({ service: serviceOf(name) });
-  return found ? found.password : null;
+  try {
+    const found = await getGenericPassword({ service: serviceOf(name) });
+    return found ? found.password : null;
+  } catch (cause) {
+    throw new Error(
+      "This phone's secure storage could not be read. Unlock the phone and try again.",
+      { cause },
+    );
+  }
 }
 
 export async function writeSecret(name: string, value: string): Promise<void> {
