@@ -158,7 +158,7 @@ describe('notifications', () => {
       phone.notifications.permission = 'granted';
       await service('notifications').showNotification(moved);
       if (state === 'closed') {
-        phone.kill();
+        await phone.kill();
         phone.notifications.tap('n1');
         phone.boot();
       }

@@ -13,10 +13,10 @@ export class AppProcess {
     string,
     () => (data: any) => Promise<void>
   >();
-  private readonly endings: (() => void)[] = [];
+  private readonly endings: (() => unknown)[] = [];
 
   constructor() {
-    AppProcess.current?.kill();
+    void AppProcess.current?.kill();
     AppProcess.current = this;
     // A reset reads every global, so the first one loads the last run's lazy polyfills again.
     jest.resetModules();
@@ -75,16 +75,19 @@ export class AppProcess {
     if (this.alive) this.reactNative.DeviceEventEmitter.emit(event, payload);
   }
 
-  onKill(end: () => void) {
+  onKill(end: () => unknown) {
     this.endings.push(end);
   }
 
-  kill() {
+  /** The app is dead at once. The promise is for React to finish unmounting it. */
+  async kill() {
     if (!this.alive) return;
     AppProcess.current = undefined;
     // An ending may start a timer, which adds another.
-    for (const end of this.endings) end();
+    const ended = [];
+    for (const end of this.endings) ended.push(end());
     Object.assign(globalThis, realTimers);
+    await Promise.all(ended);
   }
 }
 

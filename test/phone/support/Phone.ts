@@ -41,6 +41,7 @@ export class Phone {
 
   /** Taps the icon: runs index.js and renders what it registers. A second call is a restart. */
   async launch() {
+    await this.kill();
     const app = this.boot();
     const register = jest.spyOn(
       app.reactNative.AppRegistry,
@@ -56,7 +57,7 @@ export class Phone {
     const screen = await library.renderAsync(
       require('react').createElement(root()),
     );
-    app.onKill(() => void screen.unmountAsync());
+    app.onKill(() => screen.unmountAsync());
     const { act, fireEvent, waitFor, within } = library;
     return {
       screen,
@@ -69,7 +70,7 @@ export class Phone {
   }
 
   /** As the system does to free memory: with no warning. */
-  kill() {
-    AppProcess.current?.kill();
+  async kill() {
+    await AppProcess.current?.kill();
   }
 }

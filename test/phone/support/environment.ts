@@ -55,7 +55,7 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
     const env = await serverEnv(this.newFolder(), { PORT, SMTP_URL: mail.url });
     const server = spawn(
       process.execPath,
-      ['--import', '@oxc-node/core/register', 'server/src/main.ts'],
+      ['--import', '@oxc-node/core/register', 'test/phone/support/serve.ts'],
       { cwd, env, stdio: ['ignore', 'ignore', 'inherit'] },
     );
     const exited = once(server, 'exit');

@@ -2,12 +2,15 @@
 const reactNative = require('@react-native/jest-preset/jest/resolver.js');
 const reanimated = require('react-native-reanimated/jest/resolver');
 
-module.exports = (request, options) =>
+/** As Metro does, prefers a package's `react-native` entry. */
+const packageFilter = found =>
+  typeof found['react-native'] === 'string'
+    ? { ...found, main: found['react-native'] }
+    : found;
+
+module.exports = (request, { defaultResolver, ...options }) =>
   reanimated(request, {
     ...options,
     defaultResolver: (path, changed) =>
-      reactNative(path, {
-        ...changed,
-        defaultResolver: options.defaultResolver,
-      }),
+      reactNative(path, { ...changed, defaultResolver, packageFilter }),
   });

@@ -10,4 +10,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset is written for iOS, and its View lacks the commands of Android's ripple.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  __esModule: true,
+  default: 'View',
+  Commands: { hotspotUpdate() {}, setPressed() {} },
+}));
+
+// Screens change whenever real I/O ends, which no `act` could enclose. Tests wait for what they expect.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
 afterEach(() => AppProcess.current?.kill());
