@@ -25,6 +25,7 @@ afterAll(async () => {
 });
 beforeEach(async () => {
   Object.assign(gateway, { all: [], answer: () => 202 });
+  server.mail.reject = undefined;
   owner = await server.signUp();
   email = anEmail('customer');
 });
