@@ -12,6 +12,7 @@ import {
   schemaOf,
 } from '../../server/src/database/schemaVersions.ts';
 import { PhotoFiles } from '../../server/src/photos/PhotoFiles.ts';
+import { OperationRunner } from '../../server/src/sync/OperationRunner.ts';
 import { ok, type Client } from '../support/api.ts';
 import { addJob } from '../support/apiBuilders.ts';
 import { aJpeg, filesUnder, postPhoto } from '../support/photos.ts';
@@ -182,3 +183,23 @@ test('data from a newer version is left alone', async () => {
     );
   await expect(server.restart()).rejects.toThrow(/newer version of Vanbook/);
 });
+
+test.skipIf(process.env.TEST_POSTGRES_URL)(
+  'a command that writes beside the server does not fail an edit in progress',
+  async () => {
+    const command = await Database.open(new Settings(server.env));
+    await command.query('PRAGMA busy_timeout = 0');
+    await server.app
+      .get(OperationRunner)
+      .within(owner.businessId, owner, async run => {
+        await command
+          .query('UPDATE "backupRecord" SET "lostPhotos" = 1')
+          .catch(() => {});
+        await run('business.update', { name: 'Renamed' });
+      });
+    await command.onApplicationShutdown();
+    expect((await owner.sync()).businesses).toMatchObject([
+      { name: 'Renamed' },
+    ]);
+  },
+);

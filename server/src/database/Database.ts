@@ -72,7 +72,7 @@ export class Database implements OnApplicationShutdown {
   }
 
   transaction<T>(work: Work<T>): Promise<T> {
-    return this.atomically(runner => runner.startTransaction(), work);
+    return this.atomically(runner => this.dialect.startWrite(runner), work);
   }
 
   /** Raw SQL with `?` placeholders, for where entities are too slow. */
@@ -97,8 +97,8 @@ export class Database implements OnApplicationShutdown {
     work: Work<T>,
   ): Promise<T> {
     return this.withRunner(async runner => {
-      await start(runner);
       try {
+        await start(runner);
         const result = await work(runner.manager);
         await runner.commitTransaction();
         return result;

@@ -18,6 +18,7 @@ export interface Dialect {
   /** Runs work once it has a connection to itself. */
   exclusively<T>(work: () => Promise<T>): Promise<T>;
   startRead(runner: QueryRunner): Promise<void>;
+  startWrite(runner: QueryRunner): Promise<void>;
   rollBack(runner: QueryRunner): Promise<void>;
   /** Ends a SELECT whose rows no other transaction may take meanwhile. */
   rowLock: string;

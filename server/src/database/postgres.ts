@@ -13,6 +13,7 @@ export const postgresDialect = (url: string): Dialect => ({
   },
   exclusively: work => work(),
   startRead: runner => runner.startTransaction('REPEATABLE READ'),
+  startWrite: runner => runner.startTransaction(),
   rollBack: runner => runner.rollbackTransaction(),
   rowLock: 'FOR UPDATE',
   placeholders(sql) {

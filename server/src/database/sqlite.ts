@@ -51,6 +51,12 @@ export function sqliteDialect(dataDir: string, key: string): Dialect {
     },
     exclusively: work => mutex.runExclusive(work),
     startRead: runner => runner.startTransaction(),
+    async startWrite(runner) {
+      // TypeORM's BEGIN takes no lock, so the transaction would fail if a command such as `vanbook backup` wrote meanwhile.
+      await runner.startTransaction();
+      const connection: Sqlite.Database = await runner.connect();
+      connection.exec('COMMIT; BEGIN IMMEDIATE');
+    },
     async rollBack(runner) {
       // On a full disk SQLite rolls back by itself. TypeORM's ROLLBACK would then fail, and leave it believing that
       // every later transaction is nested in this one.
