@@ -1,7 +1,7 @@
 import { Refusal } from '../engine/Refusal.ts';
 import type { RecordSource } from '../engine/source.ts';
 import type { Job } from '../records/jobs.ts';
-import type { Unavailability } from '../records/team.ts';
+import type { Member, Unavailability } from '../records/team.ts';
 import {
   formatJobDates,
   overlaps,
@@ -115,6 +115,21 @@ export function needsCover(
   const span = job.completedAt ? undefined : busySpan(job, zone);
   return !!span && crewTimeOff.some(away => overlaps(away, span));
 }
+
+/** Whether someone who is on a job has time off during it, or has left the team before it is done. */
+export const isAbsent = (
+  job: Parameters<typeof busySpan>[0],
+  { id, active }: Pick<Member, 'id' | 'active'>,
+  timeOff: readonly Unavailability[],
+  zone: string,
+): boolean =>
+  active
+    ? needsCover(
+        job,
+        timeOff.filter(away => away.memberId === id),
+        zone,
+      )
+    : !job.completedAt && !job.lost;
 
 export function clashRefusal(
   name: string,
