@@ -11,7 +11,7 @@ import type { Message, TemplateKind } from '@vanbook/core/records/messages';
 export type TabRoutes = {
   Pipeline: { stage?: Stage } | undefined;
   Enquiries: undefined;
-  Calendar: { day?: string; view?: string; memberId?: string } | undefined;
+  Calendar: { day?: string; view?: string; only?: string } | undefined;
   Customers: undefined;
   MySchedule: undefined;
   More: undefined;

@@ -73,6 +73,22 @@ export const SCREENS: ScreenList = {
   // On site
 
   // Calendar
+  Calendar: {
+    title: 'Calendar',
+    path: 'calendar',
+    roles: OFFICE,
+    tabIcon: 'calendar',
+    load: async () =>
+      (await import('../screens/calendar/CalendarScreen')).CalendarScreen,
+  },
+  Attention: {
+    title: 'Needs attention',
+    path: 'attention',
+    roles: OFFICE,
+    menu: { icon: 'flag', group: 'Work' },
+    load: async () =>
+      (await import('../screens/attention/AttentionScreen')).AttentionScreen,
+  },
 
   // Customers
   Customers: {

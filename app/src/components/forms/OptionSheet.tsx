@@ -81,7 +81,7 @@ export function OptionSheet<T>({
             onPress={() => choose(option)}
             style={styles.option}
           >
-            {option.icon && <Icon name={option.icon} />}
+            {option.icon && <Icon name={option.icon} tint={option.colour} />}
             <Stack fill gap="none">
               <Text weight={option.value === value ? 'semibold' : 'regular'}>
                 {option.label}

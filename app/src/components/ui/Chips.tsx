@@ -11,6 +11,8 @@ export interface Option<T> {
   value: T;
   label: string;
   icon?: IconName;
+  /** Tints the icon, in a list of options. */
+  colour?: string;
   /** A second line, in a list of options. */
   detail?: string;
 }

@@ -1,6 +1,7 @@
 import { addDays, daysBetween } from '@vanbook/core/rules/zones';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { FreeOnDay } from '../../components/calendar/FreeOnDay';
 import {
   ChipsField,
   ClockField,
@@ -48,7 +49,13 @@ export function DateFields<In extends TypedDates, Out>(
 
   return (
     <>
-      <DayField form={form} name="day" label="Date" optional={props.optional} />
+      <DayField
+        form={form}
+        name="day"
+        label="Date"
+        optional={props.optional}
+        hint={day && <FreeOnDay day={day} exceptJobId={props.jobId} />}
+      />
       {day && (
         <>
           <Split>

@@ -9,6 +9,7 @@ import {
   pipeline,
   type PipelineColumn,
 } from '../../projections/pipeline';
+import { AttentionButton } from '../attention/AttentionButton';
 import { DeskBoard } from './DeskBoard';
 import { PhoneBoard } from './PhoneBoard';
 
@@ -32,11 +33,14 @@ export function PipelineScreen({
       scroll={!columns}
       add={{ label: 'New enquiry', onPress: newEnquiry }}
       actions={
-        <IconButton
-          icon="archive-outline"
-          label="Lost and cancelled"
-          onPress={() => navigation.navigate('LostJobs')}
-        />
+        <>
+          <AttentionButton />
+          <IconButton
+            icon="archive-outline"
+            label="Lost and cancelled"
+            onPress={() => navigation.navigate('LostJobs')}
+          />
+        </>
       }
       toolbar={
         columns?.every(column => !column.count) && (

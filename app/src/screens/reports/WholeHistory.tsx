@@ -9,7 +9,7 @@ export function WholeHistory({ children }: { children: ReactNode }): ReactNode {
   return (
     <Callout
       title="Older records are still arriving"
-      message="The figures will appear once this device has them all."
+      message="This page will fill in once the device has them all."
     >
       <ProgressBar label="Older records" value={progress} tone="info" />
     </Callout>

@@ -1,5 +1,6 @@
 import { formatDay } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
+import { RunSheetButton } from '../../components/calendar/RunSheetButton';
 import { NotificationOffer } from '../../components/notices/NotificationOffer';
 import {
   EmptyState,
@@ -26,6 +27,9 @@ export function MyScheduleScreen(): ReactElement {
   const freeToday = !!entries?.length && entries[0]?.group !== 'Today';
   return (
     <ListPage
+      actions={
+        entries?.[0]?.group === 'Today' && <RunSheetButton day={today} />
+      }
       subtitle={`${formatDay(today, 'dddd D MMMM')}${freeToday ? ' · nothing on today' : ''}`}
     >
       <PagedList

@@ -1,0 +1,19 @@
+import { formatDay } from '@vanbook/core/rules/zones';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Button } from '../ui';
+
+export function RunSheetButton({ day }: { day: string }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      variant="quiet"
+      icon="print-outline"
+      label="Run sheet"
+      spokenLabel={`Run sheet for ${formatDay(day, 'dddd D MMMM')}`}
+      onPress={() =>
+        navigation.navigate('Preview', { kind: 'runSheet', id: day })
+      }
+    />
+  );
+}

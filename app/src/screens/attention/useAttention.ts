@@ -1,0 +1,103 @@
+import type { BackupStatus } from '@vanbook/core/protocol/backups';
+import type { Business } from '@vanbook/core/records/business';
+import { counted, type IconName } from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBusiness, useMe } from '../../hooks/useBusiness';
+import { useFetched } from '../../hooks/useFetched';
+import { useToday } from '../../hooks/useNow';
+import { useProjection } from '../../hooks/useProjection';
+import { useServerStatus } from '../../hooks/useServerStatus';
+import type { AppNavigation } from '../../navigation/routes';
+import { concerns, type Concerns } from '../../projections/attention';
+import { useConnection } from '../../store/connection';
+import { askBackupStatus } from '../../usecases/backups';
+
+/** Something amiss with the business as a whole. */
+export interface Warning {
+  label: string;
+  detail: string;
+  icon: IconName;
+  /** Something has already gone wrong, so it heads the list. */
+  urgent?: boolean;
+  onPress: () => void;
+}
+
+interface Attention extends Concerns {
+  warnings: Warning[];
+  count: number;
+}
+
+const askNothing = async (): Promise<BackupStatus | undefined> => undefined;
+
+const profileGaps = (
+  business: Business,
+  navigation: AppNavigation,
+): (Warning | false)[] => [
+  !business.address && {
+    label: 'Add your business address',
+    detail: 'An invoice must show it.',
+    icon: 'business-outline',
+    onPress: () => navigation.navigate('BusinessProfile'),
+  },
+  business.taxRegistered &&
+    !business.taxNumber && {
+      label: 'Add your tax number',
+      detail: 'A tax invoice must show it.',
+      icon: 'receipt-outline',
+      onPress: () => navigation.navigate('Billing'),
+    },
+];
+
+/** For owners and office staff. Undefined until it is read, and while a first sync has brought only some of the records. */
+export function useAttention(): Attention | undefined {
+  const navigation = useAppNavigation();
+  const business = useBusiness();
+  const owner = useMe().role === 'owner';
+  const found = useProjection(concerns, useToday(), business.timezone);
+  const backups = useFetched(owner ? askBackupStatus : askNothing).answer;
+  const server = useServerStatus();
+  const arriving = useConnection(state => state.historyProgress !== undefined);
+  if (!found || arriving) return undefined;
+
+  const toBackups = (): void => navigation.navigate('Backups');
+  const possible: (Warning | false)[] = [
+    !!backups?.failure && {
+      label: 'The last backup failed',
+      detail: backups.failure.message,
+      icon: 'cloud-offline-outline',
+      urgent: true,
+      onPress: toBackups,
+    },
+    found.rescuedRows > 0 && {
+      label: `The server lacks ${counted(found.rescuedRows, 'record')}`,
+      detail:
+        'It was restored from a backup, and this device may hold the only copy.',
+      icon: 'medkit-outline',
+      urgent: true,
+      onPress: toBackups,
+    },
+    found.failedMessages > 0 && {
+      label: `${counted(found.failedMessages, 'message')} failed`,
+      detail: 'See why, and try again.',
+      icon: 'mail-unread-outline',
+      urgent: true,
+      onPress: () => navigation.navigate('Messages', { status: 'failed' }),
+    },
+    server?.keySaved === false && {
+      label: 'Save the encryption key',
+      detail: 'Without it, no backup can be restored.',
+      icon: 'key-outline',
+      onPress: toBackups,
+    },
+    ...(owner ? profileGaps(business, navigation) : []),
+  ];
+  const warnings = possible.filter(warning => !!warning);
+  return {
+    ...found,
+    warnings,
+    count:
+      warnings.length +
+      found.overdueInvoices +
+      Object.values(found.jobs).flat().length,
+  };
+}

@@ -1,0 +1,122 @@
+import { formatDay } from '@vanbook/core/rules/zones';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { counted, Text } from '../../components/ui';
+import type { CalendarEntry } from '../../projections/calendar';
+import { radius, themedStyles, useTheme } from '../../theme';
+import { dayName, isJob } from './days';
+import { markOf } from './entryLook';
+
+const MOST_DOTS = 4;
+
+interface DayMarkProps {
+  day: string;
+  today: string;
+  /** The day's own, which screen readers count. */
+  entries: readonly CalendarEntry[];
+  chosen?: boolean;
+  /** It belongs to the month before or after. */
+  outside?: boolean;
+  weekday?: boolean;
+}
+
+/** A day's number. It turns amber when a job on that day has nobody on it. */
+export function DayMark({
+  day,
+  today,
+  entries,
+  chosen,
+  outside,
+  weekday,
+}: DayMarkProps): ReactElement {
+  const styles = useStyles();
+  const unassigned = entries.filter(entry => entry.unassigned).length;
+  const spoken = [
+    dayName(day),
+    day === today && 'today',
+    counted(entries.filter(isJob).length, 'job'),
+    unassigned && `${unassigned} unassigned`,
+    chosen && 'chosen',
+  ];
+  const plain = outside ? 'muted' : 'text';
+  const ink = day === today ? 'action' : plain;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={styles.mark}
+    >
+      {weekday && (
+        <Text
+          variant="caption"
+          colour={day === today ? 'action' : 'muted'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {formatDay(day, 'ddd')}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.disc,
+          unassigned > 0 && styles.unassigned,
+          day === today && styles.today,
+          chosen && styles.chosen,
+        ]}
+      >
+        <Text
+          figures
+          variant={outside ? 'small' : 'label'}
+          colour={chosen ? 'onAction' : ink}
+          maxFontSizeMultiplier={1.4}
+        >
+          {formatDay(day, 'D')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** A dot for each job, or their number when there are many. */
+export function JobDots({
+  entries,
+}: Pick<DayMarkProps, 'entries'>): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const jobs = entries.filter(isJob);
+  const shown = jobs.length > MOST_DOTS ? jobs.slice(0, 2) : jobs;
+  return (
+    <View aria-hidden style={styles.dots}>
+      {shown.map(job => (
+        <View key={job.id} style={[styles.dot, markOf(job, theme)]} />
+      ))}
+      {shown !== jobs && (
+        <Text variant="caption" colour="muted" maxFontSizeMultiplier={1}>
+          +{jobs.length - shown.length}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours, tones }) => ({
+  mark: { alignItems: 'center', gap: 2 },
+  disc: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  unassigned: { backgroundColor: tones.warning.soft },
+  today: { borderWidth: 2, borderColor: colours.action },
+  chosen: { backgroundColor: colours.action },
+  dots: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    height: 16,
+  },
+  dot: { width: 7, height: 7, borderRadius: radius.round },
+}));

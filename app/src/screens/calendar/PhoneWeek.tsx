@@ -1,0 +1,87 @@
+import { weekOf } from '@vanbook/core/rules/calendar';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { Stack, Text, Touchable } from '../../components/ui';
+import { radius, space, target, themedStyles } from '../../theme';
+import { DayMark } from './DayMark';
+import { dayName, daysOf, entriesOn, type ViewProps } from './days';
+import { EntryRow } from './EntryBlocks';
+import { NewOnDay } from './NewOnDay';
+
+/** Seven columns leave no room for a name on a phone, so the days run down the page. */
+export function PhoneWeek({
+  day,
+  today,
+  entries,
+  onOpenDay,
+}: ViewProps): ReactElement {
+  const styles = useStyles();
+  const list = useRef<ScrollView>(null);
+  const scrolled = useRef(false);
+
+  function scrollToToday({ nativeEvent }: LayoutChangeEvent): void {
+    if (!scrolled.current)
+      list.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    scrolled.current = true;
+  }
+
+  return (
+    <ScrollView
+      ref={list}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      {daysOf(weekOf(day)).map(one => {
+        const own = entriesOn(entries, one);
+        return (
+          <View
+            key={one}
+            role="group"
+            aria-label={dayName(one)}
+            onLayout={one === today ? scrollToToday : undefined}
+            style={styles.day}
+          >
+            <Touchable onPress={() => onOpenDay(one)} style={styles.date}>
+              <DayMark weekday day={one} today={today} entries={own} />
+            </Touchable>
+            {own.length ? (
+              <Stack fill gap="xs">
+                {own.map(entry => (
+                  <EntryRow key={entry.id} entry={entry} day={one} />
+                ))}
+              </Stack>
+            ) : (
+              <View style={styles.free}>
+                <Text variant="small" colour="muted">
+                  No jobs
+                </Text>
+                <NewOnDay day={one} />
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  list: { borderTopWidth: 1, borderColor: colours.border },
+  content: { paddingBottom: 80 },
+  day: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colours.border,
+  },
+  date: { width: target.min, borderRadius: radius.md },
+  free: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+}));

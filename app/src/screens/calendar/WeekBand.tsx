@@ -1,0 +1,94 @@
+import type { Period } from '@vanbook/core/rules/calendar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { CalendarEntry } from '../../projections/calendar';
+import { themedStyles } from '../../theme';
+import { dayName, daysOf, entriesOn, spansDays } from './days';
+import { EntryLine } from './EntryBlocks';
+import { barRows } from './lanes';
+
+interface WeekBandProps {
+  week: Period;
+  today: string;
+  entries: readonly CalendarEntry[];
+  /** Above the bars. */
+  renderHead?: (day: string) => ReactNode;
+  /** Below the bars, with whatever begins and ends on that day. */
+  renderDay: (day: string, entries: CalendarEntry[]) => ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Seven columns, with a bar across them for whatever lasts more than a day. */
+export function WeekBand({
+  week,
+  today,
+  entries,
+  renderHead,
+  renderDay,
+  style,
+}: WeekBandProps): ReactElement {
+  const styles = useStyles();
+  const days = daysOf(week);
+  const single = entries.filter(entry => !spansDays(entry));
+  return (
+    <View style={[styles.band, style]}>
+      <View style={[StyleSheet.absoluteFill, styles.row]}>
+        {days.map((day, index) => (
+          <View
+            key={day}
+            style={[
+              styles.column,
+              index > 0 && styles.ruled,
+              day === today && styles.today,
+            ]}
+          />
+        ))}
+      </View>
+      {renderHead && (
+        <View style={styles.row}>
+          {days.map(day => (
+            <View key={day} style={styles.column}>
+              {renderHead(day)}
+            </View>
+          ))}
+        </View>
+      )}
+      {barRows(entries, week).map((bars, index) => (
+        <View key={index} style={styles.row}>
+          {bars.map(({ entry, box }) => (
+            <View key={entry.id} style={[styles.inset, box]}>
+              <EntryLine entry={entry} />
+            </View>
+          ))}
+        </View>
+      ))}
+      <View style={styles.row}>
+        {days.map(day => (
+          <View
+            key={day}
+            role="group"
+            aria-label={dayName(day)}
+            style={[styles.column, styles.inset]}
+          >
+            {renderDay(day, entriesOn(single, day))}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  band: {
+    flexGrow: 1,
+    gap: 3,
+    paddingVertical: 3,
+    borderTopWidth: 1,
+    borderColor: colours.border,
+  },
+  row: { flexDirection: 'row' },
+  column: { width: `${100 / 7}%`, gap: 3 },
+  inset: { paddingHorizontal: 3 },
+  ruled: { borderLeftWidth: 1, borderColor: colours.border },
+  today: { backgroundColor: colours.card },
+}));

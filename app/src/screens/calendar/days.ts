@@ -1,0 +1,62 @@
+import { monthOf, weekOf, type Period } from '@vanbook/core/rules/calendar';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  formatDay,
+} from '@vanbook/core/rules/zones';
+import { touches, type CalendarEntry } from '../../projections/calendar';
+
+/** "team" is a week with a row for each member. */
+export const VIEWS = ['day', 'week', 'team', 'month'] as const;
+export type CalendarView = (typeof VIEWS)[number];
+
+export interface ViewProps {
+  /** The day in hand. */
+  day: string;
+  today: string;
+  entries: readonly CalendarEntry[];
+  onOpenDay: (day: string) => void;
+}
+
+/** A month is shown in whole weeks. */
+export function periodShown(view: CalendarView, day: string): Period {
+  if (view !== 'month') return weekOf(day);
+  const { first, last } = monthOf(day);
+  return { first: weekOf(first).first, last: weekOf(last).last };
+}
+
+export const turnPage = (
+  view: CalendarView,
+  day: string,
+  pages: number,
+): string =>
+  view === 'month'
+    ? addMonths(day, pages)
+    : addDays(day, view === 'day' ? pages : pages * 7);
+
+export const daysOf = ({ first, last }: Period): string[] =>
+  Array.from({ length: daysBetween(first, last) + 1 }, (_, index) =>
+    addDays(first, index),
+  );
+
+export const weeksOfMonth = (day: string): Period[] =>
+  daysOf(periodShown('month', day))
+    .filter((_, index) => index % 7 === 0)
+    .map(weekOf);
+
+export const inSameMonth = (a: string, b: string): boolean =>
+  a.slice(0, 7) === b.slice(0, 7);
+
+export const dayName = (day: string): string => formatDay(day, 'dddd D MMMM');
+
+export const entriesOn = (
+  entries: readonly CalendarEntry[],
+  day: string,
+): CalendarEntry[] =>
+  entries.filter(entry => touches(entry.days, { first: day, last: day }));
+
+export const spansDays = ({ days }: CalendarEntry): boolean =>
+  days.first !== days.last;
+
+export const isJob = (entry: CalendarEntry): boolean => !!entry.stage;
