@@ -1,5 +1,5 @@
-// eslint-disable-next-line no-control-regex -- JSON allows no control character inside a string.
 const ITEM =
+  // eslint-disable-next-line no-control-regex -- JSON allows no control character inside a string.
   /,\s*(?:("(?:[^"\\\0-\x1f]|\\["\\bfnrt]|\\u[\da-f]{4})*")(?=,|$)|([^,]*))/g;
 
 /** Several values on one line of a cell. One that could be misread is quoted as in JSON. */

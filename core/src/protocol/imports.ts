@@ -48,7 +48,6 @@ export const importQuerySchema = z.object({
 export type ImportChoices = Omit<z.infer<typeof importQuerySchema>, 'dryRun'>;
 
 const outcome = z.enum(['added', 'updated', 'unchanged', 'skipped']);
-export type ImportOutcome = z.infer<typeof outcome>;
 
 export const importAnswerSchema = z.object({
   dryRun: z.boolean(),
@@ -87,7 +86,6 @@ export const importAnswerSchema = z.object({
 });
 export type ImportAnswer = z.infer<typeof importAnswerSchema>;
 export type ImportColumn = ImportAnswer['columns'][number];
-export type ImportProblem = ImportAnswer['problems'][number];
 
 export const NO_NAME_COLUMN =
   'No column of names was found. Head one “Name”, or choose which column holds them.';

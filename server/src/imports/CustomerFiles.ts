@@ -11,7 +11,7 @@ const WORKER = new URL(
   import.meta.url,
 );
 const THREADS = 2;
-const MOST_MS = 120_000;
+const MOST_MS = 5 * 60_000;
 const OVERWHELMED = ['ERR_WORKER_OUT_OF_MEMORY', 'AbortError'];
 
 /** Reads customer files on other threads, within a limit of time and memory. */

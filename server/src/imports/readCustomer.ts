@@ -30,8 +30,8 @@ const NOTHING = /^([-–—?.]+|#?[Nn]\/[Aa]|NA|NaN|NULL|null|[Nn]one|nil|\\N)$/
 const YES = /^(y|yes|t|true|1|x|archived|inactive)\.?$/i;
 const TOTALS =
   /^(grand |sub-?)?totals?\b[\s\d:]*(customers|clients|rows)?[\s\d:]*$/i;
-// eslint-disable-next-line no-control-regex -- These are what it removes.
 const UNSEEN =
+  // eslint-disable-next-line no-control-regex -- These are what it removes.
   /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f\u200b\u200e\u202a-\u202e\ufeff]/g;
 
 function tidy(cell: string): string {
