@@ -154,5 +154,5 @@ const styles = StyleSheet.create({
   level: { paddingTop: 12 },
   rest: { flexGrow: 1 },
   menu: { marginTop: 27, marginRight: -space.sm },
-  ticks: { columnGap: space.sm },
+  ticks: { columnGap: 12 },
 });

@@ -69,7 +69,7 @@ export function SendNotices({
       {customer && !customer.email && (
         <Callout
           icon="mail-outline"
-          message={`${customer.name} has no email address yet.`}
+          message="They have no email address yet."
           actions={[{ label: 'Add email', onPress: () => setAdding(true) }]}
         />
       )}

@@ -1,5 +1,6 @@
 import { dueCents, isEditable } from '@vanbook/core/rules/invoices';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { LinesSection } from '../../components/billing/LinesSection';
 import {
   JobLink,
@@ -22,8 +23,8 @@ import {
   DetailPage,
   MenuRow,
   OverflowMenu,
+  Row,
   Section,
-  Split,
   toast,
   type MenuItem,
 } from '../../components/ui';
@@ -110,11 +111,12 @@ function OpenInvoice({ detail }: { detail: InvoiceDetail }): ReactElement {
   const sendIsNext = unsent && (!!job.completedAt || !due);
   const footer = live
     ? (unsent || due > 0) && (
-        <Split>
+        <Row wrap align="flex-start">
           {unsent && (
             <Button
               large
               variant={sendIsNext ? 'primary' : 'secondary'}
+              style={styles.share}
               {...send}
             />
           )}
@@ -122,10 +124,11 @@ function OpenInvoice({ detail }: { detail: InvoiceDetail }): ReactElement {
             <Button
               large
               variant={sendIsNext ? 'secondary' : 'primary'}
+              style={styles.share}
               {...pay}
             />
           )}
-        </Split>
+        </Row>
       )
     : !invoices.some(other => other.replacesId === invoice.id) && (
         <ReissueButton invoice={invoice} />
@@ -218,3 +221,5 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
     <PaperGone noun="invoice" found={detail} />
   );
 }
+
+const styles = StyleSheet.create({ share: { flexGrow: 1 } });

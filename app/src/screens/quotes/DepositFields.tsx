@@ -71,7 +71,7 @@ export function DepositFields({
           unit="%"
           hint={
             pct &&
-            `${money(percentOf(totalCents, pct))} is due when they accept.`
+            `${money(percentOf(totalCents, String(pct)))} is due when they accept.`
           }
         />
       ) : (

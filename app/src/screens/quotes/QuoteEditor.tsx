@@ -147,7 +147,7 @@ export function QuoteEditor({
     <Page
       width="detail"
       title={quote ? quoteName(quote) : 'New quote'}
-      subtitle={`${customer?.name ?? ''} · ${job.title}`}
+      subtitle={customer?.name}
       actions={
         <>
           <PreviewButton onPress={() => form.submitWith(preview)} />
