@@ -29,6 +29,7 @@ export type StackRoutes = {
   Photo: { jobId: string; photoId: string };
 
   Survey: { jobId: string };
+  SurveyRoom: { jobId: string; room: string };
   LoadList: { jobId: string };
   SignOff: { jobId: string };
   Hours: { jobId: string };

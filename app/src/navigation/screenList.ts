@@ -71,6 +71,55 @@ export const SCREENS: ScreenList = {
   },
 
   // On site
+  Photo: {
+    title: 'Photo',
+    path: 'jobs/:jobId/photos/:photoId',
+    load: async () => (await import('../screens/site/PhotoScreen')).PhotoScreen,
+  },
+  Survey: {
+    title: 'Survey',
+    path: 'jobs/:jobId/survey',
+    load: async () =>
+      (await import('../screens/site/SurveyScreen')).SurveyScreen,
+  },
+  SurveyRoom: {
+    title: 'Survey',
+    path: 'jobs/:jobId/survey/:room',
+    load: async () =>
+      (await import('../screens/site/SurveyRoomScreen')).SurveyRoomScreen,
+  },
+  LoadList: {
+    title: 'Load list',
+    path: 'jobs/:jobId/load-list',
+    load: async () =>
+      (await import('../screens/site/LoadListScreen')).LoadListScreen,
+  },
+  SignOff: {
+    title: 'Sign-off',
+    path: 'jobs/:jobId/sign-off',
+    load: async () =>
+      (await import('../screens/site/SignOffScreen')).SignOffScreen,
+  },
+  Hours: {
+    title: 'Hours',
+    path: 'jobs/:jobId/hours',
+    load: async () => (await import('../screens/site/HoursScreen')).HoursScreen,
+  },
+  HouseholdItems: {
+    title: 'Household items',
+    path: 'settings/household-items',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/site/HouseholdItemsScreen'))
+        .HouseholdItemsScreen,
+  },
+  Vehicles: {
+    title: 'Vehicles',
+    path: 'settings/vehicles',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/vehicles/VehiclesScreen')).VehiclesScreen,
+  },
 
   // Calendar
   Calendar: {

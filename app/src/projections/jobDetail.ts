@@ -1,12 +1,15 @@
 import { hasBeenInvoiced } from '@vanbook/core/operations/steps/jobSteps';
 import type { Quote } from '@vanbook/core/records/billing';
 import type { HistoryEntry, Note } from '@vanbook/core/records/jobs';
+import type { Survey } from '@vanbook/core/records/site';
 import type { Vehicle } from '@vanbook/core/records/team';
 import type { Reader } from '../repositories/Reader';
 import { jobSummary, type JobSummary } from './jobCards';
+import { bookedVehicles } from './site';
 
 export interface JobDetail extends JobSummary {
   vehicles: Vehicle[];
+  survey?: Survey;
   deletable: boolean;
 }
 
@@ -23,11 +26,8 @@ export async function jobDetail(
   return (
     summary && {
       ...summary,
-      vehicles: await reader.rows(
-        'vehicles',
-        'id IN (SELECT vehicleId FROM vehicleAssignments WHERE jobId = ?) ORDER BY name',
-        [jobId],
-      ),
+      vehicles: await bookedVehicles(reader, jobId),
+      survey: await reader.records.get('surveys', jobId),
       deletable: !(await hasBeenInvoiced(reader.records, summary.job)),
     }
   );

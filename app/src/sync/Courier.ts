@@ -193,6 +193,9 @@ export class Courier {
     // A photo's job may itself still be in the outbox.
     if (waiting.length) await this.pushing.run();
     for (const upload of waiting) {
+      // It may have been deleted while those before it were on their way.
+      const queued = await selectUploads(database.query, owner);
+      if (!queued.some(({ id }) => id === upload.id)) continue;
       const file = await photoFile(upload.id);
       const refusal = file
         ? await uploadPhoto(client, upload, file, this.calls.signal, fraction =>

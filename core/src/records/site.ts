@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits.ts';
 import * as field from './fields.ts';
 
-const litres = field.count(100_000);
+const litres = field.count(LIMITS.itemLitres);
 
 export const accessSchema = z.object({
   floor: z.int().min(-9).max(200),

@@ -8,6 +8,7 @@ export const LIMITS = {
   tags: 50,
   lines: 300,
   cents: 999_999_999_999,
+  itemLitres: 100_000,
   photosPerJob: 30,
   operationsPerBatch: 500,
 } as const;

@@ -8,6 +8,7 @@ import {
   type BookingChoice,
 } from '../../projections/bookingChoices';
 import { edit } from '../../usecases/edit';
+import { TruckWarning } from '../site/TruckWarning';
 import { Button, messageOf, Section, Sheet, Skeleton } from '../ui';
 import { BookingRow } from './BookingRow';
 
@@ -75,7 +76,12 @@ export function AssignCrewSheet({
           : undefined
       }
       onClose={onClose}
-      footer={<Button large label="Done" onPress={onClose} />}
+      footer={
+        <>
+          <TruckWarning jobId={jobId} />
+          <Button large label="Done" onPress={onClose} />
+        </>
+      }
     >
       {found ? (
         <>

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { jobSummary } from '../../projections/jobCards';
 import { sentQuotes } from '../../projections/jobDetail';
+import { latestSignOff } from '../../projections/site';
 import { edit, read } from '../../usecases/edit';
 import { askToConfirm } from '../ui';
 import { offerToUnassign } from './offerToUnassign';
@@ -21,12 +22,21 @@ interface Remedy {
   apply(): unknown;
 }
 
-const askToComplete = (): Promise<boolean> =>
+/** It offers the sign-off, and never waits for one. */
+const askToComplete = async (
+  jobId: string,
+  toSignOff: () => void,
+): Promise<boolean> =>
   askToConfirm({
     title: 'Complete this job?',
     message: 'This stops the clock on the hours worked.',
     confirmLabel: 'Complete job',
     cancelLabel: 'Not yet',
+    instead: !(await read(latestSignOff, jobId)) && {
+      icon: 'create-outline',
+      label: 'Get a signature first',
+      onPress: toSignOff,
+    },
   });
 
 /** Moves a job to a stage. When something is missing, it says what, and offers to see to it. */
@@ -86,7 +96,9 @@ export function useStageMove(): MoveStage {
     if (
       job.stage === 'in_progress' &&
       stage === 'completed' &&
-      !(await askToComplete())
+      !(await askToComplete(id, () =>
+        navigation.navigate('SignOff', { jobId: id }),
+      ))
     )
       return;
     try {

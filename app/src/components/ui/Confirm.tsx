@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
-import { Button } from './Button';
+import { Button, type Action } from './Button';
 import { Dialog } from './Dialog';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -13,6 +13,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
+  /** Something to do instead. Choosing it is a no. */
+  instead?: Action | false;
 }
 
 const useQuestion = create<{
@@ -40,6 +42,7 @@ export function ConfirmHost(): ReactElement | null {
     confirmLabel,
     cancelLabel = 'Cancel',
     danger,
+    instead,
     answer,
   } = asked;
   return (
@@ -64,7 +67,21 @@ export function ConfirmHost(): ReactElement | null {
         </Row>
       }
     >
-      {!!message && <Text colour="secondary">{message}</Text>}
+      {!!(message || instead) && (
+        <>
+          {!!message && <Text colour="secondary">{message}</Text>}
+          {instead && (
+            <Button
+              variant="secondary"
+              {...instead}
+              onPress={() => {
+                answer(false);
+                return instead.onPress();
+              }}
+            />
+          )}
+        </>
+      )}
     </Dialog>
   );
 }

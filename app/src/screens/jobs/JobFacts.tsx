@@ -1,4 +1,6 @@
+import { formatAccess } from '@vanbook/core/documents/inventory';
 import type { Address } from '@vanbook/core/records/customers';
+import type { Access } from '@vanbook/core/records/site';
 import { formatJobDates } from '@vanbook/core/rules/calendar';
 import { formatAddress, formatPhone } from '@vanbook/core/rules/contacts';
 import type { ReactElement } from 'react';
@@ -84,10 +86,12 @@ function Place({
   icon,
   label,
   address,
+  access,
 }: {
   icon: IconName;
   label: string;
   address?: Address;
+  access?: Access | null;
 }): ReactElement {
   const written = formatAddress(address);
   return (
@@ -106,12 +110,18 @@ function Place({
           />
         )
       }
-    />
+    >
+      {access && (
+        <Text variant="small" colour="secondary">
+          {formatAccess(access)}
+        </Text>
+      )}
+    </InfoRow>
   );
 }
 
 export function JobPlaces({
-  detail: { job, from, to },
+  detail: { job, from, to, survey },
   editable,
 }: FactsProps): ReactElement {
   const navigation = useAppNavigation();
@@ -143,9 +153,19 @@ export function JobPlaces({
           )
         }
       />
-      <Place icon="location-outline" label={words.from} address={from} />
+      <Place
+        icon="location-outline"
+        label={words.from}
+        address={from}
+        access={survey?.fromAccess}
+      />
       {(words.moves || to) && (
-        <Place icon="flag-outline" label={words.to} address={to} />
+        <Place
+          icon="flag-outline"
+          label={words.to}
+          address={to}
+          access={survey?.toAccess}
+        />
       )}
     </Section>
   );

@@ -2,7 +2,8 @@ import { noteSchema } from '@vanbook/core/records/jobs';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { FormSheet, MultilineField, useAppForm } from '../../components/forms';
-import { Badge, Section, Stack, Text } from '../../components/ui';
+import { DamageBadge } from '../../components/site/DamageBadge';
+import { Section, Stack, Text } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
 import { jobNotes } from '../../projections/jobDetail';
@@ -61,14 +62,7 @@ export function JobNotes({ jobId }: { jobId: string }): ReactElement {
             {note.authorName ?? 'From the customer'} ·{' '}
             {formatInstant(note.createdAt, timezone, 'D MMM YYYY, HH:mm')}
           </Text>
-          {note.damage && (
-            <Badge
-              tone={note.damage === 'new' ? 'danger' : 'warning'}
-              label={
-                note.damage === 'new' ? 'New damage' : 'Damage already there'
-              }
-            />
-          )}
+          <DamageBadge damage={note.damage} />
           <Text selectable>{note.body}</Text>
         </Stack>
       ))}

@@ -4,7 +4,12 @@ import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
 import { JobGone } from '../../components/jobs/JobGone';
 import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
 import { MessageLog } from '../../components/messages/MessageLog';
+import { JobPhotos } from '../../components/photos/JobPhotos';
+import { JobSiteWork } from '../../components/site/JobSiteWork';
+import { RunningTime } from '../../components/site/RunningTime';
+import { TruckWarning } from '../../components/site/TruckWarning';
 import { Button, DetailPage } from '../../components/ui';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMe } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
 import { useProjection } from '../../hooks/useProjection';
@@ -20,12 +25,34 @@ import { useNextStep } from './useNextStep';
 /** Instructions come first, and the one button is Start or Complete. */
 function CrewView({ detail }: { detail: JobDetail }): ReactElement {
   const { job } = detail;
+  const navigation = useAppNavigation();
   return (
     <DetailPage
-      header={<JobHeader detail={detail} />}
-      footer={canBeWorked(job) && <WorkButton job={job} />}
+      actions={
+        <Button
+          variant="quiet"
+          icon="time-outline"
+          label="History"
+          onPress={() => navigation.navigate('JobHistory', { jobId: job.id })}
+        />
+      }
+      header={
+        <>
+          <JobHeader detail={detail} />
+          <TruckWarning jobId={job.id} />
+        </>
+      }
+      footer={
+        canBeWorked(job) && (
+          <>
+            <RunningTime jobId={job.id} />
+            <WorkButton job={job} />
+          </>
+        )
+      }
       side={
         <>
+          <JobPhotos jobId={job.id} />
           <JobNotes jobId={job.id} />
           <JobCrew detail={detail} />
           <JobBilling jobId={job.id} />
@@ -34,6 +61,7 @@ function CrewView({ detail }: { detail: JobDetail }): ReactElement {
     >
       <JobInstructions detail={detail} />
       <JobPlaces detail={detail} />
+      <JobSiteWork jobId={job.id} />
       <JobCustomer detail={detail} />
     </DetailPage>
   );
@@ -49,12 +77,18 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
     <>
       <JobCrew detail={detail} onAssign={assign} />
       <JobBilling jobId={job.id} />
+      <JobSiteWork jobId={job.id} />
     </>
   );
   return (
     <DetailPage
       actions={<JobMenu detail={detail} />}
-      header={<JobHeader detail={detail} onAssign={assign} />}
+      header={
+        <>
+          <JobHeader detail={detail} onAssign={assign} />
+          <TruckWarning jobId={job.id} onChange={assign} />
+        </>
+      }
       footer={
         nextStep ? (
           <Button large {...nextStep} />
@@ -74,6 +108,7 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
       {!desk && arrangements}
       <JobInstructions editable detail={detail} />
       <JobNotes jobId={job.id} />
+      <JobPhotos jobId={job.id} />
       {assigning && (
         <AssignCrewSheet jobId={job.id} onClose={() => setAssigning(false)} />
       )}

@@ -2,6 +2,7 @@ import { formatAddress } from '@vanbook/core/rules/contacts';
 import type { ReactElement } from 'react';
 import { JobCard } from '../../components/jobs/JobCard';
 import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
+import { RunningTime } from '../../components/site/RunningTime';
 import { Button, Card, Stack, Text } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ScheduleEntry } from '../../projections/schedule';
@@ -72,6 +73,7 @@ export function ScheduledJob({
         )}
       </JobCard>
       {canBeWorked(job) && <WorkButton job={job} />}
+      <RunningTime jobId={job.id} />
     </Stack>
   );
 }

@@ -1,0 +1,88 @@
+import type { Break, Job } from '@vanbook/core/records/jobs';
+import type { SignOff, SurveyItem } from '@vanbook/core/records/site';
+import type { Vehicle } from '@vanbook/core/records/team';
+import { itemsRoomByRoom } from '@vanbook/core/rules/particulars';
+import { capacityLitres, totalLitres } from '@vanbook/core/rules/volumes';
+import type { Reader } from '../repositories/Reader';
+
+export interface JobHours {
+  job: Job;
+  breaks: Break[];
+  running: boolean;
+  /** When the break that the crew are still on began. */
+  restingSince?: string;
+}
+
+export const surveyItems = (
+  { records }: Reader,
+  jobId: string,
+): Promise<SurveyItem[]> => itemsRoomByRoom(records, jobId);
+
+export const allVehicles = ({ rows }: Reader): Promise<Vehicle[]> =>
+  rows('vehicles', 'TRUE ORDER BY name');
+
+export const bookedVehicles = (
+  { rows }: Reader,
+  jobId: string,
+): Promise<Vehicle[]> =>
+  rows(
+    'vehicles',
+    'id IN (SELECT vehicleId FROM vehicleAssignments WHERE jobId = ?) ORDER BY name',
+    [jobId],
+  );
+
+/** In litres. Null unless a job that is still to be done is known not to fit its trucks. */
+export async function truckShortfall(
+  reader: Reader,
+  jobId: string,
+): Promise<{ load: number; capacity: number; trucks: number } | null> {
+  const job = await reader.records.get('jobs', jobId);
+  if (!job || job.lost || job.completedAt) return null;
+  const vehicles = await bookedVehicles(reader, jobId);
+  const capacity = capacityLitres(vehicles);
+  const load = totalLitres(await surveyItems(reader, jobId));
+  return capacity !== undefined && load > capacity
+    ? { load, capacity, trucks: vehicles.length }
+    : null;
+}
+
+export async function jobHours(
+  { records, rows }: Reader,
+  jobId: string,
+): Promise<JobHours | null> {
+  const job = await records.get('jobs', jobId);
+  if (!job) return null;
+  const breaks = await rows('breaks', 'jobId = ? ORDER BY start', [jobId]);
+  const open = job.completedAt ? undefined : breaks.find(pause => !pause.end);
+  return {
+    job,
+    breaks,
+    running: job.stage === 'in_progress' && !job.lost,
+    restingSince: open?.start,
+  };
+}
+
+export const latestSignOff = async (
+  { rows }: Reader,
+  jobId: string,
+): Promise<SignOff | null> =>
+  (
+    await rows(
+      'signOffs',
+      'jobId = ? ORDER BY createdAt DESC, id DESC LIMIT 1',
+      [jobId],
+    )
+  )[0] ?? null;
+
+/** How many jobs that are still to be done have the vehicle booked. */
+export async function openBookings(
+  { sql }: Reader,
+  vehicleId: string,
+): Promise<number> {
+  const [found] = await sql<{ count: number }>(
+    `SELECT COUNT(*) AS count FROM vehicleAssignments JOIN jobs ON jobs.id = jobId
+     WHERE vehicleId = ? AND lost = 0 AND completedAt IS NULL`,
+    [vehicleId],
+  );
+  return found?.count ?? 0;
+}
