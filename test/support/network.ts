@@ -60,6 +60,8 @@ export class Network {
 
   private carry(request: Request) {
     this.paths.push(request.url!);
+    // Compression saves nothing on loopback.
+    request.headers.set('Accept-Encoding', 'identity');
     const send = async () => {
       const response = await http(request);
       this.onAnswer?.(request, response);

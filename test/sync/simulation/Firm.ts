@@ -13,7 +13,7 @@ import type { Rows } from '../../support/api.ts';
 import { furnish } from '../../support/furnish.ts';
 import { inOrder, rowsOn } from '../../support/heldRows.ts';
 import { checkBusiness, checkCrewView } from '../../support/invariants.ts';
-import { openSession, openTeam } from '../../support/openSession.ts';
+import { openTeam } from '../../support/openSession.ts';
 import { restorePoint } from '../../support/restorePoint.ts';
 import type { TestServer } from '../../support/server.ts';
 import { NothingToPick, type Dice } from './Dice.ts';
@@ -85,9 +85,9 @@ export class Firm {
     const { roles, internal } = findOperation(type)!;
     const people = [];
     for (const handset of this.handsets) {
-      const me = await handset.device.replica
-        .reader()
-        .records.get('members', handset.memberId);
+      const me = (await handset.shown()).members.find(
+        ({ id }) => id === handset.memberId,
+      );
       people.push({ handset, role: me?.role });
     }
     const { handset, role } = dice.pick(people, one =>
@@ -97,7 +97,7 @@ export class Firm {
     const { device } = handset;
     const now = this.server.clock.now();
     const view = {
-      ...(await rowsOn(device)),
+      ...(await handset.shown()),
       now,
       isCrew: role === 'crew',
       founderId: this.handsets[0].memberId,
@@ -205,8 +205,8 @@ export class Firm {
       }
       if (versions.size > 1 || versions.has(undefined)) continue;
       const views = [];
-      for (const { email } of this.handsets)
-        views.push(await (await openSession(this.server, email)).sync());
+      for (const handset of this.handsets)
+        views.push(await handset.freshView());
       // The message queue writes in its own time.
       if (views.every(({ version }) => versions.has(version))) return views;
     }

@@ -1,7 +1,8 @@
+import { TABLES } from '@vanbook/core/records/tables';
 import WebSocket from 'ws';
 import { LocalDatabase } from '../../../app/src/database/LocalDatabase.ts';
 import type { Device } from '../../../app/src/sync/Device.ts';
-import type { Client } from '../../support/api.ts';
+import type { Client, Rows } from '../../support/api.ts';
 import { openDevice } from '../../support/device.ts';
 import { SMALL_JPEG } from '../../support/furnish.ts';
 import { Network } from '../../support/network.ts';
@@ -23,6 +24,7 @@ export class Handset {
   private database?: LocalDatabase;
   private signedOut?: { revoked: boolean };
   private lateEvents: (() => void)[] = [];
+  private readonly tablesRead: Partial<Record<string, unknown>> = {};
 
   constructor(server: TestServer, session: Client) {
     this.server = server;
@@ -30,14 +32,15 @@ export class Handset {
     this.memberId = session.memberId;
   }
 
-  get email() {
-    return this.session.email;
-  }
-
   /** Cuts off whatever the app is doing, and opens it again offline. */
   async restart() {
     await this.device?.courier.stop();
-    this.database ??= await LocalDatabase.open(openNodeSqlite());
+    if (!this.database) {
+      this.database = await LocalDatabase.open(openNodeSqlite());
+      this.database.onChange(tables =>
+        tables.forEach(table => delete this.tablesRead[table]),
+      );
+    }
     this.device = await openDevice(this.server.url, this.session, {
       database: this.database,
       openSocket: url => this.openSocket(url) as never,
@@ -58,7 +61,7 @@ export class Handset {
     await this.device.courier.stop();
     if (this.signedOut.revoked)
       await this.device.replica.erase({ unsentToo: false });
-    const session = await openSession(this.server, this.email);
+    const session = await openSession(this.server, this.session.email);
     this.signedOut = session.memberId ? undefined : { revoked: false };
     if (this.signedOut) return false;
     this.session = session;
@@ -75,6 +78,23 @@ export class Handset {
         return false;
       },
     );
+  }
+
+  /** What the device shows. Only the tables that have changed are read again. */
+  shown() {
+    const { replica } = this.device;
+    return replica.database.transaction(async sql => {
+      for (const table of TABLES)
+        this.tablesRead[table] ??= await replica
+          .reader(sql)
+          .rows(table, 'TRUE ORDER BY id');
+      return { ...this.tablesRead } as Rows;
+    });
+  }
+
+  /** What the server gives this person on a device that holds nothing. */
+  freshView() {
+    return this.session.sync();
   }
 
   hearLateEvents() {
