@@ -4,7 +4,7 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bell } from '../components/notices/Bell';
 import { ErrorState, NoPermission, Page, Skeleton } from '../components/ui';
@@ -14,6 +14,7 @@ import { PagePlacement } from '../components/ui/Page';
 import { useDesk } from '../hooks/useDesk';
 import { useLoaded } from '../hooks/useLoaded';
 import { useMe } from '../hooks/useBusiness';
+import { useOnShow } from '../hooks/useOnShow';
 import { ConnectionBanner } from './ConnectionBanner';
 import type { ScreenName, ScreenProps } from './routes';
 import type { ScreenEntry } from './screenEntry';
@@ -69,6 +70,8 @@ export function ScreenFrame({
           },
     [topLevel, entry, navigation],
   );
+  // A browser keeps a covered tab in the page, where the keyboard could still reach it.
+  const covered = !useOnShow() && Platform.OS === 'web' && { inert: true };
   const aboveTabBar = !!entry.tabIcon && !desk;
   const safeArea = {
     paddingTop: insets.top,
@@ -78,26 +81,20 @@ export function ScreenFrame({
   };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-safeArea.paddingBottom}
-      style={styles.fill}
-    >
-      <View role="main" style={[styles.fill, safeArea]}>
-        <ConnectionBanner />
-        <PagePlacement value={placement}>
-          <CrashGuard renderFailure={renderFailure}>
-            {mayOpen(entry, role) ? (
-              <LoadedScreen route={route} navigation={navigation} />
-            ) : (
-              <Page>
-                <NoPermission />
-              </Page>
-            )}
-          </CrashGuard>
-        </PagePlacement>
-      </View>
-    </KeyboardAvoidingView>
+    <View role="main" {...covered} style={[styles.fill, safeArea]}>
+      <ConnectionBanner />
+      <PagePlacement value={placement}>
+        <CrashGuard renderFailure={renderFailure}>
+          {mayOpen(entry, role) ? (
+            <LoadedScreen route={route} navigation={navigation} />
+          ) : (
+            <Page>
+              <NoPermission />
+            </Page>
+          )}
+        </CrashGuard>
+      </PagePlacement>
+    </View>
   );
 }
 
