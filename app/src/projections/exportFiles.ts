@@ -16,6 +16,12 @@ import {
   invoiceTable,
 } from '@vanbook/core/exports/invoiceTable';
 import { jobTable } from '@vanbook/core/exports/jobTable';
+import {
+  hoursFigures,
+  hoursTable,
+  summaryFigures,
+  summaryTable,
+} from '@vanbook/core/exports/reportTables';
 import type { Period } from '@vanbook/core/rules/calendar';
 import type { Reader } from '../repositories/Reader';
 import { readState } from '../repositories/state';
@@ -25,11 +31,14 @@ import {
   exportedJobs,
   exportedSales,
 } from './exports';
+import { reportFigures, shiftsWorked } from './reports';
 
 export const DATA_SET_LABELS = {
   customers: 'Customers',
   jobs: 'Jobs',
   invoices: 'Invoices and payments',
+  summary: 'Report summary',
+  hours: 'Hours worked',
   xero: 'Invoices for Xero',
   quickbooks: 'Invoices for QuickBooks',
 } as const;
@@ -67,6 +76,8 @@ export async function exportContents(
   const business = await businessOf(reader.records);
   const write = notationFor(format, business);
   const scope = [reader, business, period] as const;
+  // No file tells expired quotes from unanswered ones, so any day serves as today.
+  const reportScope = { period, zone: business.timezone, today: period.last };
 
   switch (dataSet) {
     case 'customers':
@@ -80,6 +91,18 @@ export async function exportContents(
         figures: invoiceFigures(books, write),
       };
     }
+    case 'summary': {
+      const report = await reportFigures(reader, reportScope);
+      return {
+        table: summaryTable(report, write),
+        figures: summaryFigures(report, write),
+      };
+    }
+    case 'hours':
+      return {
+        table: hoursTable(await shiftsWorked(reader, reportScope), write),
+        figures: hoursFigures(await reportFigures(reader, reportScope)),
+      };
     case 'xero':
       return {
         table: xeroTable(numbered(await exportedSales(...scope)), business),

@@ -10,27 +10,17 @@ import {
 import type { ExportedJob } from '@vanbook/core/exports/jobTable';
 import type { Invoice, Quote } from '@vanbook/core/records/billing';
 import type { Business } from '@vanbook/core/records/business';
-import {
-  spanOfPeriod,
-  type Period,
-  type Span,
-} from '@vanbook/core/rules/calendar';
+import { spanOfPeriod, type Period } from '@vanbook/core/rules/calendar';
 import { groupedBy } from '@vanbook/core/rules/grouping';
 import { minutesWorked } from '@vanbook/core/rules/hours';
 import { particularsOf } from '@vanbook/core/rules/particulars';
 import { mainQuote } from '@vanbook/core/rules/quotes';
 import { addDays, startOfDay } from '@vanbook/core/rules/zones';
 import type { Reader } from '../repositories/Reader';
+import { jobsWithin } from './reports';
 
 const idsOf = (rows: readonly { id: string }[]): string[] =>
   rows.map(({ id }) => id);
-
-/** Jobs that fall in the span or run through it. One with no date goes by when it came in. */
-const jobsWithin = ({ start, end }: Span): [string, string[]] => [
-  `coalesce(start, jobs.createdAt) < ? AND (coalesce(start, jobs.createdAt) >= ? OR "end" > ?
-    OR (ongoing AND start IS NOT NULL AND (lost = 0 OR lostAt >= ?)))`,
-  [end, start, start, start],
-];
 
 /** Those who were added in the period, or had a job in it. */
 export async function exportedCustomers(

@@ -1,33 +1,20 @@
 import { monthOf, weekOf, type Period } from '@vanbook/core/rules/calendar';
-import {
-  addMonths,
-  earlier,
-  formatDay,
-  later,
-} from '@vanbook/core/rules/zones';
+import { longerPeriods } from '@vanbook/core/rules/reports';
+import { formatDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
-import { DayPicker, Select } from '../../components/forms';
-import { Split } from '../../components/ui';
+import { PeriodFields } from '../../components/calendar/PeriodFields';
+import { Select } from '../../components/forms';
 import { useToday } from '../../hooks/useNow';
 import { ALL_TIME } from '../../projections/exportFiles';
 
 const CUSTOM = 'Custom';
 
-function usualPeriods(today: string): Record<string, Period> {
-  const monthsAgo = (months: number): Period =>
-    monthOf(addMonths(today, -months));
-  const intoQuarter = (Number(today.slice(5, 7)) - 1) % 3;
-  return {
-    'All time': ALL_TIME,
-    'This week': weekOf(today),
-    'This month': monthOf(today),
-    'Last month': monthsAgo(1),
-    'Last quarter': {
-      first: monthsAgo(intoQuarter + 3).first,
-      last: monthsAgo(intoQuarter + 1).last,
-    },
-  };
-}
+const usualPeriods = (today: string): Record<string, Period> => ({
+  'All time': ALL_TIME,
+  'This week': weekOf(today),
+  'This month': monthOf(today),
+  ...longerPeriods(today),
+});
 
 interface ExportPeriodProps {
   period: Period;
@@ -71,24 +58,7 @@ export function ExportPeriod({
         value={name}
         onChange={choose}
       />
-      {name === CUSTOM && (
-        <Split>
-          <DayPicker
-            label="From"
-            value={first}
-            onChange={day =>
-              day && onChange({ first: day, last: later(day, last) })
-            }
-          />
-          <DayPicker
-            label="To"
-            value={last}
-            onChange={day =>
-              day && onChange({ first: earlier(day, first), last: day })
-            }
-          />
-        </Split>
-      )}
+      {name === CUSTOM && <PeriodFields period={period} onChange={onChange} />}
     </>
   );
 }

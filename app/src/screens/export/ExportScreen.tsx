@@ -1,9 +1,8 @@
 import { accountingDayPattern } from '@vanbook/core/exports/accountingTables';
 import type { ExportFormat } from '@vanbook/core/exports/exportTable';
-import { day } from '@vanbook/core/records/fields';
 import { monthOf } from '@vanbook/core/rules/calendar';
 import { useState, type ReactElement } from 'react';
-import { z } from 'zod';
+import { periodSchema } from '../../components/calendar/PeriodFields';
 import { Field, optionsOf, Select, Switch } from '../../components/forms';
 import {
   Button,
@@ -38,13 +37,10 @@ const PERIOD_HINTS: Partial<Record<DataSet, string>> = {
   customers: 'Those who were added, or had a job, in the period.',
   jobs: 'A job with no date goes by the day of its enquiry.',
   invoices: 'Invoices go by their date, and payments by the day paid.',
+  hours: 'Jobs go by the day on which they were completed.',
   xero: SALES,
   quickbooks: SALES,
 };
-
-const periodSchema = z
-  .object({ first: day, last: day })
-  .refine(({ first, last }) => first <= last);
 
 function ExportChoices({
   route,

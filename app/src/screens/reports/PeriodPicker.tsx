@@ -43,7 +43,7 @@ export function PeriodPicker({
   const custom = typeof choice === 'object';
   return (
     <Stack style={styles.picker}>
-      <Segmented
+      <Segmented<'week' | 'month' | 'custom'>
         label="Period"
         options={KINDS}
         value={custom ? 'custom' : choice}
