@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { Backups } from '../../server/src/backups/Backups.ts';
@@ -25,6 +31,7 @@ let folder: string;
 beforeEach(async () => {
   server = await startTestServer();
   owner = await server.signUp();
+  mkdirSync(server.dataDir, { recursive: true });
   folder = join(server.dataDir, 'backups');
 });
 afterEach(() => server.stop());
