@@ -33,7 +33,6 @@ export interface CalendarEntry extends JobDates {
 }
 
 export interface Diary {
-  period: Period;
   /** By their start. */
   entries: CalendarEntry[];
   /** Those who go out on jobs, and anyone else who has an entry. */
@@ -137,7 +136,6 @@ export async function diary(
     ].map(({ id }) => id),
   );
   return {
-    period,
     entries,
     members: team.filter(({ id }) => listed.has(id)),
     vehicles: fleet.filter(({ id, active }) => active || listed.has(id)),

@@ -70,6 +70,7 @@ function Calendar({
       today,
       day: shown.day,
       entries: only ? shown.entries.filter(only.holds) : shown.entries,
+      onChooseDay: goToDay,
       onOpenDay: (chosen: string) =>
         navigation.setParams({ day: chosen, view: 'day' }),
     };
@@ -80,19 +81,12 @@ function Calendar({
         return desk ? (
           <DeskWeek {...props} />
         ) : (
-          <PhoneWeek
-            key={`${shown.period.first} ${returnsToToday}`}
-            {...props}
-          />
+          <PhoneWeek key={returnsToToday} {...props} />
         );
       case 'team':
         return <TeamWeek {...props} resources={only ? [only] : resources} />;
       case 'month':
-        return desk ? (
-          <DeskMonth {...props} />
-        ) : (
-          <PhoneMonth {...props} onOpenDay={goToDay} />
-        );
+        return desk ? <DeskMonth {...props} /> : <PhoneMonth {...props} />;
     }
   }
 

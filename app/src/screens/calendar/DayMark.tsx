@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { counted, Text } from '../../components/ui';
 import type { CalendarEntry } from '../../projections/calendar';
-import { radius, themedStyles, useTheme } from '../../theme';
+import { radius, themedStyles } from '../../theme';
 import { dayName, isJob } from './days';
-import { markOf } from './entryLook';
-
-const MOST_DOTS = 4;
+import { isPencilled } from './entryLook';
 
 interface DayMarkProps {
   day: string;
@@ -20,7 +18,7 @@ interface DayMarkProps {
   weekday?: boolean;
 }
 
-/** A day's number. It turns amber when a job on that day has nobody on it. */
+/** A day's number. It turns amber when a confirmed job on that day has nobody on it. */
 export function DayMark({
   day,
   today,
@@ -30,7 +28,9 @@ export function DayMark({
   weekday,
 }: DayMarkProps): ReactElement {
   const styles = useStyles();
-  const unassigned = entries.filter(entry => entry.unassigned).length;
+  const unassigned = entries.filter(
+    entry => entry.unassigned && !isPencilled(entry),
+  ).length;
   const spoken = [
     dayName(day),
     day === today && 'today',
@@ -77,28 +77,6 @@ export function DayMark({
   );
 }
 
-/** A dot for each job, or their number when there are many. */
-export function JobDots({
-  entries,
-}: Pick<DayMarkProps, 'entries'>): ReactElement {
-  const styles = useStyles();
-  const theme = useTheme();
-  const jobs = entries.filter(isJob);
-  const shown = jobs.length > MOST_DOTS ? jobs.slice(0, 2) : jobs;
-  return (
-    <View aria-hidden style={styles.dots}>
-      {shown.map(job => (
-        <View key={job.id} style={[styles.dot, markOf(job, theme)]} />
-      ))}
-      {shown !== jobs && (
-        <Text variant="caption" colour="muted" maxFontSizeMultiplier={1}>
-          +{jobs.length - shown.length}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 const useStyles = themedStyles(({ colours, tones }) => ({
   mark: { alignItems: 'center', gap: 2 },
   disc: {
@@ -111,12 +89,4 @@ const useStyles = themedStyles(({ colours, tones }) => ({
   unassigned: { backgroundColor: tones.warning.soft },
   today: { borderWidth: 2, borderColor: colours.action },
   chosen: { backgroundColor: colours.action },
-  dots: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    height: 16,
-  },
-  dot: { width: 7, height: 7, borderRadius: radius.round },
 }));

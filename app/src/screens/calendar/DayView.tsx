@@ -1,20 +1,16 @@
 import { weekOf } from '@vanbook/core/rules/calendar';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Row, Stack, Text, Touchable, useGutter } from '../../components/ui';
+import { Stack, Text, useGutter } from '../../components/ui';
 import { useDesk } from '../../hooks/useDesk';
-import { radius, space, themedStyles } from '../../theme';
-import { DayMark, JobDots } from './DayMark';
-import { dayName, daysOf, entriesOn, isJob, type ViewProps } from './days';
+import { space, themedStyles } from '../../theme';
+import { dayName, entriesOn, isJob, type ViewProps } from './days';
 import { EntryLine, EntryRow } from './EntryBlocks';
 import { TimeGrid } from './TimeGrid';
+import { WeekStrip } from './WeekStrip';
 
-export function DayView({
-  day,
-  today,
-  entries,
-  onOpenDay,
-}: ViewProps): ReactElement {
+export function DayView(props: ViewProps): ReactElement {
+  const { day, entries } = props;
   const styles = useStyles();
   const gutter = { paddingHorizontal: useGutter() };
   const Banner = useDesk() ? EntryLine : EntryRow;
@@ -24,24 +20,9 @@ export function DayView({
   );
   return (
     <>
-      <Row gap="none" style={[styles.strip, gutter]}>
-        {daysOf(weekOf(day)).map(one => (
-          <Touchable
-            key={one}
-            onPress={() => onOpenDay(one)}
-            style={styles.stripDay}
-          >
-            <DayMark
-              weekday
-              day={one}
-              today={today}
-              chosen={one === day}
-              entries={entriesOn(entries, one)}
-            />
-            <JobDots entries={entriesOn(entries, one)} />
-          </Touchable>
-        ))}
-      </Row>
+      <View style={[styles.strip, gutter]}>
+        <WeekStrip week={weekOf(day)} {...props} />
+      </View>
       <ScrollView tabIndex={0} contentContainerStyle={[styles.content, gutter]}>
         <View role="group" aria-label={dayName(day)}>
           <Stack gap="xs">
@@ -65,6 +46,5 @@ export function DayView({
 
 const useStyles = themedStyles(({ colours }) => ({
   strip: { borderBottomWidth: 1, borderColor: colours.border },
-  stripDay: { flex: 1, borderRadius: radius.md },
   content: { paddingTop: space.sm, paddingBottom: 88 },
 }));

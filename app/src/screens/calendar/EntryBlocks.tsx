@@ -76,33 +76,28 @@ function Detail({ text }: { text: string }): ReactNode {
   );
 }
 
-/** Across the width of a phone. */
+/** Across the width of a phone. Only its first day has the details. */
 export function EntryRow({ entry, day }: EntryProps): ReactElement {
   const { timezone } = useBusiness();
   return (
     <Block entry={entry} style={styles.row}>
-      <Row wrap style={styles.flags}>
-        <Text figures variant="caption" colour="secondary">
-          {hoursOf(entry, day, timezone)}
+      <Stack fill gap="none">
+        <Text variant="label" numberOfLines={1}>
+          {entry.name}
         </Text>
-        <Flags entry={entry} />
-      </Row>
-      {entry.stage ? (
-        <Row gap="xs">
-          <Stack fill gap="none">
-            <Text variant="label" numberOfLines={1}>
-              {entry.name}
-            </Text>
-            <Detail text={dotted(entry.title, vehicleNames(entry))} />
-            <Detail text={entry.route} />
-          </Stack>
-          <Avatars members={entry.crew} size={24} most={3} />
+        <Row wrap style={styles.flags}>
+          <Text figures variant="caption" colour="secondary">
+            {hoursOf(entry, day, timezone)}
+          </Text>
+          <Flags entry={entry} />
         </Row>
-      ) : (
-        <Text variant="small" numberOfLines={1}>
-          {dotted(entry.name, entry.title)}
-        </Text>
-      )}
+        {day === entry.days.first && (
+          <Detail
+            text={dotted(vehicleNames(entry), entry.route || entry.title)}
+          />
+        )}
+      </Stack>
+      <Avatars members={entry.crew} size={24} most={3} />
     </Block>
   );
 }
@@ -129,7 +124,7 @@ export function EntryCard({
           <Detail text={entry.title} />
           <Detail text={entry.route} />
           <Detail text={vehicleNames(entry)} />
-          {!!entry.stage && <Avatars members={entry.crew} size={22} most={3} />}
+          {!!entry.stage && <Avatars members={entry.crew} size={26} most={3} />}
         </>
       )}
     </Block>
@@ -163,7 +158,7 @@ export function EntryLine({ entry }: EntryProps): ReactElement {
           ` · ${dotted(hoursOf(entry, undefined, timezone), entry.title, vehicleNames(entry))}`}
       </Text>
       {bar && !!entry.stage && (
-        <Avatars members={entry.crew} size={20} most={3} />
+        <Avatars members={entry.crew} size={24} most={3} />
       )}
     </Block>
   );
@@ -175,9 +170,12 @@ const styles = StyleSheet.create({
   block: { borderWidth: 1, borderRadius: radius.md, overflow: 'hidden' },
   flags: { rowGap: 0 },
   row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
     minHeight: target.min,
-    paddingHorizontal: space.sm,
-    paddingVertical: 6,
+    paddingLeft: space.sm,
+    padding: space.xs,
   },
   card: {
     minHeight: target.min,

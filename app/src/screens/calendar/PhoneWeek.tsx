@@ -1,5 +1,5 @@
 import { weekOf } from '@vanbook/core/rules/calendar';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { Stack, Text, Touchable } from '../../components/ui';
 import { radius, space, target, themedStyles } from '../../theme';
@@ -7,19 +7,15 @@ import { DayMark } from './DayMark';
 import { dayName, daysOf, entriesOn, type ViewProps } from './days';
 import { EntryRow } from './EntryBlocks';
 import { NewOnDay } from './NewOnDay';
+import { WeekStrip } from './WeekStrip';
 
-/** Seven columns leave no room for a name on a phone, so the days run down the page. */
-export function PhoneWeek({
-  day,
-  today,
-  entries,
-  onOpenDay,
-}: ViewProps): ReactElement {
+/** It opens at the day in hand. */
+function Agenda({ day, today, entries, onOpenDay }: ViewProps): ReactElement {
   const styles = useStyles();
   const list = useRef<ScrollView>(null);
   const scrolled = useRef(false);
 
-  function scrollToToday({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollTo({ nativeEvent }: LayoutChangeEvent): void {
     if (!scrolled.current)
       list.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
     scrolled.current = true;
@@ -38,7 +34,7 @@ export function PhoneWeek({
             key={one}
             role="group"
             aria-label={dayName(one)}
-            onLayout={one === today ? scrollToToday : undefined}
+            onLayout={one === day ? scrollTo : undefined}
             style={styles.day}
           >
             <Touchable onPress={() => onOpenDay(one)} style={styles.date}>
@@ -65,7 +61,29 @@ export function PhoneWeek({
   );
 }
 
+/** Seven columns leave no room for a name on a phone, so the days run down the page. */
+export function PhoneWeek(props: ViewProps): ReactElement {
+  const styles = useStyles();
+  // Tapping the chosen day again scrolls back to it.
+  const [taps, setTaps] = useState(0);
+  return (
+    <>
+      <View style={styles.strip}>
+        <WeekStrip
+          {...props}
+          week={weekOf(props.day)}
+          onChooseDay={day =>
+            day === props.day ? setTaps(taps + 1) : props.onChooseDay(day)
+          }
+        />
+      </View>
+      <Agenda key={`${props.day} ${taps}`} {...props} />
+    </>
+  );
+}
+
 const useStyles = themedStyles(({ colours }) => ({
+  strip: { paddingHorizontal: space.md },
   list: { borderTopWidth: 1, borderColor: colours.border },
   content: { paddingBottom: 80 },
   day: {
@@ -78,10 +96,5 @@ const useStyles = themedStyles(({ colours }) => ({
     borderColor: colours.border,
   },
   date: { width: target.min, borderRadius: radius.md },
-  free: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  free: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

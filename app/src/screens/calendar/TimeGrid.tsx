@@ -10,7 +10,7 @@ import { EntryCard } from './EntryBlocks';
 import { inLanes } from './lanes';
 
 const HOUR_HEIGHT = 52;
-const RULER_WIDTH = 44;
+const RULER_WIDTH = 48;
 const LEAST_LANE_WIDTH = 120;
 const WORKING_DAY = { from: 7, to: 19 };
 
@@ -82,6 +82,11 @@ export function TimeGrid({ day, jobs }: TimeGridProps): ReactElement {
           <View style={styles.rule} />
         </View>
       ))}
+      {dayOf(now, zone) === day && present >= first && present <= last && (
+        <View style={[styles.now, { top: topOf(present) }]}>
+          <View style={styles.nowDot} />
+        </View>
+      )}
       <ScrollView
         horizontal
         style={styles.lanes}
@@ -111,11 +116,6 @@ export function TimeGrid({ day, jobs }: TimeGridProps): ReactElement {
           </View>
         ))}
       </ScrollView>
-      {dayOf(now, zone) === day && present >= first && present <= last && (
-        <View style={[styles.now, { top: topOf(present) }]}>
-          <View style={styles.nowDot} />
-        </View>
-      )}
     </View>
   );
 }
@@ -151,7 +151,7 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     width: 9,
     height: 9,
     top: -4,
-    left: -5,
+    left: -9,
     borderRadius: radius.round,
     backgroundColor: tones.danger.solid,
   },

@@ -16,6 +16,8 @@ export interface ViewProps {
   day: string;
   today: string;
   entries: readonly CalendarEntry[];
+  onChooseDay: (day: string) => void;
+  /** Goes to the day view. */
   onOpenDay: (day: string) => void;
 }
 
@@ -26,14 +28,16 @@ export function periodShown(view: CalendarView, day: string): Period {
   return { first: weekOf(first).first, last: weekOf(last).last };
 }
 
-export const turnPage = (
+export function turnPage(
   view: CalendarView,
   day: string,
   pages: number,
-): string =>
-  view === 'month'
-    ? addMonths(day, pages)
-    : addDays(day, view === 'day' ? pages : pages * 7);
+): string {
+  if (view === 'day') return addDays(day, pages);
+  return view === 'month'
+    ? addMonths(monthOf(day).first, pages)
+    : addDays(weekOf(day).first, pages * 7);
+}
 
 export const daysOf = ({ first, last }: Period): string[] =>
   Array.from({ length: daysBetween(first, last) + 1 }, (_, index) =>

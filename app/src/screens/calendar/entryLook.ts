@@ -16,10 +16,10 @@ interface Flag {
   tone: Tone;
 }
 
-const isPencilled = ({ stage }: CalendarEntry): boolean =>
+export const isPencilled = ({ stage }: CalendarEntry): boolean =>
   !!stage && !hasReached({ stage }, 'confirmed');
 
-/** What sets an entry apart from a confirmed job with its crew, the most pressing first. */
+/** What sets an entry apart from a confirmed job with its crew. A single line has room for the first. */
 export function flagsOf(entry: CalendarEntry): Flag[] {
   const { stage } = entry;
   if (!stage) return [{ label: 'Time off', icon: 'airplane', tone: 'neutral' }];
@@ -29,15 +29,15 @@ export function flagsOf(entry: CalendarEntry): Flag[] {
       icon: 'alert-circle',
       tone: 'danger',
     },
-    entry.unassigned && {
-      label: 'Unassigned',
-      icon: 'warning',
-      tone: 'warning',
-    },
     isPencilled(entry) && {
       label: 'Pencilled in',
       icon: 'pencil',
       tone: 'neutral',
+    },
+    entry.unassigned && {
+      label: 'Unassigned',
+      icon: 'warning',
+      tone: 'warning',
     },
     stage === 'in_progress' && {
       label: STAGE_LABELS[stage],
@@ -75,7 +75,7 @@ export function faceOf(entry: CalendarEntry, theme: Theme): ViewStyle {
   return {
     backgroundColor: entry.unassigned
       ? tones.warning.soft
-      : `${accent}${dark ? '4D' : '1C'}`,
+      : `${accent}${dark ? '3D' : '1C'}`,
     borderColor: entry.unassigned ? accent : 'transparent',
     borderLeftColor: accent,
     borderLeftWidth: 4,
