@@ -54,7 +54,7 @@ export interface SampleFirm {
 }
 
 const DAYS_BOOKED_AHEAD = 21;
-const ROWS_PER_BATCH = 250_000;
+const ROWS_PER_BATCH = 100_000;
 
 export async function generateFirm(
   { seed, size, now }: Recipe,
