@@ -27,16 +27,13 @@ const book = (
     ...plan,
   });
 
-const group = (name: string | RegExp) =>
-  app.page.getByRole('group', { name, exact: true });
-const choose = (name: string) =>
-  app.page.getByRole('radio', { name, exact: true }).click();
 const eventually = <T>(read: () => Promise<T>) =>
   expect.poll(read, { timeout: 20_000 });
 
 const daysShowing = (name: string) =>
   eventually(() =>
-    group(/day \d/)
+    app
+      .group(/day \d/)
       .filter({ hasText: name })
       .evaluateAll(days => days.map(day => day.getAttribute('aria-label'))),
   );
@@ -113,9 +110,10 @@ test.each([
   ['All crew', ['Morning', 'Overnight']],
 ])('the filter narrows the day to %s', async (option, names) => {
   await app.button(/^Showing /).click();
-  await choose(option);
+  await app.radio(option).click();
   await eventually(() =>
-    group('Wednesday 27 January')
+    app
+      .group('Wednesday 27 January')
       .getByText(/^(Morning|Overnight)$/)
       .allTextContents(),
   ).toEqual(names);
@@ -134,32 +132,32 @@ test('29 January to 2 February shows in both weeks and both months', async () =>
   ]);
 
   await app.restyle('desk');
-  await choose('Month');
+  await app.radio('Month').click();
   async function expectBar(firstDay: string, days: number) {
-    const square = (await group(firstDay).boundingBox())!;
+    const square = (await app.group(firstDay).boundingBox())!;
     const bar = (await app.button(/Interstate/).boundingBox())!;
     expect((bar.x - square.x) / square.width).toBeCloseTo(0, 0);
     expect(bar.width / square.width).toBeCloseTo(days, 0);
   }
-  await group('Sunday 28 February').waitFor({ state: 'attached' });
+  await app.group('Sunday 28 February').waitFor({ state: 'attached' });
   await expectBar('Monday 1 February', 2);
   await turn('Previous month', 1, 'January 2027');
   await expectBar('Friday 29 January', 3);
 });
 
 test('a desk has a row for each member, which follows a change live', async () => {
-  await choose('Team');
+  await app.radio('Team').click();
   await turn('Today', 1, '25–31 Jan 2027');
-  await eventually(() => group('Ana Silva').innerText()).toMatch(
+  await eventually(() => app.group('Ana Silva').innerText()).toMatch(
     /2 jobs.*Interstate.*Morning/s,
   );
-  await group('Unassigned').getByText('Evening').waitFor();
+  await app.group('Unassigned').getByText('Evening').waitFor();
   await owner.create('unavailability.add', {
     memberId: ana.memberId,
     start: sydney('01-27 09:00'),
     end: sydney('01-27 10:00'),
   });
-  await group('Big Blue').getByText('Needs cover').waitFor();
+  await app.group('Big Blue').getByText('Needs cover').waitFor();
 });
 
 test('an ongoing job shows until 90 days from today', async () => {
@@ -169,7 +167,7 @@ test('an ongoing job shows until 90 days from today', async () => {
 });
 
 test('a new enquiry on a day says who is free then', async () => {
-  await choose('Day');
+  await app.radio('Day').click();
   await turn('Today', 1, 'Wed 27 Jan 2027');
   await app.button('New enquiry').click();
   await app.text('1 truck and 0 people free all day').waitFor();

@@ -15,10 +15,6 @@ let rig: BrowserRig;
 let owner: Client;
 let app: Visitor;
 
-const group = (name: string | RegExp) =>
-  app.page.getByRole('group', { name, exact: true });
-const choose = (name: string) =>
-  app.page.getByRole('radio', { name, exact: true }).click();
 const wordsOf = (things: Locator) =>
   expect.poll(
     async () =>
@@ -28,7 +24,7 @@ const wordsOf = (things: Locator) =>
     { timeout: 20_000 },
   );
 const rowsOf = (name: string | RegExp) =>
-  wordsOf(group(name).getByRole('button'));
+  wordsOf(app.group(name).getByRole('button'));
 const headlines = () => wordsOf(app.button(/^(Revenue|Jobs|Conversion) /));
 
 async function exportedLines() {
@@ -184,7 +180,7 @@ test('the summary and the hours export with the same figures', async () => {
     ]),
   );
   await app.button(/^What to export/).click();
-  await choose('Hours worked');
+  await app.radio('Hours worked').click();
   expect((await exportedLines()).slice(1)).toEqual([
     'Ana Silva,Long Move,Three-bedroom move,2027-03-01 01:00,2027-03-01 06:40,5.17,310',
     'Ana Silva,Short Move,Three-bedroom move,2027-03-02 08:00,2027-03-02 10:00,2.00,120',
@@ -194,10 +190,10 @@ test('the summary and the hours export with the same figures', async () => {
 });
 
 test('the period is remembered, and an empty one divides to a dash', async () => {
-  await choose('Custom');
-  await choose('Last month');
+  await app.radio('Custom').click();
+  await app.radio('Last month').click();
   await headlines().toContain('CONVERSION 100% 1 of 1 quote');
-  await choose('Last quarter');
+  await app.radio('Last quarter').click();
   await app.goto('reports');
   await headlines().toEqual([
     'REVENUE $0.00 Received',

@@ -63,6 +63,7 @@ function DayHeads({ day, today, entries, onOpenDay }: ViewProps): ReactElement {
           <DayMark
             weekday
             day={one}
+            chosen={one === day}
             today={today}
             entries={entriesOn(entries, one)}
           />
@@ -172,6 +173,7 @@ export function DeskMonth({
             <Touchable onPress={() => onOpenDay(one)}>
               <DayMark
                 day={one}
+                chosen={one === day}
                 today={today}
                 entries={entriesOn(entries, one)}
                 outside={!inSameMonth(one, day)}

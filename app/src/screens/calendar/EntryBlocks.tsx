@@ -85,7 +85,7 @@ export function EntryRow({ entry, day }: EntryProps): ReactElement {
         <Text variant="label" numberOfLines={1}>
           {entry.name}
         </Text>
-        <Row wrap style={styles.flags}>
+        <Row wrap gap="none" style={styles.flags}>
           <Text figures variant="caption" colour="secondary">
             {hoursOf(entry, day, timezone)}
           </Text>
@@ -168,7 +168,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   keep: { flexShrink: 0 },
   block: { borderWidth: 1, borderRadius: radius.md, overflow: 'hidden' },
-  flags: { rowGap: 0 },
+  flags: { columnGap: space.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

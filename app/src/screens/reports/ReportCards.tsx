@@ -110,15 +110,17 @@ export function RevenueCard({ report }: CardProps): ReactElement {
   const money = useMoney();
   return (
     <Section title="Revenue">
-      <ColumnChart
-        columns={report.revenue.map(({ label, cents, ...slice }) => ({
-          key: slice.first,
-          label,
-          value: cents,
-          caption: roughMoney(cents, currency),
-          onPress: () => open('revenue', slice),
-        }))}
-      />
+      {report.revenue.some(({ cents }) => cents) && (
+        <ColumnChart
+          columns={report.revenue.map(({ label, cents, ...slice }) => ({
+            key: slice.first,
+            label,
+            value: cents,
+            caption: roughMoney(cents, currency),
+            onPress: () => open('revenue', slice),
+          }))}
+        />
+      )}
       <AmountRow total label="Total" value={money(report.revenueCents)} />
       <Footnote>
         Payments by the day they were paid, with tax, less refunds.
