@@ -13,11 +13,11 @@ import type { Site } from './api.ts';
 import { startTestServer, type TestServerOptions } from './server.ts';
 import { waitFor } from './waitFor.ts';
 
-const WEB_DIR =
+export const WEB_DIR =
   process.env.VANBOOK_WEB_DIR ??
   fileURLToPath(new URL('../../dist/web', import.meta.url));
 
-const SIZES = {
+export const SIZES = {
   small: { width: 360, height: 720 },
   phone: { width: 390, height: 844 },
   desk: { width: 1440, height: 900 },
@@ -33,7 +33,7 @@ export interface VisitOptions {
   serviceWorker?: boolean;
 }
 
-export function launchChromium() {
+export function chromiumPath() {
   const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
     .flatMap(name =>
       process.env.PATH!.split(delimiter).map(folder => join(folder, name)),
@@ -41,8 +41,11 @@ export function launchChromium() {
     .find(path => existsSync(path));
   if (!executablePath)
     throw new Error('These tests need Chromium on the PATH.');
-  return chromium.launch({ executablePath });
+  return executablePath;
 }
+
+export const launchChromium = () =>
+  chromium.launch({ executablePath: chromiumPath() });
 
 /** One person's browser, with the app open in it. */
 export class Visitor {
@@ -54,7 +57,7 @@ export class Visitor {
   private readonly sockets: WebSocketRoute[] = [];
   private offline = false;
 
-  private constructor(site: Site, page: Page) {
+  protected constructor(site: Site, page: Page) {
     this.site = site;
     this.page = page;
     this.context = page.context();
@@ -108,6 +111,13 @@ export class Visitor {
     await this.page.goto(`${this.site.url}/app/${path}`);
   }
 
+  /** Goes to this path as the browser's Back and Forward do, with no reload. */
+  async open(path: string) {
+    await this.page.evaluate(
+      `history.pushState(null, '', ${JSON.stringify(`/app/${path}`)}); dispatchEvent(new PopStateEvent('popstate'))`,
+    );
+  }
+
   async signIn(email: string) {
     await this.field('Email').fill(email);
     await this.button('Email me a code').click();
@@ -125,6 +135,22 @@ export class Visitor {
     return this.page.getByRole('textbox', { name, exact: true });
   }
 
+  tab(name: string) {
+    return this.page.getByRole('tab', { name });
+  }
+
+  radio(name: string | RegExp) {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  checkbox(name: string | RegExp) {
+    return this.page.getByRole('checkbox', { name, exact: true });
+  }
+
+  group(name: string | RegExp) {
+    return this.page.getByRole('group', { name, exact: true });
+  }
+
   /** Leaves out covered screens, which stay in the page. */
   text(text: string | RegExp) {
     return this.page.getByText(text).filter({ visible: true });
@@ -135,14 +161,17 @@ export class Visitor {
     return this.page.getByRole('dialog');
   }
 
+  /** The app fetches its other screens' code soon after it opens. */
+  async screensLoaded() {
+    await waitFor('the screens to load', () =>
+      this.page.evaluate(
+        "performance.getEntriesByName('screens-loaded')[0]?.name",
+      ),
+    );
+  }
+
   async setOffline(offline: boolean) {
-    // The app fetches its other screens' code soon after it opens.
-    if (offline)
-      await waitFor('the screens to load', () =>
-        this.page.evaluate(
-          "performance.getEntriesByName('screens-loaded')[0]?.name",
-        ),
-      );
+    if (offline) await this.screensLoaded();
     this.offline = offline;
     await this.context.setOffline(offline);
     if (offline)
@@ -161,7 +190,8 @@ export class Visitor {
 
   /** The serious and critical findings of axe-core. */
   async accessFaults() {
-    await this.page.evaluate(axe.source);
+    if (!(await this.page.evaluate("'axe' in window")))
+      await this.page.evaluate(axe.source);
     const { violations } = await this.page.evaluate<axe.AxeResults>(
       "axe.run({ resultTypes: ['violations'], iframes: false })",
     );
