@@ -2,10 +2,17 @@
 import { closeApp } from '../src/usecases/session';
 
 const LOCK = 'vanbook-database';
-/** Long enough for a page that is being reloaded to let go. */
-const PATIENCE_MS = 1000;
+/** For a holder that does not answer: a page that is being reloaded lets go in this time, and a frozen tab does not. */
+const PATIENCE_MS = 10_000;
 
 const tabs = new BroadcastChannel(LOCK);
+const rollCall = new BroadcastChannel(`${LOCK}-roll-call`);
+
+function answerRollCalls(): void {
+  rollCall.onmessage = ({ data }) => {
+    if (data === 'anyone') rollCall.postMessage('here');
+  };
+}
 
 /** A page gives up its lock a moment before its database worker gives up the files. */
 function filesReleased(): Promise<void> {
@@ -34,17 +41,26 @@ async function holdLock(signal?: AbortSignal): Promise<boolean> {
   });
   if (!held) return false;
   tabs.onmessage = handOver;
+  answerRollCalls();
   await filesReleased();
   return true;
 }
 
 /** Whether this tab may open the database. It fails if the browser gives the site no storage. */
-export const claimDatabase = (): Promise<boolean> =>
-  holdLock(AbortSignal.timeout(PATIENCE_MS));
+export function claimDatabase(): Promise<boolean> {
+  const waiting = new AbortController();
+  setTimeout(() => waiting.abort(), PATIENCE_MS);
+  rollCall.onmessage = ({ data }) => {
+    if (data === 'here') waiting.abort();
+  };
+  rollCall.postMessage('anyone');
+  return holdLock(waiting.signal);
+}
 
 /** Asks the tab that has the database to close it, and waits until it has. */
 export function takeOverDatabase(): Promise<boolean> {
   const turn = holdLock();
+  answerRollCalls();
   tabs.postMessage('hand over');
   return turn;
 }
