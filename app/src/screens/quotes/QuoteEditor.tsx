@@ -85,9 +85,12 @@ export function QuoteEditor({
 
   // Leaving waits for the render that shows the outcome: the guard is down by then, and the quote no longer a draft.
   const isDraft = !quote || quote.status === 'draft';
+  // A draft that is only being read has no typing to lose when a colleague sends it.
+  const [reading, setReading] = useState(isDraft);
+  if (reading && (form.dirty || form.busy)) setReading(false);
   useEffect(() => {
-    if (outcome === 'sent' && !isDraft) onDone();
-  }, [outcome, isDraft, onDone]);
+    if ((outcome === 'sent' || reading) && !isDraft) onDone();
+  }, [outcome, reading, isDraft, onDone]);
   useEffect(() => {
     if (outcome === 'deleted') navigation.goBack();
   }, [outcome, navigation]);

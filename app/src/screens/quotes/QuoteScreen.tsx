@@ -15,7 +15,7 @@ interface OpenQuoteProps {
   onSaved: () => void;
 }
 
-/** Once open, the editor stays until its own work is done, so that nothing another person does can lose the typing. */
+/** Once typed in, the editor stays until its own work is done, so that nothing another person does can lose the typing. */
 function OpenQuote({ detail, isNew, onSaved }: OpenQuoteProps): ReactElement {
   const { quote } = detail;
   const [editing, setEditing] = useState(isNew);
