@@ -76,17 +76,16 @@ export async function newsFor(
     ),
     ...changesTo(changes, 'quotes').map(ofQuote),
   ].filter(happening => happening !== undefined);
-  const entries = changesTo(changes, 'history').flatMap(({ before, after }) =>
-    before ? [] : (after ?? []),
-  );
+  const entries = changesTo(changes, 'history')
+    .flatMap(({ before, after }) => (before ? [] : (after ?? [])))
+    .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
 
   const messages: PushMessage[] = [];
   for (const { jobId, title, kind, forItsCrew } of happenings) {
-    const told = entries.filter(
+    const latest = entries.find(
       entry => entry.jobId === jobId && entry.kind === kind,
     );
-    if (told.length && told.every(entry => entry.actorId === memberId))
-      continue;
+    if (latest?.actorId === memberId) continue;
     if (
       forItsCrew &&
       !(await records.find('assignments', 'jobId', [jobId])).some(
@@ -99,7 +98,10 @@ export async function newsFor(
       jobs.find(({ id }) => id === jobId)?.before;
     const [business] = await records.all('businesses');
     if (!job || !business) continue;
-    const customer = await records.get('customers', job.customerId);
+    const customer =
+      (await records.get('customers', job.customerId)) ??
+      changesTo(changes, 'customers').find(({ id }) => id === job.customerId)
+        ?.before;
     const parts = [
       customer?.name,
       job.title,

@@ -25,13 +25,17 @@ async function watchRows(
   sql: Sql,
   { changes, removed }: RowChanges,
 ): Promise<() => Promise<Change[]>> {
-  const named = NEWS_TABLES.map(table => ({
-    table,
-    ids: [
-      ...(changes[table] ?? []).map(row => row.id),
-      ...(removed[table] ?? []),
-    ],
-  }));
+  const named = [
+    ...NEWS_TABLES.map(table => ({
+      table,
+      ids: [
+        ...(changes[table] ?? []).map(row => row.id),
+        ...(removed[table] ?? []),
+      ],
+    })),
+    // Crew who are taken off a job lose its customer too, and the notice still names them.
+    { table: 'customers' as const, ids: removed.customers ?? [] },
+  ];
   const look = async (): Promise<Map<string, Row>> => {
     const shown = new Map<string, Row>();
     for (const { table, ids } of named) {
@@ -115,6 +119,7 @@ export async function pull(
       since: place?.version ?? '0',
       epoch: place?.epoch,
       deviceId: replica.deviceId,
+      packed: true,
     };
     return {
       since: params.since,
@@ -131,8 +136,8 @@ export async function pull(
       coming = fetchFrom(page);
       // Its failure is met when it is awaited, unless storing this page fails first.
       coming.catch(() => {});
-      // Lets the request leave before the database takes the thread.
-      await new Promise(resolve => setTimeout(() => resolve(undefined), 0));
+      // This also lets the request leave before the database takes the thread.
+      await replica.database.giveWay();
     }
     if (!(await storePage(replica, since, page, onNews)))
       return pull(replica, client, signal, onNews);

@@ -30,7 +30,7 @@ export function NotificationOffer({
   return (
     <Callout
       icon="notifications-outline"
-      message="Hear when a job comes in, moves or changes hands."
+      message="Be told when a job comes in or changes."
       actions={[
         { label: 'Turn on notifications', onPress: () => answer(true) },
         !always && { label: 'Not now', onPress: () => answer(false) },
