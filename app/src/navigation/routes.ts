@@ -21,7 +21,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   NewEnquiry: { customerId?: string; day?: string } | undefined;
-  Job: { jobId: string };
+  Job: { jobId: string; ask?: 'whichQuote' };
   JobEdit: { jobId: string };
   JobDates: { jobId: string; next?: 'confirm' };
   JobHistory: { jobId: string };

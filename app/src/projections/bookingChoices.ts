@@ -13,6 +13,8 @@ export interface BookingChoice extends Bookable {
   assigned: boolean;
   /** What else holds their time during the job. */
   clash?: Commitment;
+  /** The customer's name, if that is another job. */
+  bookedFor?: string;
 }
 
 /** Everyone and every vehicle that is on the job or could be. */
@@ -31,10 +33,22 @@ export async function bookingChoices(
   ];
   const booked = await bookedOn(records, [jobId]);
   const clashes = await clashesWith(records, all, job, zone);
+  const customers = await records.find(
+    'customers',
+    'id',
+    clashes.flatMap(clash => clash.job?.customerId ?? []),
+  );
   const choices = all.map(one => {
     const same = ({ kind, id }: Bookable): boolean =>
       kind === one.kind && id === one.id;
-    return { ...one, assigned: booked.some(same), clash: clashes.find(same) };
+    const clash = clashes.find(same);
+    return {
+      ...one,
+      assigned: booked.some(same),
+      clash,
+      bookedFor: customers.find(({ id }) => id === clash?.job?.customerId)
+        ?.name,
+    };
   });
   return {
     job,

@@ -68,6 +68,19 @@ async function matching(reader: Reader, word: string): Promise<Condition> {
   ];
 }
 
+/** Conditions on `customers`, one for each word that was typed. */
+export async function wordConditions(
+  reader: Reader,
+  typed: string,
+): Promise<Condition[]> {
+  const conditions: Condition[] = [];
+  const text = fold(typed.slice(0, LIMITS.nameLength));
+  for (const word of new Set(text.match(WORDS))) {
+    conditions.push(await matching(reader, word));
+  }
+  return conditions;
+}
+
 function filtersOf(query: CustomerQuery): Condition[] {
   const filters: Condition[] = [];
   if (query.hasOpenJob) {
@@ -97,11 +110,10 @@ export async function searchCustomers(
   query: CustomerQuery,
   limit: number,
 ): Promise<FoundCustomer[]> {
-  const conditions = filtersOf(query);
-  const text = fold(query.text.slice(0, LIMITS.nameLength));
-  for (const word of new Set(text.match(WORDS))) {
-    conditions.push(await matching(reader, word));
-  }
+  const conditions = [
+    ...filtersOf(query),
+    ...(await wordConditions(reader, query.text)),
+  ];
   return reader.sql<FoundCustomer>(
     `SELECT id, name, phone, email, archived FROM customers
      WHERE ${conditions.map(([sql]) => sql).join(' AND ') || 'archived = 0'}

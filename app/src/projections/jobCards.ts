@@ -2,7 +2,7 @@ import type { Invoice, Quote } from '@vanbook/core/records/billing';
 import type { Address, Customer } from '@vanbook/core/records/customers';
 import type { Job } from '@vanbook/core/records/jobs';
 import type { Member } from '@vanbook/core/records/team';
-import { needsCover } from '@vanbook/core/rules/availability';
+import { isAbsent } from '@vanbook/core/rules/availability';
 import { mainQuote } from '@vanbook/core/rules/quotes';
 import type { SqlValue } from '../database/Sqlite';
 import type { Reader } from '../repositories/Reader';
@@ -66,15 +66,6 @@ export async function jobCards(
       all.filter(row => row.jobId === job.id);
     const assigned = own(assignments).map(row => row.memberId);
     const crew = team.filter(member => assigned.includes(member.id));
-    const isAbsent = ({ id, active }: Member): boolean =>
-      active
-        ? !!business &&
-          needsCover(
-            job,
-            timeOff.filter(away => away.memberId === id),
-            business.timezone,
-          )
-        : !job.completedAt && !job.lost;
     const billed = own(invoices);
     return {
       job,
@@ -82,7 +73,9 @@ export async function jobCards(
       from: addresses.find(({ id }) => id === job.fromAddressId),
       to: addresses.find(({ id }) => id === job.toAddressId),
       crew,
-      absent: crew.filter(isAbsent),
+      absent: crew.filter(
+        member => business && isAbsent(job, member, timeOff, business.timezone),
+      ),
       quote: mainQuote(own(quotes)),
       invoice: billed.find(
         ({ id }) => !billed.some(other => other.replacesId === id),

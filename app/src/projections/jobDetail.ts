@@ -50,4 +50,4 @@ export const jobHistory = (
   rows('history', 'jobId = ? ORDER BY createdAt DESC, kind DESC, id', [jobId]);
 
 export const sentQuotes = ({ rows }: Reader, jobId: string): Promise<Quote[]> =>
-  rows('quotes', "jobId = ? AND status = 'sent'", [jobId]);
+  rows('quotes', "jobId = ? AND status = 'sent' ORDER BY number", [jobId]);

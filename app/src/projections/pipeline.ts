@@ -1,7 +1,7 @@
 import { STAGES, type Stage } from '@vanbook/core/records/jobs';
 import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
-import { fold } from '../repositories/searchText';
+import { wordConditions } from './customerSearch';
 import { jobCards, type JobSummary } from './jobCards';
 
 export interface PipelineColumn {
@@ -68,17 +68,19 @@ export async function openEnquiries(
   }));
 }
 
-export const lostJobs = (
+export async function lostJobs(
   reader: Reader,
   text: string,
   limit: number,
-): Promise<JobSummary[]> =>
-  jobCards(
+): Promise<JobSummary[]> {
+  const words = await wordConditions(reader, text);
+  const found = words.length
+    ? `EXISTS (SELECT 1 FROM customers WHERE id = jobs.customerId AND ${words.map(([sql]) => sql).join(' AND ')})`
+    : 'TRUE';
+  return jobCards(
     reader,
-    `rowid IN (
-      SELECT rowid FROM jobs WHERE lost = 1
-        AND (? = '' OR EXISTS (SELECT 1 FROM customers WHERE id = jobs.customerId AND instr(search, ?)))
-      ORDER BY updatedAt DESC LIMIT ?)
+    `rowid IN (SELECT rowid FROM jobs WHERE lost = 1 AND ${found} ORDER BY updatedAt DESC LIMIT ?)
     ORDER BY updatedAt DESC`,
-    [text.trim(), fold(text.trim()), limit],
+    [...words.flatMap(([, ...parameters]) => parameters), limit],
   );
+}

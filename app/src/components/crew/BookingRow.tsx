@@ -30,10 +30,11 @@ function availabilityOf({ assigned, clash, row }: BookingChoice): {
 }
 
 function detailOf(
-  { row, clash }: BookingChoice,
+  { row, clash, bookedFor }: BookingChoice,
   { timezone, volumeUnit }: Business,
 ): string {
-  if (clash?.job) return formatJobDates(clash.job, timezone, 'ddd D');
+  if (clash?.job)
+    return `${bookedFor ?? clash.job.title}\n${formatJobDates(clash.job, timezone, 'ddd D')}`;
   if (clash?.unavailability) return clash.unavailability.reason || 'Time off';
   if ('role' in row) return ROLE_LABELS[row.role];
   const litres = capacityLitres([row]);
@@ -93,5 +94,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  conflict: { paddingHorizontal: space.md, paddingBottom: 12 },
+  conflict: {
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+    paddingBottom: 12,
+  },
 });

@@ -17,8 +17,8 @@ interface AddressFieldsProps<In extends FieldValues, Out> {
   form: AppForm<In, Out>;
   /** Where the form holds an `addressFieldsSchema`. */
   name: NoInfer<Path<In>>;
-  /** Names the group for screen readers, such as "Moving from". */
-  label: string;
+  /** Names the group for screen readers, unless a section round it does. */
+  label?: string;
 }
 
 export function AddressFields<In extends FieldValues, Out>({

@@ -63,7 +63,8 @@ export function useStageMove(): MoveStage {
         if (another)
           return {
             confirmLabel: 'Choose a quote',
-            apply: () => navigation.navigate('Job', { jobId }),
+            apply: () =>
+              navigation.navigate('Job', { jobId, ask: 'whichQuote' }),
           };
         return {
           message: `Has the customer accepted the quote for ${formatMoney(sent.totalCents, currency)}?`,

@@ -52,14 +52,12 @@ export function CallerFields({
   known?: Customer | null;
 }): ReactElement {
   const { country } = useBusiness();
-  const [customerId, phone, name] = useWatch({
+  const [customerId, phone, name, email] = useWatch({
     control: form.control,
-    name: ['customerId', 'phone', 'name'],
+    name: ['customerId', 'phone', 'name', 'email'],
   });
 
   function choose(id: string | null): void {
-    for (const field of ['name', 'phone', 'email'] as const)
-      form.setValue(field, '');
     form.setValue('notCustomerId', null);
     form.setValue('customerId', id, { shouldDirty: true });
   }
@@ -79,20 +77,37 @@ export function CallerFields({
             />
           }
         />
+        {!!(phone || email) && (
+          <MenuRow
+            icon="create-outline"
+            label={[phone, email].filter(Boolean).join(' · ')}
+            detail="Kept with this enquiry"
+          />
+        )}
       </Section>
     );
   }
 
-  const suggest = (text: string | null): ReactElement | false =>
+  // What found them was only a search. The rest may be news, such as another number, and is kept.
+  const suggest = (
+    field: 'phone' | 'name',
+    text: string | null,
+  ): ReactElement | false =>
     !known &&
     !!text &&
     text.length >= LEAST_TO_SUGGEST && (
-      <Suggestions text={text} onChoose={choose} />
+      <Suggestions
+        text={text}
+        onChoose={id => {
+          form.setValue(field, '');
+          choose(id);
+        }}
+      />
     );
   return (
     <>
       <PhoneField autoFocus form={form} name="phone" label="Phone" />
-      {!name && suggest(phone)}
+      {!name && suggest('phone', phone)}
       <TextField
         form={form}
         name="name"
@@ -100,7 +115,7 @@ export function CallerFields({
         autoCapitalize="words"
         placeholder={known?.name}
       />
-      {suggest(name)}
+      {suggest('name', name)}
       <EmailField
         form={form}
         name="email"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { FormPage, useAppForm } from '../../components/forms';
 import { JobGone } from '../../components/jobs/JobGone';
 import { offerToUnassign } from '../../components/jobs/offerToUnassign';
+import { toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
@@ -23,6 +24,7 @@ function DatesForm({
   const optional = !confirm && !hasReached(job, 'confirmed');
   const form = useAppForm({
     schema: typedDatesSchema,
+    draft: `dates ${job.id}`,
     defaults: typedDatesOf(job, timezone),
     async onSubmit(values) {
       if (!optional && !values.day)
@@ -32,6 +34,7 @@ function DatesForm({
         setJobDates(job.id, dates, { unassignClashes, confirm }),
       );
       navigation.goBack();
+      if (confirm) toast('Job confirmed');
     },
   });
   return (

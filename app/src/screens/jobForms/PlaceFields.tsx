@@ -67,11 +67,7 @@ export function PlaceFields<In extends Places, Out>(
               ))}
             </Row>
           )}
-          <AddressFields
-            form={form}
-            name={side}
-            label={`${words[side]}, typed`}
-          />
+          <AddressFields form={form} name={side} />
         </Section>
       ))}
     </>

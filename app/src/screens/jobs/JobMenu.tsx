@@ -29,6 +29,7 @@ export function JobMenu({ detail }: { detail: JobDetail }): ReactElement {
     const id = newId();
     await edit('job.bookAgain', { id, jobId });
     navigation.push('Job', { jobId: id });
+    toast('Copied to a new enquiry');
   }
 
   async function remove(): Promise<void> {

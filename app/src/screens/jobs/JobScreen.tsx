@@ -21,6 +21,7 @@ import { JobHeader } from './JobHeader';
 import { JobMenu } from './JobMenu';
 import { JobNotes } from './JobNotes';
 import { useNextStep } from './useNextStep';
+import { WhichQuoteSheet } from './WhichQuoteSheet';
 
 /** Instructions come first, and the one button is Start or Complete. */
 function CrewView({ detail }: { detail: JobDetail }): ReactElement {
@@ -52,8 +53,8 @@ function CrewView({ detail }: { detail: JobDetail }): ReactElement {
       }
       side={
         <>
-          <JobPhotos jobId={job.id} />
           <JobNotes jobId={job.id} />
+          <JobPhotos jobId={job.id} />
           <JobCrew detail={detail} />
           <JobBilling jobId={job.id} />
         </>
@@ -70,8 +71,8 @@ function CrewView({ detail }: { detail: JobDetail }): ReactElement {
 function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
   const { job } = detail;
   const desk = useDesk();
-  const [assigning, setAssigning] = useState(false);
-  const assign = (): void => setAssigning(true);
+  const [assigning, setAssigning] = useState<'people' | 'vehicles'>();
+  const assign = (): void => setAssigning('people');
   const nextStep = useNextStep(detail, assign);
   const arrangements = (
     <>
@@ -86,7 +87,10 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
       header={
         <>
           <JobHeader detail={detail} onAssign={assign} />
-          <TruckWarning jobId={job.id} onChange={assign} />
+          <TruckWarning
+            jobId={job.id}
+            onChange={() => setAssigning('vehicles')}
+          />
         </>
       }
       footer={
@@ -110,15 +114,33 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
       <JobNotes jobId={job.id} />
       <JobPhotos jobId={job.id} />
       {assigning && (
-        <AssignCrewSheet jobId={job.id} onClose={() => setAssigning(false)} />
+        <AssignCrewSheet
+          jobId={job.id}
+          vehiclesFirst={assigning === 'vehicles'}
+          onClose={() => setAssigning(undefined)}
+        />
       )}
     </DetailPage>
   );
 }
 
-export function JobScreen({ route }: ScreenProps<'Job'>): ReactElement {
+export function JobScreen({
+  route,
+  navigation,
+}: ScreenProps<'Job'>): ReactElement {
   const detail = useProjection(jobDetail, route.params.jobId);
   const isCrew = useMe().role === 'crew';
   if (!detail) return <JobGone found={detail} />;
-  return isCrew ? <CrewView detail={detail} /> : <OfficeView detail={detail} />;
+  if (isCrew) return <CrewView detail={detail} />;
+  return (
+    <>
+      <OfficeView detail={detail} />
+      {route.params.ask === 'whichQuote' && (
+        <WhichQuoteSheet
+          job={detail.job}
+          onClose={() => navigation.setParams({ ask: undefined })}
+        />
+      )}
+    </>
+  );
 }

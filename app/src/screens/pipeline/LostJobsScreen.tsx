@@ -21,7 +21,7 @@ export function LostJobsScreen(): ReactElement {
       toolbar={
         <SearchField
           label="Search"
-          placeholder="Customer’s name or email"
+          placeholder="Name, phone, email or suburb"
           value={text}
           onChange={setText}
         />

@@ -1,14 +1,15 @@
+import type { Stage } from '@vanbook/core/records/jobs';
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
-import { dueCents, isOverdue } from '@vanbook/core/rules/invoices';
 import { nextStage } from '@vanbook/core/rules/stages';
 import { dayOf } from '@vanbook/core/rules/zones';
 import { memo, type ReactElement } from 'react';
+import { invoiceStanding } from '../../components/billing/standing';
 import { JobCard } from '../../components/jobs/JobCard';
 import { useStageMove } from '../../components/jobs/useStageMove';
-import { Badge, Button, IconButton } from '../../components/ui';
+import { Badge, Button, IconButton, toast } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import type { JobSummary } from '../../projections/jobCards';
-import { now } from '../../usecases/edit';
+import { jobSummary, type JobSummary } from '../../projections/jobCards';
+import { now, read } from '../../usecases/edit';
 
 interface PipelineCardProps {
   summary: JobSummary;
@@ -22,20 +23,22 @@ function Onward({
   const move = useStageMove();
   const { timezone } = useBusiness();
   const stage = nextStage(job.stage);
-  if (!stage) {
-    if (!invoice) return null;
-    if (isOverdue(invoice, dayOf(now(), timezone)))
-      return <Badge tone="danger" label="Overdue" />;
-    return dueCents(invoice) ? (
-      <Badge tone="warning" label="Unpaid" />
-    ) : (
-      <Badge tone="success" label="Paid" />
-    );
+  if (!stage)
+    return invoice ? (
+      <Badge {...invoiceStanding(invoice, dayOf(now(), timezone))} />
+    ) : null;
+
+  async function moveOn(to: Stage): Promise<void> {
+    await move(job, to);
+    // On a phone the card has gone out of sight.
+    if (!compact && (await read(jobSummary, job.id))?.job.stage === to)
+      toast(`Moved to ${STAGE_LABELS[to]}`);
   }
+
   const action = {
     icon: 'arrow-forward',
     label: `Move to ${STAGE_LABELS[stage]}`,
-    onPress: () => move(job, stage),
+    onPress: () => moveOn(stage),
   } as const;
   return compact ? (
     <IconButton colour="action" {...action} />

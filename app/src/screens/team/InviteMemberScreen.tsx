@@ -13,6 +13,7 @@ export function InviteMemberScreen({
   const status = useServerStatus();
   const form = useAppForm({
     schema: memberFieldsSchema,
+    draft: 'invitation',
     defaults: { name: '', email: '', phone: '', role: 'crew' },
     async onSubmit(values) {
       await edit('member.invite', { ...values, id: newId() });

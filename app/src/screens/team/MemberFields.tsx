@@ -49,7 +49,7 @@ export function MemberFields({
         name="phone"
         label="Mobile"
         optional
-        hint="For a text when a job in the next two days changes."
+        hint="They get a text about last-minute changes."
       />
       <ChipsField
         form={form}

@@ -17,6 +17,7 @@ function MemberForm({ member }: { member: Member }): ReactElement {
   const jobs = useProjection(comingJobs, id) ?? [];
   const form = useAppForm({
     schema: memberFieldsSchema,
+    draft: `member ${id}`,
     defaults: { name, email, phone, role },
     async onSubmit(_values, changed) {
       if (Object.keys(changed).length)

@@ -4,7 +4,7 @@ import {
   spanOfPeriod,
   type Span,
 } from '@vanbook/core/rules/calendar';
-import { formatDay, startOfDay } from '@vanbook/core/rules/zones';
+import { clockOf, formatDay, startOfDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
 import {
@@ -31,9 +31,11 @@ import { TimeOffSheet } from './TimeOffSheet';
 function formatTimeOff({ start, end }: Span, zone: string): string {
   const days = periodOfSpan({ start, end }, zone);
   const whole = spanOfPeriod(days, zone);
-  if (whole.start !== start || whole.end !== end)
-    return formatJobDates({ start, end, ongoing: false }, zone);
   const last = formatDay(days.last, 'ddd D MMM YYYY');
+  if (whole.start !== start || whole.end !== end)
+    return days.first === days.last && whole.end === end
+      ? `${last}, from ${clockOf(start, zone)}`
+      : formatJobDates({ start, end, ongoing: false }, zone);
   return days.first === days.last
     ? last
     : `${formatDay(days.first, 'ddd D MMM')} – ${last}`;

@@ -2,6 +2,7 @@ import { refuse } from '@vanbook/core/engine/Refusal';
 import * as field from '@vanbook/core/records/fields';
 import { endOfDay, instantAt } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
   ClockField,
@@ -50,18 +51,28 @@ export function TimeOffSheet({
       if (!values.memberId)
         throw refuse('invalid', 'Choose who is off.', 'memberId');
       const lastDay = values.lastDay ?? firstDay;
+      const start = instantAt(firstDay, from ?? '00:00', timezone);
+      const end =
+        until && until !== '00:00'
+          ? instantAt(lastDay, until, timezone)
+          : endOfDay(lastDay, timezone);
+      if (end <= start)
+        throw refuse(
+          'end_before_start',
+          'Time off must end after it starts.',
+          lastDay < firstDay ? 'lastDay' : 'until',
+        );
       await edit('unavailability.add', {
         id: newId(),
         memberId: values.memberId,
-        start: instantAt(firstDay, from ?? '00:00', timezone),
-        end: until
-          ? instantAt(lastDay, until, timezone)
-          : endOfDay(lastDay, timezone),
+        start,
+        end,
         reason,
       });
       onClose();
     },
   });
+  const earliest = useWatch({ control: form.control, name: 'firstDay' });
   const options = members
     .filter(member => member.active)
     .map(({ id, name }) => ({ value: id, label: name }));
@@ -75,7 +86,13 @@ export function TimeOffSheet({
       <SelectField form={form} name="memberId" label="Who" options={options} />
       <Split>
         <DayField form={form} name="firstDay" label="First day" />
-        <DayField form={form} name="lastDay" label="Last day" optional />
+        <DayField
+          form={form}
+          name="lastDay"
+          label="Last day"
+          earliest={earliest}
+          optional
+        />
       </Split>
       <Split>
         <ClockField form={form} name="from" label="From" optional />
