@@ -145,7 +145,7 @@ test('search and filters narrow the list', async () => {
   await expect.poll(listed).toEqual(['Renée Muñoz']);
 });
 
-test('three customers export as a header and three rows, offline and whatever the period', async () => {
+test('customers export offline, whatever the period, and as a PDF', async () => {
   await app.goto('export?first=2001-01-01&last=2001-01-07');
   await app.button('Export CSV').waitFor();
   await app.setOffline(true);
