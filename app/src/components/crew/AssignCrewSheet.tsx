@@ -26,9 +26,11 @@ function toggleBooking(
 
 export function AssignCrewSheet({
   jobId,
+  vehiclesFirst,
   onClose,
 }: {
   jobId: string;
+  vehiclesFirst?: boolean;
   onClose: () => void;
 }): ReactElement {
   const navigation = useAppNavigation();
@@ -64,6 +66,20 @@ export function AssignCrewSheet({
   const hasVehicle = found?.choices.some(
     ({ kind, assigned }) => kind === 'vehicle' && assigned,
   );
+  const fleet = (usesVehicles || hasVehicle) && (
+    <Section
+      ruled
+      title="Vehicles"
+      action={
+        !vehicles.length && {
+          label: 'Add a vehicle',
+          onPress: () => leaveFor('Vehicles'),
+        }
+      }
+    >
+      {vehicles}
+    </Section>
+  );
 
   return (
     <Sheet
@@ -85,6 +101,7 @@ export function AssignCrewSheet({
     >
       {found ? (
         <>
+          {vehiclesFirst && fleet}
           <Section
             ruled
             title="People"
@@ -97,20 +114,7 @@ export function AssignCrewSheet({
           >
             {rowsOf('member')}
           </Section>
-          {(usesVehicles || hasVehicle) && (
-            <Section
-              ruled
-              title="Vehicles"
-              action={
-                !vehicles.length && {
-                  label: 'Add a vehicle',
-                  onPress: () => leaveFor('Vehicles'),
-                }
-              }
-            >
-              {vehicles}
-            </Section>
-          )}
+          {!vehiclesFirst && fleet}
         </>
       ) : (
         <Skeleton />

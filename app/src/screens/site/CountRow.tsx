@@ -6,7 +6,6 @@ import {
   Icon,
   IconButton,
   Row,
-  Stack,
   Text,
   toastError,
   Touchable,
@@ -41,11 +40,39 @@ export function CountRow({
     void edit('surveyItem.count', { ...thing, by }).catch(toastError);
 
   return (
-    <View role="group" aria-label={thing.name}>
+    <Row role="group" aria-label={thing.name} gap="none">
       <Touchable
         accessibilityHint="Adds one"
         onPress={() => count(1)}
-        style={styles.row}
+        style={styles.name}
+      >
+        <Text weight="medium" selectable={false}>
+          {thing.name}
+        </Text>
+        <Text variant="caption" colour="muted" selectable={false}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Touchable>
+      <Row gap="none" style={styles.buttons}>
+        {item && (
+          <>
+            <IconButton
+              icon="options-outline"
+              label={`Details: ${thing.name}`}
+              onPress={onDetails}
+            />
+            <IconButton
+              icon="remove-circle-outline"
+              label={`One fewer: ${thing.name}`}
+              onPress={() => count(-1)}
+            />
+          </>
+        )}
+      </Row>
+      <Touchable
+        aria-label={`One more: ${thing.name}. ${item?.count ?? 0} so far`}
+        onPress={() => count(1)}
+        style={styles.more}
       >
         <View style={[styles.tally, item && styles.counted]}>
           {item ? (
@@ -56,45 +83,28 @@ export function CountRow({
             <Icon name="add" colour="action" />
           )}
         </View>
-        <Stack fill gap="none">
-          <Text weight="medium" selectable={false}>
-            {thing.name}
-          </Text>
-          <Text variant="caption" colour="muted" selectable={false}>
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </Stack>
       </Touchable>
-      {item && (
-        <Row gap="none" style={styles.buttons}>
-          <IconButton
-            icon="remove-circle-outline"
-            label={`One fewer: ${thing.name}`}
-            onPress={() => count(-1)}
-          />
-          <IconButton
-            icon="options-outline"
-            label={`Details: ${thing.name}`}
-            onPress={onDetails}
-          />
-        </Row>
-      )}
-    </View>
+    </Row>
   );
 }
 
 const TALLY = 36;
 
 const useStyles = themedStyles(({ colours }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
+  name: {
+    flex: 1,
+    justifyContent: 'center',
     minHeight: 56,
-    // The buttons' place never counts, so that they neither appear under a tapping finger nor rewrap the name.
-    marginRight: 2 * target.min + space.xs,
-    paddingLeft: 12,
+    paddingLeft: space.md,
     paddingVertical: space.sm,
+  },
+  // Their place is kept free, so that they neither appear under a counting finger nor rewrap the name.
+  buttons: { width: 2 * target.min },
+  more: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: space.sm,
+    paddingRight: 12,
   },
   tally: {
     minWidth: TALLY,
@@ -107,5 +117,4 @@ const useStyles = themedStyles(({ colours }) => ({
     borderColor: colours.outline,
   },
   counted: { backgroundColor: colours.action, borderColor: colours.action },
-  buttons: { position: 'absolute', top: 0, bottom: 0, right: space.xs },
 }));

@@ -75,7 +75,10 @@ export function PhotoScreen({
     },
     [navigation],
   );
-  const close = (): void => navigation.goBack();
+  const close = (): void =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.replace('Job', { jobId });
 
   async function remove({ id, waiting }: JobPhoto): Promise<void> {
     const sure = await askToConfirm({

@@ -1,5 +1,6 @@
 import { groupedBy } from '@vanbook/core/rules/grouping';
 import { roomsOf } from '@vanbook/core/rules/household';
+import { hasReached } from '@vanbook/core/rules/stages';
 import { formatVolume, totalLitres } from '@vanbook/core/rules/volumes';
 import type { ReactElement } from 'react';
 import { Switch } from '../../components/forms';
@@ -98,7 +99,8 @@ export function SurveyScreen({
       }
       footer={
         mayQuote &&
-        !job.lost && (
+        !job.lost &&
+        !hasReached(job, 'confirmed') && (
           <Button
             large
             icon="document-text-outline"
