@@ -9,6 +9,7 @@ import type { FastifyRequest } from 'fastify';
 import { CallCounter } from './CallCounter.ts';
 import { ACCESS, type Access } from './Caller.ts';
 import { Sessions } from './Sessions.ts';
+import { tokenOf } from './tokens.ts';
 
 @Injectable()
 export class AccessGuard implements CanActivate {
@@ -25,8 +26,7 @@ export class AccessGuard implements CanActivate {
     );
     if (access === 'public') return true;
     const request = context.switchToHttp().getRequest<FastifyRequest>();
-    const token =
-      /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    const token = tokenOf(request);
     if (access === 'person') {
       request.caller = await this.sessions.requirePerson(token);
     } else {

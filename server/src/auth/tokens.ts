@@ -1,5 +1,6 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { Refusal } from '@vanbook/core/engine/Refusal';
+import type { FastifyRequest } from 'fastify';
 
 const SIGNED_OUT = {
   unauthorized: 'Sign in to continue.',
@@ -28,3 +29,6 @@ export const deriveToken = (secret: Buffer, from: string): string =>
 
 export const hashToken = (token: string): string =>
   createHash('sha256').update(token).digest('base64url');
+
+export const tokenOf = ({ headers }: FastifyRequest): string =>
+  /^Bearer +(.+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';

@@ -1,5 +1,5 @@
 import { RouteConfig } from '@nestjs/platform-fastify';
-import type { RouteOptions } from 'fastify';
+import type { FastifyRequest, RouteOptions } from 'fastify';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -7,10 +7,10 @@ declare module 'fastify' {
   }
 }
 
-/** Holds a full batch of the longest notes. */
-export const DEFAULT_BODY_LIMIT = 16 * 1024 * 1024;
+/** Holds the longest enquiry, in any script, as a form encodes it. */
+export const DEFAULT_BODY_LIMIT = 256 * 1024;
 
-/** Gives a route its own limit, in bytes. */
+/** Gives a route its own limit, in bytes. Only members may go past the default. */
 export const BodyLimit = (bodyLimit: number): MethodDecorator =>
   RouteConfig({ bodyLimit });
 
@@ -18,3 +18,13 @@ export const BodyLimit = (bodyLimit: number): MethodDecorator =>
 export function applyBodyLimit(route: RouteOptions): void {
   route.bodyLimit = route.config?.bodyLimit;
 }
+
+/** A body that does not state its length may have any. */
+export const mayBeLarge = ({
+  headers,
+  routeOptions,
+}: FastifyRequest): boolean =>
+  Math.min(
+    Number(headers['content-length'] ?? Infinity),
+    routeOptions.config.bodyLimit ?? 0,
+  ) > DEFAULT_BODY_LIMIT;

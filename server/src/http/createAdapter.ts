@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import serveFiles from '@fastify/static';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { Refusal } from '@vanbook/core/engine/Refusal';
@@ -71,11 +72,12 @@ export async function createAdapter(
   });
   await fastify.register(compress, {
     encodings: ['gzip'],
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 1, chunkSize: 64 * 1024 },
     threshold: 4096,
     globalDecompression: false,
   });
   await fastify.register(cookie);
+  await fastify.register(multipart);
   await fastify.register(serveFiles, {
     root: webDir,
     serve: false,

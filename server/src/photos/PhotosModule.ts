@@ -1,7 +1,4 @@
-import multipart from '@fastify/multipart';
 import { Module } from '@nestjs/common';
-import { HttpAdapterHost } from '@nestjs/core';
-import type { FastifyAdapter } from '@nestjs/platform-fastify';
 import { Settings } from '../config/Settings.ts';
 import { PhotoFiles } from './PhotoFiles.ts';
 import { Photos } from './Photos.ts';
@@ -20,8 +17,4 @@ import { PhotoSweep } from './PhotoSweep.ts';
     },
   ],
 })
-export class PhotosModule {
-  constructor({ httpAdapter }: HttpAdapterHost<FastifyAdapter>) {
-    httpAdapter.getInstance().register(multipart);
-  }
-}
+export class PhotosModule {}

@@ -1,6 +1,15 @@
-import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  HttpCode,
+  Post,
+  Query,
+  Res,
+} from '@nestjs/common';
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import { validate } from '@vanbook/core/engine/validate';
+import { writePackedPage } from '@vanbook/core/protocol/packedRows';
 import {
   queuedOperationSchema,
   type OutboxAnswer,
@@ -8,10 +17,15 @@ import {
   type SyncPage,
 } from '@vanbook/core/protocol/sync';
 import { LIMITS } from '@vanbook/core/rules/limits';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { Caller, type MemberCaller } from '../auth/Caller.ts';
+import { BodyLimit } from '../http/bodyLimit.ts';
 import { pullQuerySchema, Pulls } from './Pulls.ts';
 import { Verdicts } from './Verdicts.ts';
+
+/** Holds a full batch of the longest notes. */
+const MOST_BATCH_BYTES = 16 * 1024 * 1024;
 
 const batchSchema = z.object({
   ops: z.array(z.looseObject({ id: z.string().max(100) })),
@@ -35,14 +49,20 @@ export class SyncController {
   ) {}
 
   @Get('sync')
-  pull(
+  async pull(
     @Caller() caller: MemberCaller,
     @Query() query: unknown,
-  ): Promise<SyncPage> {
-    return this.pulls.page(caller, validate(pullQuerySchema, query));
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<SyncPage | Buffer> {
+    const asked = validate(pullQuerySchema, query);
+    const page = await this.pulls.page(caller, asked);
+    if (!asked.packed) return page;
+    reply.type('text/plain; charset=utf-8');
+    return Buffer.from(writePackedPage(page));
   }
 
   @Post('outbox')
+  @BodyLimit(MOST_BATCH_BYTES)
   @HttpCode(200)
   async replay(
     @Caller() caller: MemberCaller,
