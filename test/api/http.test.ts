@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
 import { brotliCompressSync } from 'node:zlib';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@vanbook/core/protocol/sync';
 import { createTransport } from 'nodemailer';
@@ -185,6 +189,37 @@ describe('errors', () => {
     },
   );
 
+  test.each([
+    ['/outbox', 401],
+    ['/imports/customers', 401],
+    ['/businesses', 413],
+    ['/intake', 413],
+  ])(
+    'a stranger’s large body at %s is refused before it is sent',
+    async (path, status) => {
+      const call = request(server.url + path, {
+        method: 'POST',
+        headers: { 'content-type': JSON_TYPE, 'content-length': 2 ** 20 },
+      });
+      call.flushHeaders();
+      const [answer] = await once(call, 'response');
+      expect(answer.statusCode).toBe(status);
+      expect(await json(answer)).toHaveProperty('code');
+      call.destroy();
+    },
+  );
+
+  test('a member’s large batch is taken, also once their token has been refreshed', async () => {
+    server.clock.advance({ hours: 2 });
+    const results = await owner.ops(
+      Array.from({ length: 50 }, () => ({
+        type: 'customer.create',
+        args: { id: randomUUID(), name: 'Ada', notes: 'x'.repeat(20_000) },
+      })),
+    );
+    expect(results.map(({ status }) => status)).toEqual(Array(50).fill(200));
+  });
+
   test('a route that needs no body takes an empty one', async () => {
     const device = await server.signIn();
     expect(
@@ -235,6 +270,7 @@ test('the status tells staff what is set up, and only owners about the key', asy
     smsSetUp: false,
     publicUrl: 'https://jobs.example.com',
     intakeAddress: null,
+    mailboxProblem: null,
   };
   expect(ok(await owner.get('/server/status'))).toMatchObject({
     ...status,

@@ -102,6 +102,13 @@ describe('a form', () => {
     expect(notes[0]!.body).toContain('Email: noor at example');
   });
 
+  test('keeps an extra field that has fields of its own', async () => {
+    ok(await post({ ...NOOR, rooms: { bedrooms: 3, extras: ['piano'] } }));
+    expect((await owner.sync()).notes[0].body).toMatch(
+      /rooms: .*bedrooms: 3.*piano/,
+    );
+  });
+
   test('is refused, saving nothing, without the key, a way to reply or a sensible size', async () => {
     expect((await server.post('/intake?key=wrong', NOOR)).status).toBe(403);
     expect((await server.post('/intake', NOOR)).status).toBe(403);

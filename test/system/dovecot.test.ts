@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { Database } from '../../server/src/database/Database.ts';
 import { imapClient } from '../../server/src/intake/imapConnection.ts';
-import type { Client } from '../support/api.ts';
+import { ok, type Client } from '../support/api.ts';
 import { startDovecot } from '../support/dovecot.ts';
 import { rawEmail } from '../support/messages.ts';
 import { startTestServer } from '../support/server.ts';
@@ -103,4 +103,21 @@ test('a renumbered mailbox is read on from where it was left', async () => {
   await deliver('new', 2);
   await server.restart();
   await enquiriesOf(owner).toEqual(['new']);
+});
+
+test('the owner is told why the mailbox cannot be read, until it can', async () => {
+  const { server, person, owner } = await connectMailbox();
+  const problem = () =>
+    expect.poll(
+      async () => ok(await owner.get('/server/status')).mailboxProblem,
+      { timeout: 40_000, interval: 200 },
+    );
+  const url = server.env.IMAP_URL!;
+  await server.restart({ IMAP_URL: url.replace(FOLDER, 'Leads') });
+  await problem().toEqual(expect.stringContaining('folder'));
+  await person.mailboxCreate('Leads');
+  await problem().toBeNull();
+
+  await server.restart({ IMAP_URL: url.replace('p%40ss', 'wrong') });
+  await problem().toEqual(expect.stringContaining('password'));
 });

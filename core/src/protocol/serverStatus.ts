@@ -7,6 +7,8 @@ export const serverStatusSchema = z.object({
   publicUrl: z.string(),
   /** The mailbox that enquiries are read from, if there is one. */
   intakeAddress: z.string().nullable(),
+  /** Why that mailbox cannot be read, while it cannot. */
+  mailboxProblem: z.string().nullable(),
   /** For owners only. False until the operator has run `vanbook key saved`. */
   keySaved: z.boolean().optional(),
 });

@@ -92,7 +92,7 @@ export class IntakeController {
     const { headers } = request;
     const body = await postedBody(request);
     const form = Buffer.isBuffer(body) ? undefined : readForm(body);
-    const business = await this.intake.businessWithKey(key ?? form?.key);
+    const business = await this.intake.businessWithKey(key || form?.key);
     try {
       if (!business) throw WRONG_KEY;
       await this.limits.spend(FROM_ONE_CALLER, network + business.intakeKey);

@@ -6,7 +6,11 @@ import { IntakeController } from './IntakeController.ts';
 import { MailboxReader } from './MailboxReader.ts';
 import { MOST_EMAIL_BYTES } from './readEmail.ts';
 
-@Module({ controllers: [IntakeController], providers: [Intake, MailboxReader] })
+@Module({
+  controllers: [IntakeController],
+  providers: [Intake, MailboxReader],
+  exports: [MailboxReader],
+})
 export class IntakeModule {
   constructor({ httpAdapter }: HttpAdapterHost<FastifyAdapter>) {
     httpAdapter.useBodyParser('message/rfc822', false, {

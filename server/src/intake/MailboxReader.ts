@@ -15,7 +15,11 @@ import {
   MailboxPositionEntity,
   type MailboxPosition,
 } from '../database/entities/mailboxes.ts';
-import { folderOf, imapClient } from './imapConnection.ts';
+import {
+  explainMailboxFailure,
+  folderOf,
+  imapClient,
+} from './imapConnection.ts';
 import { Intake } from './Intake.ts';
 import { MOST_EMAIL_BYTES } from './readEmail.ts';
 
@@ -31,6 +35,8 @@ const arrivalOf = (mail?: FetchMessageObject): string =>
  */
 @Injectable()
 export class MailboxReader implements OnApplicationBootstrap, OnModuleDestroy {
+  /** Why the last read failed, if it did. */
+  problem: string | null = null;
   private client?: ImapFlow;
   private polling?: Repeating;
 
@@ -44,10 +50,7 @@ export class MailboxReader implements OnApplicationBootstrap, OnModuleDestroy {
     const { imapUrl } = this.settings;
     if (!imapUrl) return;
     this.polling = repeat('Reading the mailbox at IMAP_URL', PAUSE_MS, () =>
-      this.read(new URL(imapUrl)).catch(error => {
-        this.client?.close();
-        if (this.polling) throw error;
-      }),
+      this.poll(new URL(imapUrl)),
     );
     this.polling.wake();
   }
@@ -57,6 +60,17 @@ export class MailboxReader implements OnApplicationBootstrap, OnModuleDestroy {
     this.polling = undefined;
     this.client?.close();
     await stopped;
+  }
+
+  private async poll(url: URL): Promise<void> {
+    try {
+      await this.read(url);
+      this.problem = null;
+    } catch (error) {
+      this.problem = explainMailboxFailure(error);
+      this.client?.close();
+      if (this.polling) throw error;
+    }
   }
 
   private async connect(url: URL): Promise<ImapFlow> {

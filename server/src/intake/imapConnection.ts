@@ -26,3 +26,13 @@ export function imapClient({
     logger: false,
   });
 }
+
+/** Why the mailbox was not read, in words for staff, who should learn nothing of its login. */
+export function explainMailboxFailure(error: unknown): string {
+  const { authenticationFailed, mailboxMissing } = Object(error);
+  if (authenticationFailed)
+    return 'The mail server refused its user name or password.';
+  return mailboxMissing
+    ? 'The folder to be read is not in it.'
+    : 'The mail server could not be reached, or an email could not be taken in.';
+}

@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { HONEYPOT } from '@vanbook/core/documents/enquiryForm';
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { Enquiry } from '@vanbook/core/records/enquiries';
@@ -12,26 +13,36 @@ export interface PostedForm {
 }
 
 const plain = z.union([z.string(), z.number(), z.boolean(), z.null()]);
-const formSchema = z.record(
-  z.string(),
-  z
-    .union([plain, z.array(plain)])
-    .transform(value => [value].flat().join(', ').trim()),
-);
+const answerSchema = z
+  .union([plain, z.array(plain)])
+  .transform(value => [value].flat().join(', ').trim());
+const formSchema = z.record(z.string(), z.unknown());
 
 /** What form builders post for their own use. */
 const MACHINERY = /^_|captcha|turnstile|nonce|token|^submit$/i;
 
+const NOT_A_FORM = new Refusal(400, {
+  code: 'invalid',
+  message:
+    'Send name, email, phone and message as text, in JSON or a form, or send a whole email as message/rfc822.',
+});
+
+function textOf(label: string, value: unknown): string {
+  const text = answerSchema.safeParse(value).data;
+  if (text === undefined && fieldCalled(label)) throw NOT_A_FORM;
+  return text ?? inspect(value, { depth: 10 });
+}
+
 /** A field that Vanbook has no place for joins the message under its own name, so that nothing is lost. */
 export function readForm(body: unknown): PostedForm {
-  const form = formSchema.safeParse(body).data;
-  if (!form) {
-    throw new Refusal(400, {
-      code: 'invalid',
-      message:
-        'Send name, email, phone and message as text, in JSON or a form, or send a whole email as message/rfc822.',
-    });
-  }
+  const given = formSchema.safeParse(body).data;
+  if (!given) throw NOT_A_FORM;
+  const form = Object.fromEntries(
+    Object.entries(given).map(([label, value]) => [
+      label,
+      textOf(label, value),
+    ]),
+  );
   const { key, submission, [HONEYPOT]: bait, ...answers } = form;
   const enquiry: Partial<Enquiry> = {};
   const others: string[] = [];

@@ -2,6 +2,7 @@ import { Controller, Get } from '@nestjs/common';
 import type { ServerStatus } from '@vanbook/core/protocol/serverStatus';
 import { Caller, Roles, type MemberCaller } from '../auth/Caller.ts';
 import { Settings } from '../config/Settings.ts';
+import { MailboxReader } from '../intake/MailboxReader.ts';
 import { KeyRecords } from './KeyRecords.ts';
 
 @Controller('server')
@@ -9,6 +10,7 @@ export class StatusController {
   constructor(
     private readonly settings: Settings,
     private readonly keys: KeyRecords,
+    private readonly mailbox: MailboxReader,
   ) {}
 
   @Roles('owner', 'office')
@@ -20,6 +22,7 @@ export class StatusController {
       smsSetUp: smsUrl !== undefined,
       publicUrl,
       intakeAddress: intakeAddress ?? null,
+      mailboxProblem: this.mailbox.problem,
       ...(role === 'owner' && { keySaved: await this.keys.isSaved() }),
     };
   }

@@ -83,6 +83,14 @@ export function useAttention(): Attention | undefined {
       urgent: true,
       onPress: () => navigation.navigate('Messages', { status: 'failed' }),
     },
+    owner &&
+      !!server?.mailboxProblem && {
+        label: 'The enquiry mailbox cannot be read',
+        detail: server.mailboxProblem,
+        icon: 'mail-unread-outline',
+        urgent: true,
+        onPress: () => navigation.navigate('Intake'),
+      },
     server?.keySaved === false && {
       label: 'Save the encryption key',
       detail: 'Without it, no backup can be restored.',

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import {
   askToConfirm,
   Button,
+  Callout,
   IconButton,
   Page,
   Row,
@@ -123,6 +124,13 @@ export function IntakeScreen(): ReactElement {
       </Section>
 
       <Section title="By email">
+        {!!status?.mailboxProblem && (
+          <Callout
+            tone="danger"
+            title="The mailbox cannot be read"
+            message={`${status.mailboxProblem} Tell whoever runs your server. Until then, look in the mailbox for new enquiries.`}
+          />
+        )}
         {status?.intakeAddress ? (
           <>
             <Explanation>
