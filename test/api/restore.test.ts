@@ -16,7 +16,7 @@ import {
 } from '../../server/src/backups/restoreBackup.ts';
 import { newKey } from '../../server/src/config/keyFile.ts';
 import { Settings } from '../../server/src/config/Settings.ts';
-import { anEmail, type Client } from '../support/api.ts';
+import { anEmail, ok, type Client } from '../support/api.ts';
 import { addCustomer, addJob } from '../support/apiBuilders.ts';
 import { openDevice } from '../support/device.ts';
 import { aJpeg, postPhoto } from '../support/photos.ts';
@@ -209,4 +209,38 @@ test('a device resyncs, delivers its unsent work and keeps what the server lost'
   expect(await selectRescuedRows(sql, person)).toEqual({
     customers: [expect.objectContaining({ name: 'After the backup' })],
   });
+});
+
+test('a restore over readable data reuses no number, lets nobody back in and keeps the intake key', async () => {
+  const crew = await owner.invite('crew');
+  const lostPhone = await server.signIn(owner.email);
+  await addJob(owner, { stage: 'confirmed' });
+  const path = await backUp();
+  await addJob(owner, { stage: 'confirmed' });
+  await owner.must('member.update', { id: crew.memberId, active: false });
+  ok(await lostPhone.post('/auth/sign-out'));
+  const { intakeKey } = ok(await owner.post('/intake/key'));
+
+  await restore(path);
+  await restore(path);
+  await server.restart();
+  await addJob(owner, { stage: 'confirmed' });
+  const { businesses, invoices, retiredNumbers } = await owner.sync();
+  const numbers = rows => rows.map(({ number }) => number).sort();
+  expect(numbers(invoices)).toEqual(['INV-0001', 'INV-0003']);
+  expect(numbers(retiredNumbers)).toEqual(['INV-0002', 'Q-0002']);
+  expect(businesses).toMatchObject([{ intakeKey }]);
+  expect((await owner.row('members', crew.memberId)).active).toBe(false);
+  expect((await crew.get('/sync')).body.code).toBe('deactivated');
+  expect((await lostPhone.get('/sync')).body.code).toBe('signed_out');
+});
+
+test('a restore to before a handover leaves the business its former owner', async () => {
+  const path = await backUp();
+  const buyer = await owner.invite('owner');
+  await buyer.must('member.update', { id: owner.memberId, active: false });
+
+  await restore(path);
+  await server.restart();
+  expect((await server.signIn(owner.email)).memberId).toBe(owner.memberId);
 });

@@ -12,6 +12,7 @@ import {
   tablesOf,
 } from '../database/schemaVersions.ts';
 import { newEpoch } from '../sync/stampChanges.ts';
+import { readIrrevocable, reapplyIrrevocable } from './irrevocable.ts';
 import type { Backup } from './makeBackup.ts';
 import { readBackup } from './readBackup.ts';
 
@@ -47,6 +48,7 @@ export function loadBackup(
   now: string,
 ): Promise<void> {
   return database.transaction(async manager => {
+    const irrevocable = await readIrrevocable(manager);
     await dropSchema(manager);
     await migrateTo(manager, backup.schema);
     // A migration may put rows in its table.
@@ -57,5 +59,7 @@ export function loadBackup(
     }
     await migrateTo(manager, CURRENT_SCHEMA);
     await catchUp(manager, backup, now);
+    for (const each of irrevocable)
+      await reapplyIrrevocable(manager, each, now);
   });
 }

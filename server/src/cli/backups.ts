@@ -70,7 +70,7 @@ export const restore: Command = {
     const replaced = kept.backup ?? kept.folder;
     if (replaced) console.log(`What was there before is kept in ${replaced}`);
     console.log(
-      'If quotes or invoices were made after that backup, raise their next numbers in Settings, so that none is used twice.',
+      'In Settings, check the team, and that the next quote and invoice numbers are past any that customers were sent.',
     );
   },
 };
