@@ -240,6 +240,18 @@ test.each([
     422,
     /Row 3 opens a quotation/,
   ],
+  [
+    'Mac Roman',
+    iconv.encode(csv(), 'macroman'),
+    422,
+    /encoding.*“Ren.e”.*UTF-8/,
+  ],
+  [
+    'MS-DOS text',
+    iconv.encode(csv(), 'cp850'),
+    422,
+    /encoding.*“Ren.e”.*UTF-8/,
+  ],
   ['a PDF', '%PDF-1.7\n1 0 obj\n', 422, /not a CSV or Excel/],
   [
     'a picture',

@@ -24,6 +24,9 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 const MOST_UNZIPPED_BYTES = 250e6;
+/** What becomes of the accents in Excel's "CSV (Macintosh)" and "CSV (MS-DOS)", which pass for Windows-1252. */
+const GARBLED_WORD =
+  /[A-Za-z]{0,30}[a-z][\x80-\x9f\ufffd‚ƒ„†‡ˆ‰‹‘˜›ŠŒŽŸ][a-z]{0,30}/;
 
 export const tooLarge = (): Refusal =>
   new Refusal(413, {
@@ -68,9 +71,16 @@ function parseRows(
 }
 
 function readCsv(bytes: Buffer): Sheet {
-  const text = iconv.decode(bytes, detect(bytes) ?? '');
+  const encoding = detect(bytes) ?? '';
+  const text = iconv.decode(bytes, encoding);
   if (/^\s*(%PDF|BEGIN:VCARD|<[?!a-z]|[[{]\s*["{])|\0\0[^\0\s,;"]/i.test(text))
     throw unreadable();
+  const garbled = !encoding.startsWith('UTF') && GARBLED_WORD.exec(text);
+  if (garbled) {
+    throw unreadable(
+      `This file’s text encoding garbles accented letters, as in “${garbled[0]}”. Save it as “CSV UTF-8” or .xlsx, and try again.`,
+    );
+  }
   // The separator is the one that reveals known headings or, with none, splits the most rows.
   const separator = best(SEPARATORS, candidate => {
     const { rows } = parseRows(text.slice(0, 100_000), candidate, TOP_ROWS);
