@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { followThrough } from '@vanbook/core/consequences/followThrough';
 import type { Records } from '@vanbook/core/engine/Records';
 import {
   answerOf,
@@ -14,6 +13,7 @@ import type {
   Run,
 } from '@vanbook/core/operations/catalogue';
 import { Clock } from '../config/Clock.ts';
+import { followThroughIn } from './followThroughIn.ts';
 import { Ledger, type Transaction } from './Ledger.ts';
 
 /** Runs operations that the server's own code asks for, internal ones included. A refusal is thrown. */
@@ -43,7 +43,7 @@ export class OperationRunner {
         by,
         now: this.clock.now(),
         internal: true,
-        followThrough,
+        followThrough: followThroughIn(transaction.manager),
       };
       const run: Run = async (type, args) =>
         answerOf<never>(

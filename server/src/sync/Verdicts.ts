@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { followThrough } from '@vanbook/core/consequences/followThrough';
 import { preload } from '@vanbook/core/engine/preload';
 import {
   runOperation,
@@ -9,11 +8,11 @@ import {
 import type { QueuedOperation } from '@vanbook/core/protocol/sync';
 import type { EntityManager } from 'typeorm';
 import type { MemberCaller } from '../auth/Caller.ts';
-import { followMemberChanges } from '../auth/followMemberChanges.ts';
 import { Clock } from '../config/Clock.ts';
 import type { BusinessRows } from '../database/BusinessRows.ts';
 import { Database } from '../database/Database.ts';
 import type { Verdict } from '../database/entities/sync.ts';
+import { followThroughIn } from './followThroughIn.ts';
 import { Ledger } from './Ledger.ts';
 
 /** Judges members' operations in order, each once: its outcome is stored with its writes, and a replay gets that. */
@@ -46,10 +45,7 @@ export class Verdicts {
             by: { memberId },
             now,
             earlierVersions,
-            async followThrough(context) {
-              await followThrough(context);
-              await followMemberChanges(manager, context);
-            },
+            followThrough: followThroughIn(manager),
           }),
         );
         fresh.push(op.id);
