@@ -382,3 +382,21 @@ describe('chasing', () => {
     expect(server.mail.to(email, /overdue/)[0]!.text).toContain('$280.00');
   });
 });
+
+test('a template keeps the id that it was first saved with', async () => {
+  const wording = { kind: 'reminder', channel: 'sms' } as const;
+  const id = await owner.create('template.save', { ...wording, body: 'One' });
+  await owner.create('template.save', { ...wording, body: 'Two' });
+  expect((await owner.sync()).templates).toMatchObject([{ id, body: 'Two' }]);
+});
+
+test('a number is dialled from the business’s country as it now is', async () => {
+  await owner.must('business.update', { country: 'NZ' });
+  const { customerId } = await addJob(owner, {
+    customer: { phone: phone.replace('+61', '0') },
+  });
+  await owner.must('business.update', { country: 'AU' });
+  await book({ customerId });
+  await settled();
+  expect(gateway.to(phone)).toHaveLength(1);
+});

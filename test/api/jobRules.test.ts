@@ -255,3 +255,14 @@ test('the last active owner stays, even when two owners demote each other at onc
   ]);
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 403]);
 });
+
+test.each([
+  '2027-10-02T23:00Z',
+  '2027-10-03T10:00+11:00',
+  '2027-10-02T23:00:00.000000+00:00',
+])('a start may be written %s', async start => {
+  const { jobId } = await addJob(owner, { start });
+  expect((await owner.row('jobs', jobId)).start).toBe(
+    '2027-10-02T23:00:00.000Z',
+  );
+});

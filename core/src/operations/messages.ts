@@ -66,12 +66,15 @@ export const logMessage = defineOperation({
 
 const wording = templateSchema.pick({ kind: true, channel: true, body: true });
 
-/** There is one row for each kind and channel, whatever id the caller gives. */
+/** There is one row for each kind and channel, which keeps the id that it was first given. */
 export const saveTemplate = defineOperation({
   type: 'template.save',
-  args: wording.extend({ enabled: z.boolean().optional() }),
+  args: wording.extend({
+    id: field.id.optional(),
+    enabled: z.boolean().optional(),
+  }),
   roles: OWNER,
-  async apply({ records, business }, { enabled, ...template }) {
+  async apply({ records, business }, { id, enabled, ...template }) {
     requireWording(template);
     if (enabled === false && !isAutomatic(template.kind)) {
       throw refuse(
@@ -80,18 +83,19 @@ export const saveTemplate = defineOperation({
         'enabled',
       );
     }
-    const id = deriveId(
-      'template',
-      business.id,
-      template.kind,
-      template.channel,
+    const { kind, channel } = template;
+    const before = (await records.all('templates')).find(
+      one => one.kind === kind && one.channel === channel,
     );
-    const before = await records.get('templates', id);
-    records.put('templates', before, {
+    if (before) {
+      records.update('templates', before, { ...template, enabled });
+      return;
+    }
+    await records.insert('templates', {
       ...template,
-      id,
+      id: id ?? deriveId('template', business.id, kind, channel),
       businessId: business.id,
-      enabled: enabled ?? before?.enabled ?? true,
+      enabled: enabled ?? true,
     });
   },
 });

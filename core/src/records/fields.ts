@@ -27,8 +27,11 @@ export const name = text(LIMITS.nameLength).min(1);
 export const shortText = optionalText(LIMITS.nameLength);
 export const longText = optionalText(LIMITS.textLength);
 
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
+export const instant = z
+  .string()
+  // ISO 8601 lets the seconds be left out, and zod does not.
+  .overwrite(value => value.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+  .check(z.iso.datetime({ offset: true, abort: true }))
   .transform(value => new Date(value).toISOString())
   .refine(value => YEARS.test(value), OUT_OF_RANGE);
 

@@ -73,8 +73,11 @@ export function recipientOf({
   member,
 }: MessageFacts): string {
   if (message.kind === 'test') return message.recipient;
-  if (message.channel === 'email') return (customer ?? member)?.email ?? '';
-  return customer?.phoneKey ?? phoneKey(member?.phone ?? '', business.country);
+  const { email = '', phone = '' } = customer ?? member ?? {};
+  // A customer's `phoneKey` may date from before the business's country was corrected.
+  return message.channel === 'email'
+    ? email
+    : phoneKey(phone, business.country);
 }
 
 type Check = (facts: MessageFacts, now: string) => string | false;
