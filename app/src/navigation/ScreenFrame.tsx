@@ -4,7 +4,6 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bell } from '../components/notices/Bell';
 import { ErrorState, NoPermission, Page, Skeleton } from '../components/ui';
@@ -14,8 +13,8 @@ import { PagePlacement } from '../components/ui/Page';
 import { useDesk } from '../hooks/useDesk';
 import { useLoaded } from '../hooks/useLoaded';
 import { useMe } from '../hooks/useBusiness';
-import { useOnShow } from '../hooks/useOnShow';
 import { ConnectionBanner } from './ConnectionBanner';
+import { Coverable } from './Coverable';
 import type { ScreenName, ScreenProps } from './routes';
 import type { ScreenEntry } from './screenEntry';
 import { SCREENS } from './screenList';
@@ -70,8 +69,6 @@ export function ScreenFrame({
           },
     [topLevel, entry, navigation],
   );
-  // A browser keeps a covered tab in the page, where the keyboard could still reach it.
-  const covered = !useOnShow() && Platform.OS === 'web' && { inert: true };
   const aboveTabBar = !!entry.tabIcon && !desk;
   const safeArea = {
     paddingTop: insets.top,
@@ -81,7 +78,7 @@ export function ScreenFrame({
   };
 
   return (
-    <View role="main" {...covered} style={[styles.fill, safeArea]}>
+    <Coverable role="main" style={safeArea}>
       <ConnectionBanner />
       <PagePlacement value={placement}>
         <CrashGuard renderFailure={renderFailure}>
@@ -94,8 +91,6 @@ export function ScreenFrame({
           )}
         </CrashGuard>
       </PagePlacement>
-    </View>
+    </Coverable>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import { Destinations } from '../components/ui/destinations';
 import { useDesk } from '../hooks/useDesk';
+import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { themedStyles } from '../theme';
 
 export function TabBar({
@@ -13,7 +14,9 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
   const tabs = useContext(Destinations).filter(({ group }) => group === 'Tabs');
+  const typing = useKeyboardOpen();
   if (useDesk()) return null;
+  if (typing) return <View style={{ height: insets.bottom }} />;
   const current =
     tabs.find(({ name }) => name === state.routes[state.index]?.name)?.name ??
     'More';

@@ -5,11 +5,12 @@ import {
   type Path,
   type RefCallBack,
 } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../theme';
 import { Icon, Text, Touchable, type IconName } from '../ui';
 import { useInputStyles } from '../ui/Input';
-import type { AppForm } from './useAppForm';
+import type { AppForm, FormStatus } from './useAppForm';
 
 export interface Labelled {
   label: string;
@@ -54,6 +55,15 @@ export function useField<T, In extends FieldValues, Out>(
   };
 }
 
+/** Enter submits a form in a browser. On a phone that key puts the keyboard away, unless it is labelled Send. */
+export const submitOnEnter = (
+  form: FormStatus,
+  { multiline, enterKeyHint }: TextInputProps,
+): (() => void) | undefined =>
+  !multiline && (Platform.OS === 'web' || enterKeyHint === 'send')
+    ? () => form.submit()
+    : undefined;
+
 /** A label above a control, with its error and hint beneath. */
 export function Field({
   label,
@@ -63,6 +73,7 @@ export function Field({
   error,
   children,
 }: Labelled & { error?: string; children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       {!hideLabel && (

@@ -2,7 +2,7 @@ import type { Reading } from '@vanbook/core/rules/typedNumbers';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Input } from '../ui';
-import { Field, useField } from './Field';
+import { Field, submitOnEnter, useField } from './Field';
 import type { TextFieldProps } from './TextFields';
 
 interface Reader<T> {
@@ -71,7 +71,7 @@ export function ReadField<T, In extends FieldValues, Out>({
         selectTextOnFocus
         autoComplete="off"
         autoCorrect={false}
-        onSubmitEditing={() => form.submit()}
+        onSubmitEditing={submitOnEnter(form, input)}
         {...input}
         ref={field.focusRef}
         value={typing?.text ?? (value === null ? '' : write(value))}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { typeScale } from '../../theme';
 import { Input, type InputProps } from '../ui/Input';
-import { Field, useField, type FieldProps } from './Field';
+import { Field, submitOnEnter, useField, type FieldProps } from './Field';
 
 export type TextFieldProps<In extends FieldValues, Out> = FieldProps<In, Out> &
   Omit<InputProps, 'value' | 'onBlur' | 'ref'>;
@@ -27,7 +27,7 @@ export function TextField<In extends FieldValues, Out>({
     >
       <Input
         autoComplete="off"
-        onSubmitEditing={input.multiline ? undefined : () => form.submit()}
+        onSubmitEditing={submitOnEnter(form, input)}
         {...input}
         ref={field.focusRef}
         value={field.value ?? ''}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, useTheme } from '../../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -33,6 +34,7 @@ export function Callout({
 }: CalloutProps): ReactElement {
   const { tones } = useTheme();
   const offered = actions.filter(action => !!action);
+  useAnnouncement(tone === 'danger' && (message ?? title));
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

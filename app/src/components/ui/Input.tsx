@@ -50,6 +50,8 @@ export function Input({
         placeholderTextColor={colours.muted}
         cursorColor={colours.action}
         keyboardAppearance={dark ? 'dark' : 'light'}
+        // A long text grows its box. iOS then scrolls the page to keep the cursor in sight.
+        scrollEnabled={false}
         {...rest}
         style={[
           styles.text,
@@ -89,13 +91,19 @@ export function SearchField({
   onSubmit,
   autoFocus,
 }: SearchFieldProps): ReactElement {
+  // In a sheet `value` comes back a render late, by when a phone would have undone the keystroke.
+  const [held, setHeld] = useState({ value, text: value });
+  if (held.value !== value) setHeld({ value, text: value });
   return (
     <Input
       role="searchbox"
       label={label}
       placeholder={placeholder}
-      value={value}
-      onChangeText={onChange}
+      value={held.text}
+      onChangeText={text => {
+        setHeld({ value, text });
+        onChange(text);
+      }}
       onSubmitEditing={onSubmit}
       autoFocus={autoFocus}
       autoCapitalize="none"

@@ -11,6 +11,7 @@ import { DARK, LIGHT } from '../../theme/palettes';
 import { CurrentTheme } from '../../theme/useTheme';
 import { ConfirmHost } from './Confirm';
 import { Icon, type IconName } from './Icon';
+import { KeyboardRoom } from './KeyboardRoom';
 import { useOpenOverlays } from './openOverlays';
 import { ToastHost } from './Toasts';
 
@@ -37,18 +38,25 @@ export function KitProvider({
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <CurrentTheme value={theme}>
-        <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
-          <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-          <View
-            importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
-            collapsable={false}
-            style={[styles.fill, { backgroundColor: theme.colours.page }]}
-          >
-            {children}
-          </View>
-          <ConfirmHost />
-          <ToastHost />
-        </PaperProvider>
+        <KeyboardRoom>
+          <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
+            <StatusBar
+              barStyle={theme.dark ? 'light-content' : 'dark-content'}
+            />
+            <View
+              accessibilityElementsHidden={covered}
+              importantForAccessibility={
+                covered ? 'no-hide-descendants' : 'auto'
+              }
+              collapsable={false}
+              style={styles.fill}
+            >
+              {children}
+            </View>
+            <ConfirmHost />
+            <ToastHost />
+          </PaperProvider>
+        </KeyboardRoom>
       </CurrentTheme>
     </SafeAreaProvider>
   );

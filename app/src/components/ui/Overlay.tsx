@@ -5,18 +5,12 @@ import {
 import {
   useContext,
   useEffect,
-  useEffectEvent,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useOverlayCovered } from './openOverlays';
 
 export interface OverlayProps {
@@ -37,33 +31,23 @@ export function Overlay({
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const covered = useOverlayCovered();
-  const close = useEffectEvent(onClose);
-
-  // Subscribes once, so that Back reaches the overlay that opened last.
-  useEffect(() => {
-    Keyboard.dismiss();
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  useBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <KeyboardAvoidingView
+          <View
             role="dialog"
-            aria-modal
+            accessibilityViewIsModal
             aria-hidden={covered}
             aria-label={label}
             onAccessibilityEscape={onClose}
-            behavior="padding"
             style={StyleSheet.absoluteFill}
           >
-            <View style={styles.fill}>{children}</View>
-          </KeyboardAvoidingView>
+            {children}
+          </View>
         </NavigationRouteContext>
       </NavigationContext>
     </Portal>
@@ -74,5 +58,3 @@ export function Overlay({
 export function TopLayer({ children }: { children: ReactNode }): ReactElement {
   return <Portal>{children}</Portal>;
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { dismissToast, useToasts, type Toast } from '../../store/toasts';
 import {
   radius,
@@ -31,14 +32,14 @@ function ToastBar({ id, message, tone, action }: Toast): ReactElement {
     return action?.onPress();
   });
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(
       () => dismissToast(id),
       lingers ? LONG_MS : BRIEF_MS,
     );
     return () => clearTimeout(timer);
-  }, [id, message, lingers]);
+  }, [id, lingers]);
 
   return (
     <View role="alert" style={styles.toast}>

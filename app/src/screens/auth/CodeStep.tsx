@@ -12,6 +12,7 @@ import {
   Text,
   toast,
 } from '../../components/ui';
+import { useBackButton } from '../../hooks/useBackButton';
 import { fonts } from '../../theme';
 import { requestCode, signIn } from '../../usecases/session';
 
@@ -32,6 +33,7 @@ export function CodeStep({
   delivery,
   onBack,
 }: CodeRequest & { onBack: () => void }): ReactElement {
+  useBackButton(onBack);
   const form = useAppForm({
     schema,
     defaults: { code: '' },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Logo, Stack, Text } from '../../components/ui';
 import { space, widths } from '../../theme';
@@ -19,33 +19,31 @@ export function Doorway({
   children,
 }: DoorwayProps): ReactElement {
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
-      <SafeAreaView style={styles.fill}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.centre}
-        >
-          <Stack style={[styles.column, { maxWidth: widths[width] }]}>
-            <Stack gap="xs" align="center" style={styles.heading}>
-              <Logo size={72} />
-              <Text
-                role="heading"
-                aria-level={1}
-                variant="title"
-                align="center"
-                style={styles.title}
-              >
-                {title}
-              </Text>
-              <Text colour="muted" align="center">
-                {line}
-              </Text>
-            </Stack>
-            {children}
+    <SafeAreaView role="main" style={styles.fill}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.centre}
+      >
+        <Stack style={[styles.column, { maxWidth: widths[width] }]}>
+          <Stack gap="xs" align="center" style={styles.heading}>
+            <Logo size={72} />
+            <Text
+              role="heading"
+              aria-level={1}
+              variant="title"
+              align="center"
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <Text colour="muted" align="center">
+              {line}
+            </Text>
           </Stack>
-        </ScrollView>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+          {children}
+        </Stack>
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 

@@ -9,12 +9,17 @@ interface SignInLink {
 function readLink(url: string | null): SignInLink | undefined {
   const query = url?.match(/\/sign-in\/?\?([^#]*)/)?.[1];
   if (!query) return undefined;
-  const values = new URLSearchParams(query);
-  // A browser only ever speaks to the server that sent the page.
-  return {
-    server: Platform.OS === 'web' ? null : values.get('server'),
-    email: values.get('email'),
-  };
+  try {
+    const values = new URLSearchParams(query);
+    // A browser only ever speaks to the server that sent the page.
+    return {
+      server: Platform.OS === 'web' ? null : values.get('server'),
+      email: values.get('email'),
+    };
+  } catch {
+    // React Native's URLSearchParams throws on a link that was cut off inside an escape.
+    return undefined;
+  }
 }
 
 /** What an invitation's link says, whether it opened the app or arrives while Sign in is showing. */

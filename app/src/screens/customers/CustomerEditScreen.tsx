@@ -145,7 +145,10 @@ function CustomerEditor({
   const form = useAppForm({
     schema,
     defaults: { name, phone, email, tags, notes, addresses },
-    draft: opened ? undefined : 'new-customer',
+    // A draft from before a colleague added an address would delete that address.
+    draft: opened
+      ? `customer ${opened.id} ${addresses.map(({ id }) => id)}`
+      : 'new-customer',
     async onSubmit(values) {
       const customerId = await saveCustomer(opened, values);
       if (opened) navigation.goBack();

@@ -93,6 +93,7 @@ function TemplateEditor({
   const [channel, setChannel] = useState<Channel>('email');
   const form = useAppForm({
     schema: schemaFor(kind),
+    draft: `template ${kind}`,
     defaults: fieldsOf(useBusiness(), templates, kind),
     async onSubmit(values, changed) {
       await saveFields(kind, values, changed);

@@ -26,6 +26,7 @@ function PackageForm({ saved }: { saved?: Package }): ReactElement {
   const { taxRatePct } = useBusiness();
   const form = useAppForm({
     schema,
+    draft: `package ${saved?.id ?? ''}`,
     defaults: {
       name: saved?.name ?? '',
       items: saved?.items.map(line => newLine(line)) ?? [newLine()],
