@@ -8,6 +8,7 @@ import { HAPPENINGS, history, take } from './simulation/steps.ts';
 import { Tally } from './simulation/Tally.ts';
 
 const HISTORIES = Number(process.env.SIMULATION_HISTORIES ?? 16);
+const MOST_STEPS = Number(process.env.SIMULATION_STEPS ?? 160);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 /** The `path` of a failure runs that history alone, and cuts it down to the steps that matter. */
 const PATH = process.env.SIMULATION_PATH;
@@ -33,7 +34,7 @@ test(
     const began = performance.now();
     let played = 0;
 
-    const property = fc.asyncProperty(history, async steps => {
+    const property = fc.asyncProperty(history(MOST_STEPS), async steps => {
       if (played++ % HISTORIES_PER_SERVER === 0) {
         await server?.stop();
         server = await startTestServer({

@@ -88,7 +88,8 @@ const step = fc.tuple(
   fc.noShrink(fc.integer({ min: 1, max: 2 ** 31 - 2 })),
 );
 
-export const history = fc.array(step, { maxLength: 160, size: 'max' });
+export const history = (mostSteps: number) =>
+  fc.array(step, { minLength: 10, maxLength: mostSteps, size: 'max' });
 
 export async function take(firm: Firm, [kind, seed]: [string, number]) {
   const dice = new Dice(seed);
