@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useState } from 'react';
+import { replaceEqualDeep } from '@tanstack/query-core';
+import { useContext, useLayoutEffect, useRef, useState } from 'react';
 import type { Projection } from '../repositories/Reader';
 import { currentDevice } from '../sync/currentDevice';
 import { Errand } from '../sync/Errand';
@@ -7,7 +8,8 @@ import { Errand } from '../sync/Errand';
 /**
  * A projection's result, kept up to date: undefined until it is first read, then read again whenever a table that its
  * SQL names is written to. When the arguments change, which must be plain data, the last result stays until the next
- * is ready. A covered screen catches up when it is shown again. A failure goes to the screen's error boundary.
+ * is ready. Whatever has not changed keeps its identity, so it is not drawn again. A covered screen catches up when it
+ * is shown again. A failure goes to the screen's error boundary.
  */
 export function useProjection<Args extends unknown[], Result>(
   projection: Projection<Args, Result>,
@@ -17,9 +19,11 @@ export function useProjection<Args extends unknown[], Result>(
   const [state, setState] = useState<{ result?: Result; failure?: unknown }>(
     {},
   );
+  const shown = useRef(state);
   const key = JSON.stringify(args);
 
-  useEffect(() => {
+  // The query leaves before the screen is painted, so that the database works meanwhile.
+  useLayoutEffect(() => {
     const { replica } = currentDevice();
     const statements = new Set<string>();
     let mounted = true;
@@ -35,7 +39,10 @@ export function useProjection<Args extends unknown[], Result>(
         result => ({ result }),
         (failure: unknown) => ({ failure }),
       );
-      if (mounted) setState(next);
+      const merged = replaceEqualDeep(shown.current, next);
+      if (!mounted || merged === shown.current) return;
+      shown.current = merged;
+      setState(merged);
     });
     const catchUp = (): void => {
       if (!stale || navigation?.isFocused() === false) return;
