@@ -73,6 +73,23 @@ test('a double tap on Start, quick or slow, never completes the job', async () =
   expect(await stageOf(jobId)).toBe('in_progress');
 });
 
+test('a job booked for another day is started only after a question', async () => {
+  const { jobId } = await addJob(owner, {
+    stage: 'confirmed',
+    start: '2027-03-11T21:00:00Z',
+    crew: [crew],
+  });
+  await phone.open(`jobs/${jobId}`);
+  await phone.group('Instructions').waitFor();
+  await phone.button('Start job').click();
+  await phone.text('It is booked for Fri 12 Mar 2027, 08:00.').waitFor();
+  await phone.button('Not yet').click();
+  await phone.button('Start job').click();
+  expect(await stageOf(jobId)).toBe('confirmed');
+  await phone.button('Start now').click();
+  await expect.poll(() => stageOf(jobId)).toBe('in_progress');
+});
+
 test('from home, a phone enquiry is taken in two taps', async () => {
   const office = await rig.visitAs(owner, { size: 'small' });
   const { keyboard } = office.page;

@@ -2,17 +2,18 @@ import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { Job, Stage } from '@vanbook/core/records/jobs';
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
 import { formatMoney } from '@vanbook/core/rules/money';
+import { dayOf, formatInstant } from '@vanbook/core/rules/zones';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { jobSummary } from '../../projections/jobCards';
 import { sentQuotes } from '../../projections/jobDetail';
 import { latestSignOff } from '../../projections/site';
-import { edit, read } from '../../usecases/edit';
+import { edit, now, read } from '../../usecases/edit';
 import { askToConfirm } from '../ui';
 import { offerToUnassign } from './offerToUnassign';
 
 type MoveStage = (
-  job: Pick<Job, 'id' | 'stage' | 'version'>,
+  job: Pick<Job, 'id' | 'stage' | 'start' | 'version'>,
   stage: Stage,
 ) => Promise<void>;
 
@@ -39,10 +40,21 @@ const askToComplete = async (
     },
   });
 
+/** Crew cannot undo a start, so one that comes before the job's day is checked. */
+const mayStart = async (start: string | null, zone: string): Promise<boolean> =>
+  !start ||
+  dayOf(start, zone) <= dayOf(now(), zone) ||
+  askToConfirm({
+    title: 'Start this job early?',
+    message: `It is booked for ${formatInstant(start, zone)}.`,
+    confirmLabel: 'Start now',
+    cancelLabel: 'Not yet',
+  });
+
 /** Moves a job to a stage. When something is missing, it says what, and offers to see to it. */
 export function useStageMove(): MoveStage {
   const navigation = useAppNavigation();
-  const { currency } = useBusiness();
+  const { currency, timezone } = useBusiness();
 
   async function remedyFor(
     code: string,
@@ -94,6 +106,8 @@ export function useStageMove(): MoveStage {
 
   const move: MoveStage = async (job, stage) => {
     const { id, version } = job;
+    const starting = job.stage === 'confirmed' && stage === 'in_progress';
+    if (starting && !(await mayStart(job.start, timezone))) return;
     if (
       job.stage === 'in_progress' &&
       stage === 'completed' &&

@@ -128,6 +128,7 @@ export function JobPlaces({
   const business = useBusiness();
   const words = tradeWords(business);
   const jobId = job.id;
+  const toDates = (): void => navigation.navigate('JobDates', { jobId });
   return (
     <Section
       title="When and where"
@@ -144,13 +145,18 @@ export function JobPlaces({
         value={formatJobDates(job, business.timezone)}
         placeholder="No date yet"
         trailing={
-          editable && (
-            <Button
-              variant="secondary"
-              label={job.start ? 'Change date' : 'Set date'}
-              onPress={() => navigation.navigate('JobDates', { jobId })}
+          editable &&
+          (job.start ? (
+            <IconButton
+              filled
+              colour="action"
+              icon="pencil"
+              label="Change date"
+              onPress={toDates}
             />
-          )
+          ) : (
+            <Button variant="secondary" label="Set date" onPress={toDates} />
+          ))
         }
       />
       <Place

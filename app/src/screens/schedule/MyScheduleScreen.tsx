@@ -52,7 +52,7 @@ export function MyScheduleScreen(): ReactElement {
           <EmptyState
             icon="today-outline"
             title="No jobs yet"
-            message="When the office puts you on a job it appears here, and stays here with no signal."
+            message="Jobs that you are assigned to are listed here, even with no signal."
           />
         }
       />
