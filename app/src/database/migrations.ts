@@ -54,7 +54,7 @@ const FIRST_TABLES: Record<string, string> = {
 const FIRST_INDEXES: Record<string, string[]> = {
   unavailabilities: ['memberId', 'end'],
   customers: ['email', 'phoneKey', 'archived sortName search'],
-  addresses: ['customerId search'],
+  addresses: ['customerId search', 'search'],
   jobs: [
     'customerId',
     'end start',
@@ -71,8 +71,8 @@ const FIRST_INDEXES: Record<string, string[]> = {
   surveys: ['jobId'],
   surveyItems: ['jobId'],
   signOffs: ['jobId'],
-  quotes: ['jobId', 'firstSentAt status validUntil'],
-  invoices: ['jobId', 'status dueDate'],
+  quotes: ['jobId', 'number', 'firstSentAt status validUntil'],
+  invoices: ['jobId', 'number', 'status dueDate'],
   lineItems: ['parentId'],
   payments: ['invoiceId', 'paidOn'],
   messages: ['jobId', 'customerId', 'status direction sendAt'],
@@ -96,15 +96,21 @@ const MIGRATIONS: string[][] = [
     'ALTER TABLE addresses ADD search',
     // Lets a search pass over the addresses when no suburb could match.
     'CREATE TABLE suburbs (suburb PRIMARY KEY) WITHOUT ROWID',
-    `CREATE TRIGGER noteSuburb AFTER INSERT ON addresses
-      WHEN NOT EXISTS (SELECT 1 FROM suburbs WHERE suburb = new.search)
-      BEGIN INSERT INTO suburbs VALUES (new.search); END`,
+    ...['INSERT', 'UPDATE'].map(
+      event => `CREATE TRIGGER "note suburb on ${event}" AFTER ${event} ON addresses
+        WHEN NOT EXISTS (SELECT 1 FROM suburbs WHERE suburb = new.search)
+        BEGIN INSERT INTO suburbs VALUES (new.search); END`,
+    ),
     ...Object.entries(FIRST_INDEXES).flatMap(([table, indexes]) =>
       indexes.map(
         columns =>
           `CREATE INDEX "${table} ${columns}" ON ${table} (${list(columns)})`,
       ),
     ),
+    // These hold few rows, so they cost a first sync next to nothing.
+    `CREATE INDEX "tagged customers" ON customers (archived, sortName, tags) WHERE tags != '[]'`,
+    `CREATE INDEX "failed messages" ON messages (status, direction, error = 'no contact', sendAt DESC)
+      WHERE status = 'failed'`,
     'CREATE TABLE state (name PRIMARY KEY, value) WITHOUT ROWID',
     `CREATE TABLE outbox (seq INTEGER PRIMARY KEY AUTOINCREMENT, owner, id, op, jobId, createdAt,
       attempts DEFAULT 0, verdict, refusal)`,

@@ -22,7 +22,12 @@ export interface FoundCustomer extends Pick<
   archived: 0 | 1;
 }
 
-type Condition = [sql: string, ...parameters: SqlValue[]];
+export type Condition = [sql: string, ...parameters: SqlValue[]];
+
+export const allOf = (conditions: readonly Condition[]): Condition => [
+  conditions.map(([sql]) => sql).join(' AND '),
+  ...conditions.flatMap(([, ...parameters]) => parameters),
+];
 
 /** Work that is still to be won or done. */
 export const OPEN_JOB = `jobs.lost = 0 AND jobs.stage IN ('enquiry', 'quoted', 'confirmed', 'in_progress')`;
@@ -33,6 +38,7 @@ const PHONE = /^[+(]*\d[\d\s().-]*[\d)]$/;
 const WORDS = /[+(]*\d[\d\s().-]*[\d)](?![^\s,])|[^\s,]+/g;
 const DIGITS_IN_A_WHOLE_NUMBER = 10;
 const LETTERS_IN_MOST_SUBURBS = 2;
+const FEW_CUSTOMERS = 400;
 
 const containing = (text: string): string =>
   `*${text.replace(/[*?[]/g, '[$&]')}*`;
@@ -57,7 +63,7 @@ async function matching(reader: Reader, word: string): Promise<Condition> {
     word.length <= LETTERS_IN_MOST_SUBURBS
       ? 'EXISTS (SELECT 1 FROM addresses WHERE customerId = customers.id AND addresses.search GLOB ?)'
       : `rowid IN (SELECT resident.rowid FROM addresses CROSS JOIN customers resident ON resident.id = customerId
-           WHERE addresses.search GLOB ?)`;
+           WHERE addresses.search IN (SELECT suburb FROM suburbs WHERE suburb GLOB ?))`;
   return [
     `(search GLOB ? ${'OR search GLOB ? '.repeat(phones.length)}
       OR (EXISTS (SELECT 1 FROM suburbs WHERE suburb GLOB ?) AND ${livesThere}))`,
@@ -79,6 +85,23 @@ export async function wordConditions(
     conditions.push(await matching(reader, word));
   }
   return conditions;
+}
+
+/**
+ * The ids of the customers who meet a condition, for `IN_LIST`, or null if many do. It is quickest to go from a few
+ * customers to their records. When many match, a list read in its own order fills its page after asking about a few.
+ */
+export async function fewCustomers(
+  { sql }: Reader,
+  [condition, ...parameters]: Condition,
+): Promise<string | null> {
+  const [found] = await sql<{ ids: string }>(
+    `SELECT json_group_array(id) AS ids
+     FROM (SELECT id FROM customers WHERE ${condition} ORDER BY archived, sortName LIMIT ${FEW_CUSTOMERS})
+     HAVING count(*) < ${FEW_CUSTOMERS}`,
+    parameters,
+  );
+  return found?.ids ?? null;
 }
 
 function filtersOf(query: CustomerQuery): Condition[] {
@@ -110,15 +133,15 @@ export async function searchCustomers(
   query: CustomerQuery,
   limit: number,
 ): Promise<FoundCustomer[]> {
-  const conditions = [
+  const [condition, ...parameters] = allOf([
     ...filtersOf(query),
     ...(await wordConditions(reader, query.text)),
-  ];
+  ]);
   return reader.sql<FoundCustomer>(
     `SELECT id, name, phone, email, archived FROM customers
-     WHERE ${conditions.map(([sql]) => sql).join(' AND ') || 'archived = 0'}
+     WHERE ${condition || 'archived = 0'}
      ORDER BY archived, sortName LIMIT ${limit}`,
-    conditions.flatMap(([, ...parameters]) => parameters),
+    parameters,
   );
 }
 

@@ -10,7 +10,12 @@ import type { SqlValue } from '../database/Sqlite';
 import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
 import { fold } from '../repositories/searchText';
-import { UNPAID_INVOICE } from './customerSearch';
+import {
+  allOf,
+  fewCustomers,
+  UNPAID_INVOICE,
+  type Condition,
+} from './customerSearch';
 
 /** The title and name are missing only while a first sync is still under way. */
 export interface InvoiceSummary {
@@ -28,9 +33,6 @@ export interface DebtBand {
   cents: number;
 }
 
-type Condition = [sql: string, ...parameters: SqlValue[]];
-
-const LETTERS_IN_MOST_NAMES = 2;
 // Naming every status lets the index give the order.
 const ANY_INVOICE = `status IN (${invoiceSchema.shape.status.options.map(status => `'${status}'`)})`;
 
@@ -60,18 +62,23 @@ export async function invoiceCards(
   });
 }
 
-function matching(word: string): Condition {
-  // When most customers match, the page is full after asking about a few. When few do, it is quicker to list them.
-  const theirs =
-    word.length <= LETTERS_IN_MOST_NAMES
-      ? `EXISTS (SELECT 1 FROM jobs CROSS JOIN customers ON customers.id = customerId
-           WHERE jobs.id = jobId AND instr(search, ?))`
-      : 'jobId IN (SELECT jobs.id FROM customers CROSS JOIN jobs ON customers.id = customerId WHERE instr(search, ?))';
-  return [`(instr(lower(number), ?) OR ${theirs})`, word, word];
+async function matching(reader: Reader, word: string): Promise<Condition> {
+  const inNumber = 'instr(lower(number), ?)';
+  const inDetails = 'instr(search, ?)';
+  const ids = await fewCustomers(reader, [inDetails, word]);
+  return [
+    ids
+      ? `rowid IN (SELECT rowid FROM invoices WHERE ${inNumber}
+           UNION ALL SELECT invoices.rowid FROM jobs CROSS JOIN invoices ON jobId = jobs.id WHERE customerId ${IN_LIST})`
+      : `(${inNumber} OR EXISTS (SELECT 1 FROM jobs CROSS JOIN customers ON customers.id = customerId
+           WHERE jobs.id = jobId AND ${inDetails}))`,
+    word,
+    ids ?? word,
+  ];
 }
 
 /** Debts come oldest first, and the rest newest first. Every word must be in the number or the customer's details. */
-export function findInvoices(
+export async function findInvoices(
   reader: Reader,
   {
     filter,
@@ -90,12 +97,15 @@ export function findInvoices(
     all: [ANY_INVOICE],
   };
   const words = fold(text.slice(0, LIMITS.nameLength)).match(/\S+/g) ?? [];
-  const conditions = [filters[filter], ...words.map(matching)];
+  const [condition, ...parameters] = allOf([
+    filters[filter],
+    ...(await Promise.all(words.map(word => matching(reader, word)))),
+  ]);
   const direction = filter === 'paid' || filter === 'all' ? 'DESC' : 'ASC';
   return invoiceCards(
     reader,
-    `${conditions.map(([sql]) => sql).join(' AND ')} ORDER BY dueDate ${direction} LIMIT ?`,
-    [...conditions.flatMap(([, ...parameters]) => parameters), limit],
+    `${condition} ORDER BY dueDate ${direction} LIMIT ?`,
+    [...parameters, limit],
   );
 }
 

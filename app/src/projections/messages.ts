@@ -23,12 +23,14 @@ export interface MessagePage {
 }
 
 const OUT = "direction = 'out' AND status";
-const FAILURES = `${OUT} = 'failed' AND error != '${NO_CONTACT}'`;
+// Written as the index of failed messages has it.
+const SKIPPED = `(error = '${NO_CONTACT}')`;
+const FAILURES = `${OUT} = 'failed' AND ${SKIPPED} = 0`;
 
 const FILTERS = {
   queued: `${OUT} = 'queued' ORDER BY sendAt`,
   sent: `${OUT} = 'sent' ORDER BY sendAt DESC`,
-  failed: `${OUT} = 'failed' ORDER BY error = '${NO_CONTACT}', sendAt DESC`,
+  failed: `${OUT} = 'failed' ORDER BY ${SKIPPED}, sendAt DESC`,
   received: "direction = 'in' AND status = 'sent' ORDER BY sendAt DESC",
 };
 export type MessageFilter = keyof typeof FILTERS;

@@ -1,7 +1,12 @@
 import { STAGES, type Stage } from '@vanbook/core/records/jobs';
 import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
-import { wordConditions } from './customerSearch';
+import {
+  allOf,
+  fewCustomers,
+  wordConditions,
+  type Condition,
+} from './customerSearch';
 import { jobCards, type JobSummary } from './jobCards';
 
 export interface PipelineColumn {
@@ -16,6 +21,9 @@ export interface Enquiry extends JobSummary {
 }
 
 export const PAGE_SIZE = 12;
+
+// Naming every stage lets the index give the order.
+const ANY_LOST = `lost = 1 AND stage IN (${STAGES.map(stage => `'${stage}'`)})`;
 
 /** Booked work comes in the order in which it will be done, and the rest with the latest change first. */
 const orderIn = (stage: Stage): string =>
@@ -68,19 +76,28 @@ export async function openEnquiries(
   }));
 }
 
+async function lostBy(reader: Reader, text: string): Promise<Condition> {
+  const words = await wordConditions(reader, text);
+  if (!words.length) return [ANY_LOST];
+  const [found, ...parameters] = allOf(words);
+  const ids = await fewCustomers(reader, [found, ...parameters]);
+  // The plus keeps SQLite from going through every lost job.
+  return ids
+    ? [`+lost = 1 AND customerId ${IN_LIST}`, ids]
+    : [
+        `${ANY_LOST} AND (SELECT ${found} FROM customers WHERE id = jobs.customerId)`,
+        ...parameters,
+      ];
+}
+
 export async function lostJobs(
   reader: Reader,
   text: string,
   limit: number,
 ): Promise<JobSummary[]> {
-  const words = await wordConditions(reader, text);
-  const found = words.length
-    ? `EXISTS (SELECT 1 FROM customers WHERE id = jobs.customerId AND ${words.map(([sql]) => sql).join(' AND ')})`
-    : 'TRUE';
-  return jobCards(
-    reader,
-    `rowid IN (SELECT rowid FROM jobs WHERE lost = 1 AND ${found} ORDER BY updatedAt DESC LIMIT ?)
-    ORDER BY updatedAt DESC`,
-    [...words.flatMap(([, ...parameters]) => parameters), limit],
-  );
+  const [condition, ...parameters] = await lostBy(reader, text);
+  return jobCards(reader, `${condition} ORDER BY updatedAt DESC LIMIT ?`, [
+    ...parameters,
+    limit,
+  ]);
 }

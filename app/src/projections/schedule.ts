@@ -7,6 +7,7 @@ import {
   startOfDay,
 } from '@vanbook/core/rules/zones';
 import type { Reader } from '../repositories/Reader';
+import { OPEN_JOB } from './customerSearch';
 import { jobCards, type JobSummary } from './jobCards';
 
 export interface ScheduleEntry {
@@ -37,7 +38,7 @@ export async function schedule(
   const cards = await jobCards(
     reader,
     `rowid IN (
-      SELECT rowid FROM jobs WHERE lost = 0 AND stage IN ('enquiry', 'quoted', 'confirmed', 'in_progress')
+      SELECT rowid FROM jobs WHERE ${OPEN_JOB}
       UNION ALL SELECT rowid FROM jobs WHERE lost = 0 AND stage IN ('completed', 'invoiced') AND updatedAt > ? AND completedAt > ?)
     AND EXISTS (SELECT 1 FROM assignments WHERE jobId = jobs.id AND memberId = ?)
     ORDER BY completedAt IS NOT NULL, completedAt DESC, start`,

@@ -4,6 +4,7 @@ import type { Vehicle } from '@vanbook/core/records/team';
 import { itemsRoomByRoom } from '@vanbook/core/rules/particulars';
 import { capacityLitres, totalLitres } from '@vanbook/core/rules/volumes';
 import type { Reader } from '../repositories/Reader';
+import { OPEN_JOB } from './customerSearch';
 
 export interface JobHours {
   job: Job;
@@ -80,8 +81,8 @@ export async function openBookings(
   vehicleId: string,
 ): Promise<number> {
   const [found] = await sql<{ count: number }>(
-    `SELECT COUNT(*) AS count FROM vehicleAssignments JOIN jobs ON jobs.id = jobId
-     WHERE vehicleId = ? AND lost = 0 AND completedAt IS NULL`,
+    `SELECT COUNT(*) AS count FROM jobs CROSS JOIN vehicleAssignments ON jobs.id = jobId
+     WHERE vehicleId = ? AND ${OPEN_JOB}`,
     [vehicleId],
   );
   return found?.count ?? 0;

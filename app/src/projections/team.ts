@@ -1,6 +1,7 @@
 import type { Member, Unavailability } from '@vanbook/core/records/team';
 import { needsCover } from '@vanbook/core/rules/availability';
 import type { Reader } from '../repositories/Reader';
+import { OPEN_JOB } from './customerSearch';
 import { jobCards, type JobSummary } from './jobCards';
 
 export interface TimeOff extends Unavailability {
@@ -8,9 +9,6 @@ export interface TimeOff extends Unavailability {
   /** The jobs that it leaves short. */
   toCover: JobSummary[];
 }
-
-const UNFINISHED =
-  "lost = 0 AND stage IN ('enquiry', 'quoted', 'confirmed', 'in_progress')";
 
 export const team = ({ rows }: Reader): Promise<Member[]> =>
   rows('members', 'TRUE ORDER BY active DESC, name COLLATE NOCASE');
@@ -21,7 +19,7 @@ export const comingJobs = (
 ): Promise<JobSummary[]> =>
   jobCards(
     reader,
-    `${UNFINISHED} AND EXISTS (SELECT 1 FROM assignments WHERE jobId = jobs.id AND memberId = ?) ORDER BY start IS NULL, start`,
+    `${OPEN_JOB} AND EXISTS (SELECT 1 FROM assignments WHERE jobId = jobs.id AND memberId = ?) ORDER BY start IS NULL, start`,
     [memberId],
   );
 
@@ -39,7 +37,7 @@ export async function timeOff(
   const members = await team(reader);
   const jobs = await jobCards(
     reader,
-    `${UNFINISHED} AND EXISTS (SELECT 1 FROM assignments JOIN unavailabilities USING (memberId)
+    `${OPEN_JOB} AND EXISTS (SELECT 1 FROM assignments JOIN unavailabilities USING (memberId)
       WHERE jobId = jobs.id AND unavailabilities."end" > max(?, jobs.start)) ORDER BY start`,
     [since],
   );
