@@ -12,6 +12,7 @@ const UNCOMPILED = [
   '@shopify',
   'color[^/]*',
   'country-to-currency',
+  'csv-stringify',
   'nanoid',
   'react-freeze',
   'uuid',
@@ -19,6 +20,8 @@ const UNCOMPILED = [
 
 const project = platform => ({
   displayName: platform,
+  // Names the cache's folder, so that the second platform compiles only its own files.
+  id: 'vanbook-phone',
   preset: '@react-native/jest-preset',
   rootDir: path.resolve(__dirname, '..'),
   roots: ['<rootDir>/test/phone'],
@@ -32,14 +35,7 @@ const project = platform => ({
   ],
   setupFilesAfterEnv: [support('setup.ts')],
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        configFile: require.resolve('./babel.config.js'),
-        // Metro does this itself, for the screens that load on demand.
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-      },
-    ],
+    '\\.[jt]sx?$': support('transformer.cjs'),
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
@@ -47,6 +43,8 @@ const project = platform => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  // Workers would compile the same files side by side, and they tell projects apart by `id`.
+  maxWorkers: 1,
   // The first run compiles all of React Native inside a test.
   testTimeout: 600_000,
 };

@@ -4,9 +4,9 @@ import { fileURLToPath } from 'node:url';
 import { LIMITS } from '@vanbook/core/rules/limits';
 import { aPicture } from './fakes/Camera.ts';
 import { node } from './support/outside.ts';
-import { Phone } from './support/Phone.ts';
+import { load, Phone } from './support/Phone.ts';
 
-const service = (name: string) => require(`../../app/src/services/${name}`);
+const service = (name: string) => load(`services/${name}`);
 const contentOf = (uri: string) => readFileSync(fileURLToPath(uri));
 
 let phone: Phone;
@@ -138,4 +138,22 @@ test('a spreadsheet arrives byte for byte and leaves no copy, or is null when ca
   const { name, bytes } = await pickSpreadsheet();
   expect({ name, bytes: Buffer.from(bytes) }).toEqual(phone.sheets.chosen);
   expect(readdirSync(phone.disk.path('cache'))).toHaveLength(0);
+});
+
+test('a document reaches the share sheet under its own name, and leaves no second copy', async () => {
+  const { sharePdf } = load('usecases/sharePdf');
+  await sharePdf({
+    title: 'Job sheet',
+    reference: 'Zoë <A/C>',
+    letterhead: { name: 'Kestrel', lines: [] },
+    paper: 'A4',
+    facts: [],
+    blocks: [],
+  });
+
+  expect(phone.sheets.shared).toMatchObject([
+    { name: 'Job sheet Zoë A C.pdf', type: 'application/pdf' },
+  ]);
+  expect(String(phone.sheets.shared[0]!.bytes)).toContain('Zoë &lt;A/C&gt;');
+  expect([...readdirSync(phone.disk.path('cache'))]).toEqual(['shared']);
 });

@@ -1,8 +1,8 @@
 import { waitFor } from '../support/waitFor.ts';
 import { os } from './support/outside.ts';
-import { Phone } from './support/Phone.ts';
+import { load, Phone } from './support/Phone.ts';
 
-const service = (name: string) => require(`../../app/src/services/${name}`);
+const service = (name: string) => load(`services/${name}`);
 
 let phone: Phone;
 

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { AppProcess, nativeError } from '../support/AppProcess.ts';
 import { os } from '../support/outside.ts';
 
-const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const PLATFORM = {
   ios: { osVersion: '18.0', systemName: 'iOS', interfaceIdiom: 'phone' },
   android: {
@@ -33,6 +33,18 @@ export class System {
 
   followLink(url: string) {
     AppProcess.current?.emit('url', { url });
+  }
+
+  /** Zero puts it away. Only iOS gives warning. */
+  moveKeyboard(height: number) {
+    const event = `keyboard${os === 'ios' ? 'Will' : 'Did'}${height ? 'Show' : 'Hide'}`;
+    const endCoordinates = {
+      screenX: 0,
+      screenY: SCREEN.height - height,
+      width: SCREEN.width,
+      height,
+    };
+    AppProcess.current?.emit(event, { endCoordinates });
   }
 
   /** Android's Back button. */

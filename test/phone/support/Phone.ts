@@ -8,10 +8,14 @@ import { Sheets } from '../fakes/Sheets.ts';
 import { sqliteModules } from '../fakes/sqlite.ts';
 import { System } from '../fakes/System.ts';
 import { AppProcess } from './AppProcess.ts';
+import { os } from './outside.ts';
 
 type TestingLibrary = typeof import('@testing-library/react-native');
 
 export type App = Awaited<ReturnType<Phone['launch']>>;
+
+/** A module of the app that is running now, by its path under app/src. */
+export const load = (path: string) => require(`../../../app/src/${path}`);
 
 /** A handset with the app freshly installed. What it stores outlasts the app. One app runs at a time. */
 export class Phone {
@@ -36,6 +40,7 @@ export class Phone {
       ...this.system.modules(),
       ...sqliteModules(app, this.disk),
     });
+    expect(app.reactNative.Platform.OS).toBe(os);
     return app;
   }
 
@@ -59,9 +64,15 @@ export class Phone {
     );
     app.onKill(() => screen.unmountAsync());
     const { act, fireEvent, waitFor, within } = library;
+    const user = library.userEvent.setup();
     return {
       screen,
-      user: library.userEvent.setup(),
+      user,
+      /** Taps a button, once it is there and enabled. */
+      press: async (label: string) =>
+        user.press(
+          await screen.findByRole('button', { name: label, disabled: false }),
+        ),
       act,
       fireEvent,
       waitFor,

@@ -18,6 +18,7 @@ import type { Outside } from './outside.ts';
 export default class PhoneEnvironment extends ReactNativeEnvironment {
   private readonly folder = mkdtempSync(join(tmpdir(), 'vanbook-phone-'));
   private readonly stops: (() => unknown)[] = [];
+  private server?: Promise<Site>;
 
   constructor(config: any, context: unknown) {
     super(config, context);
@@ -25,7 +26,7 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
     this.global.outside = {
       os: haste.defaultPlatform,
       newFolder: () => this.newFolder(),
-      startServer: () => this.startServer(rootDir),
+      startServer: () => (this.server ??= this.startServer(rootDir)),
       node: {
         AbortController,
         Blob,

@@ -7,7 +7,7 @@ import type { Site } from '../../support/api.ts';
 export interface Outside {
   os: 'ios' | 'android';
   newFolder(): string;
-  /** The real server, as a child process with a mailbox. A phone in aeroplane mode does not affect these calls. */
+  /** The real server, as a child process with a mailbox, one to a test file. A phone in aeroplane mode does not affect these calls. */
   startServer(): Promise<Site>;
   node: Pick<
     typeof globalThis,

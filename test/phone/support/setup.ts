@@ -20,4 +20,10 @@ jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
 // Screens change whenever real I/O ends, which no `act` could enclose. Tests wait for what they expect.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
+// The bottom sheet hands Reanimated lists that only a browser needs, and each one draws a warning.
+const { warn } = console;
+console.warn = (...words) => {
+  if (!/^\[Reanimated\] Dependencies/.test(words[0])) warn(...words);
+};
+
 afterEach(() => AppProcess.current?.kill());

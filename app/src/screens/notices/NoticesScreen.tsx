@@ -8,6 +8,7 @@ import {
   ListPage,
   PagedList,
   Row,
+  Stack,
   Text,
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -41,7 +42,9 @@ export function NoticesScreen({
         renderItem={({ id, jobId, title, body, createdAt }) => (
           <Card onPress={() => navigation.navigate('Job', { jobId })}>
             <Row spread>
-              <Text variant="strong">{title}</Text>
+              <Stack fill>
+                <Text variant="strong">{title}</Text>
+              </Stack>
               {newIds.includes(id) && <Badge tone="success" label="New" />}
             </Row>
             <Text variant="small" colour="secondary">

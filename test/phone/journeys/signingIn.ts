@@ -1,8 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { anEmail, BUSINESS, type Client, type Site } from '../support/api.ts';
-import { startServer } from './support/outside.ts';
-import { type App, Phone } from './support/Phone.ts';
-import { signIn } from './support/signIn.ts';
+import {
+  anEmail,
+  BUSINESS,
+  type Client,
+  type Site,
+} from '../../support/api.ts';
+import { startServer } from '../support/outside.ts';
+import { type App, Phone } from '../support/Phone.ts';
+import { signIn } from '../support/signIn.ts';
 
 let server: Site;
 let owner: Client;
@@ -14,10 +19,10 @@ beforeAll(async () => {
   owner = await server.signUp();
 });
 
-test('signing up makes a business and its owner', async () => {
+test('signing up makes a business and its owner, and shows six empty columns', async () => {
   const email = anEmail();
   const app = await signIn(new Phone(), server, email);
-  const { screen, user } = app;
+  const { screen, user, within } = app;
 
   await user.paste(await screen.findByLabelText('Business name'), 'Tūī Movers');
   await user.paste(screen.getByLabelText('Your name'), 'Hana Parata');
@@ -25,7 +30,19 @@ test('signing up makes a business and its owner', async () => {
   await user.paste(await screen.findByLabelText('Search'), 'new zea');
   await user.press(await screen.findByRole('radio', { name: /New Zealand/ }));
   await user.press(screen.getByRole('button', { name: 'Create business' }));
-  await findTabs(app);
+
+  expect(await screen.findAllByText('No jobs here')).toHaveLength(6);
+  for (const stage of [
+    'Enquiry',
+    'Quoted',
+    'Confirmed',
+    'In progress',
+    'Completed',
+    'Invoiced',
+  ])
+    expect(
+      within(screen.getByLabelText(stage)).getByText('No jobs here'),
+    ).toBeTruthy();
 
   const { businesses, members } = await (await server.signIn(email)).sync();
   expect(businesses).toMatchObject([{ name: 'Tūī Movers', currency: 'NZD' }]);
@@ -71,12 +88,13 @@ test('a signed-in phone keeps its data encrypted, waits out a locked keychain, a
   expect(phone.network.asked.filter(url => !url.includes(host))).toEqual([]);
 });
 
-test("an invitation's link fills in the server and the email", async () => {
+test("an invitation's link fills in the server and the email, and a broken one is ignored", async () => {
   const phone = new Phone();
   phone.system.initialUrl = `vanbook://sign-in?server=${encodeURIComponent(server.url)}&email=cal%2Bvan%40example.com`;
 
   const { screen } = await phone.launch();
 
   expect(await screen.findByDisplayValue('cal+van@example.com')).toBeTruthy();
+  phone.system.followLink('vanbook://sign-in?server=https%3');
   expect(screen.getByDisplayValue(server.url)).toBeTruthy();
 });

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addJob } from '../support/apiBuilders.ts';
-import { aPicture } from './fakes/Camera.ts';
-import { os, startServer } from './support/outside.ts';
-import { Phone } from './support/Phone.ts';
-
-const load = (path: string) => require(`../../app/src/${path}`);
+import { addJob } from '../../support/apiBuilders.ts';
+import { aPicture } from '../fakes/Camera.ts';
+import { os, startServer } from '../support/outside.ts';
+import { load, Phone } from '../support/Phone.ts';
 
 test('a note and a photo left unsent by a closed app go out in the background', async () => {
   const server = await startServer();
@@ -40,7 +38,7 @@ test('a note and a photo left unsent by a closed app go out in the background', 
   expect(await owner.sync()).toMatchObject({ notes: [], photos: [] });
 
   phone.boot();
-  require('../../app/index.js');
+  require('../../../app/index.js');
   await phone.system.runBackgroundFetch({ headless: os === 'android' });
 
   expect(await owner.sync()).toMatchObject({
