@@ -8,6 +8,7 @@ import {
   customerTags,
   searchCustomers,
 } from '../../app/src/projections/customerSearch.ts';
+import { findJobs } from '../../app/src/projections/jobSearch.ts';
 import type { Reader } from '../../app/src/repositories/Reader.ts';
 import { addCustomer, addJob } from '../support/apiBuilders.ts';
 import { openDevice } from '../support/device.ts';
@@ -131,4 +132,18 @@ test('a duplicate shares an email, a phone or a name, but never a blank', async 
   );
   expect(await names({ name: 'zoe nguyen ' })).toEqual(['Zoë Nguyễn']);
   expect(await names({ name: '', phone: '', email: '' })).toEqual([]);
+});
+
+test.each([
+  ['Q-0001', ['Dan O’Brien']],
+  ['inv 1', ['Dan O’Brien']],
+  ['#1', ['Dan O’Brien']],
+  ['Q-0002', []],
+  ['kilda', ['Zoë Nguyễn']],
+  ['0491570156', ['Zoë Nguyễn']],
+  ['smith', ['Dan O’Brien', 'Émile Smith']],
+  [' ', []],
+])('jobs are found by “%s”', async (text, names) => {
+  const cards = await findJobs(reader, text, 10);
+  expect(cards.map(({ customer }) => customer?.name)).toEqual(names);
 });

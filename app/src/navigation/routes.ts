@@ -26,6 +26,7 @@ export type StackRoutes = {
   JobDates: { jobId: string; next?: 'confirm' };
   JobHistory: { jobId: string };
   LostJobs: undefined;
+  FindJob: undefined;
   Photo: { jobId: string; photoId: string };
 
   Survey: { jobId: string };

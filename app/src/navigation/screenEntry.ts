@@ -17,6 +17,8 @@ export type ScreenEntry<N extends ScreenName = ScreenName> = {
   load: () => Promise<ComponentType<ScreenProps<N>>>;
   /** Who may open it. Everyone, unless given. */
   roles?: readonly Role[];
+  /** The side bar entry that it belongs to, where its path does not begin with that of the entry. */
+  within?: ScreenName;
   /** Lists it under More and in the side bar. */
   menu?: {
     icon: TwinIcon;

@@ -37,6 +37,13 @@ export const SCREENS: ScreenList = {
     load: async () =>
       (await import('../screens/pipeline/LostJobsScreen')).LostJobsScreen,
   },
+  FindJob: {
+    title: 'Find a job',
+    path: 'find',
+    roles: OFFICE,
+    load: async () =>
+      (await import('../screens/pipeline/FindJobScreen')).FindJobScreen,
+  },
   NewEnquiry: {
     title: 'New enquiry',
     path: 'enquiries/new',
@@ -281,6 +288,7 @@ export const SCREENS: ScreenList = {
   Export: {
     title: 'Export',
     path: 'export',
+    within: 'Reports',
     roles: OWNER,
     load: async () =>
       (await import('../screens/export/ExportScreen')).ExportScreen,

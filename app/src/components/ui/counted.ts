@@ -1,3 +1,3 @@
-/** "1 job", "3 jobs". */
+/** "1 job", "1,300 jobs". */
 export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${count} ${count === 1 ? one : many}`;
+  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;

@@ -1,6 +1,12 @@
 import type { Stage } from '@vanbook/core/records/jobs';
 import { useState, type ReactElement } from 'react';
-import { Callout, IconButton, ListPage, Skeleton } from '../../components/ui';
+import {
+  Button,
+  Callout,
+  IconButton,
+  ListPage,
+  Skeleton,
+} from '../../components/ui';
 import { useDesk } from '../../hooks/useDesk';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,6 +27,11 @@ export function PipelineScreen({
   const [limits, setLimits] = useState<Partial<Record<Stage, number>>>({});
   const columns = useProjection(pipeline, limits);
   const newEnquiry = (): void => navigation.navigate('NewEnquiry');
+  const find = {
+    icon: 'search-outline',
+    label: 'Find a job',
+    onPress: () => navigation.navigate('FindJob'),
+  } as const;
 
   function showMore({ stage, count, cards }: PipelineColumn): void {
     if (cards.length < count)
@@ -34,6 +45,11 @@ export function PipelineScreen({
       add={{ label: 'New enquiry', onPress: newEnquiry }}
       actions={
         <>
+          {desk ? (
+            <Button variant="secondary" {...find} />
+          ) : (
+            <IconButton {...find} />
+          )}
           <AttentionButton />
           <IconButton
             icon="archive-outline"

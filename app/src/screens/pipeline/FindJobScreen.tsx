@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { JobCard } from '../../components/jobs/JobCard';
+import {
+  EmptyState,
+  ListPage,
+  PagedList,
+  SearchField,
+  Text,
+} from '../../components/ui';
+import { useProjection } from '../../hooks/useProjection';
+import type { JobSummary } from '../../projections/jobCards';
+import { findJobs } from '../../projections/jobSearch';
+import { PAGE_SIZE } from '../../projections/pipeline';
+
+function renderJob(summary: JobSummary): ReactElement {
+  const numbers = [summary.quote?.number, summary.invoice?.number]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <JobCard summary={summary}>
+      {!!numbers && (
+        <Text variant="small" colour="muted">
+          {numbers}
+        </Text>
+      )}
+    </JobCard>
+  );
+}
+
+export function FindJobScreen(): ReactElement {
+  const [{ text, limit }, setQuery] = useState({ text: '', limit: PAGE_SIZE });
+  const cards = useProjection(findJobs, text, limit);
+  return (
+    <ListPage
+      toolbar={
+        <SearchField
+          autoFocus
+          label="Search jobs"
+          placeholder="Customer, quote or invoice"
+          value={text}
+          onChange={typed => setQuery({ text: typed, limit: PAGE_SIZE })}
+        />
+      }
+    >
+      <PagedList
+        items={cards}
+        topWhen={text}
+        keyOf={({ job }) => job.id}
+        renderItem={renderJob}
+        onEndReached={() =>
+          cards?.length === limit && setQuery({ text, limit: limit * 2 })
+        }
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title={text.trim() ? 'Nothing matches' : 'Any job, at any stage'}
+            message="Type a customer’s name, phone, email or suburb, or a quote or invoice number."
+          />
+        }
+      />
+    </ListPage>
+  );
+}
