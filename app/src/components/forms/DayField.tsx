@@ -84,13 +84,26 @@ export function DayPicker({
 export function DayField<In extends FieldValues, Out>({
   form,
   name,
+  onChoose,
   ...picker
-}: FieldProps<In, Out> & DayOptions): ReactElement {
+}: FieldProps<In, Out> &
+  DayOptions & {
+    /** Follows a choice that the person made, to fill in other fields. */
+    onChoose?: (day: string | null) => void;
+  }): ReactElement {
   const { value, onChange, error } = useField<string | null, In, Out>(
     form,
     name,
   );
   return (
-    <DayPicker {...picker} value={value} onChange={onChange} error={error} />
+    <DayPicker
+      {...picker}
+      value={value}
+      error={error}
+      onChange={day => {
+        onChange(day);
+        onChoose?.(day);
+      }}
+    />
   );
 }

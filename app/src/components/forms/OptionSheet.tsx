@@ -75,7 +75,7 @@ export function OptionSheet<T>({
       <View role="radiogroup">
         {found.slice(0, MOST_SHOWN).map(option => (
           <Touchable
-            key={String(option.value)}
+            key={JSON.stringify([option.value])}
             role="radio"
             aria-checked={option.value === value}
             onPress={() => choose(option)}

@@ -41,7 +41,7 @@ function Block({
       onPress={() =>
         entry.stage
           ? navigation.navigate('Job', { jobId: entry.id })
-          : navigation.navigate('TimeOff', { memberId: entry.crew[0]?.id })
+          : navigation.navigate('TimeOff')
       }
     >
       {children}

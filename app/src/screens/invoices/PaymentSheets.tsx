@@ -20,11 +20,10 @@ import {
   useAppForm,
   type FormOf,
 } from '../../components/forms';
-import { Text, toast } from '../../components/ui';
+import { Text, toast, toastError } from '../../components/ui';
 import { useDesk } from '../../hooks/useDesk';
 import { useToday } from '../../hooks/useNow';
 import type { InvoiceDetail } from '../../projections/billing';
-import { takePayment } from '../../usecases/billing';
 import { edit, newId } from '../../usecases/edit';
 
 const schema = paymentSchema.pick({ paidOn: true, method: true }).extend({
@@ -82,13 +81,13 @@ export function RecordPaymentSheet({
       method: 'transfer',
       receipt: false,
     },
-    async onSubmit({ receipt = false, ...payment }) {
-      await takePayment(
-        { ...payment, id: newId(), invoiceId: invoice.id },
-        receipt,
-      );
+    async onSubmit({ receipt, ...payment }) {
+      const id = newId();
+      await edit('payment.record', { ...payment, id, invoiceId: invoice.id });
       toast('Payment recorded');
       onClose();
+      // The sheet has closed, so a receipt that cannot go never leads to saving the payment twice.
+      if (receipt) await edit('payment.sendReceipt', { id }).catch(toastError);
     },
   });
   const [amount, receipt] = useWatch({

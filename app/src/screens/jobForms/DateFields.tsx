@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '@vanbook/core/rules/zones';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FreeOnDay } from '../../components/calendar/FreeOnDay';
 import {
@@ -34,18 +34,11 @@ export function DateFields<In extends TypedDates, Out>(
     name: ['day', 'length'],
   });
 
-  // Moving the first day moves the last with it.
-  const previousDay = useRef(day);
-  useEffect(() => {
+  function moveLastDayWith(chosen: string | null): void {
     const lastDay = form.getValues('lastDay');
-    if (day && lastDay && previousDay.current) {
-      form.setValue(
-        'lastDay',
-        addDays(lastDay, daysBetween(previousDay.current, day)),
-      );
-    }
-    previousDay.current = day;
-  }, [day, form]);
+    if (day && chosen && lastDay)
+      form.setValue('lastDay', addDays(lastDay, daysBetween(day, chosen)));
+  }
 
   return (
     <>
@@ -54,6 +47,7 @@ export function DateFields<In extends TypedDates, Out>(
         name="day"
         label="Date"
         optional={props.optional}
+        onChoose={moveLastDayWith}
         hint={day && <FreeOnDay day={day} exceptJobId={props.jobId} />}
       />
       {day && (

@@ -71,8 +71,9 @@ const FILTERS = [
 
 async function retryAll(): Promise<void> {
   const failed = await read(failedMessages);
+  const { size } = new Set(failed.map(({ groupId }) => groupId));
   const agreed = await askToConfirm({
-    title: `Retry ${counted(failed.length, 'message')}?`,
+    title: `Retry ${counted(size, 'message')}?`,
     message:
       'Any that are out of date, such as a reminder for a job that has started, stay unsent.',
     confirmLabel: 'Retry all',

@@ -18,7 +18,7 @@ import { useBusiness } from '../../hooks/useBusiness';
 import { useFetched } from '../../hooks/useFetched';
 import { listDevices, signOutDevice } from '../../usecases/devices';
 
-const COMPUTER = /Windows|Mac|Linux|ChromeOS/;
+const COMPUTER = /Windows|Mac|Linux|Chromebook/;
 
 export function DevicesScreen(): ReactElement {
   const { timezone } = useBusiness();
