@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useConnection } from '../store/connection';
+import { useOnline } from './useOnline';
 
 interface Fetched<T> {
   /** The latest, which outlasts a later failure. */
@@ -10,9 +10,12 @@ interface Fetched<T> {
 /** Something that only the server knows. It is asked again when the connection comes or goes. `ask` must not change. */
 export function useFetched<T>(
   ask: () => Promise<T>,
-): Fetched<T> & { reload: () => Promise<void> } {
+): Fetched<T> & {
+  reload: () => Promise<void>;
+  setAnswer: (answer: T) => void;
+} {
   const [fetched, setFetched] = useState<Fetched<T>>({});
-  const online = useConnection(state => state.status === 'online');
+  const online = useOnline();
   const reload = useCallback(
     () =>
       ask().then(
@@ -22,5 +25,5 @@ export function useFetched<T>(
     [ask],
   );
   useEffect(() => void reload(), [reload, online]);
-  return { ...fetched, reload };
+  return { ...fetched, reload, setAnswer: answer => setFetched({ answer }) };
 }

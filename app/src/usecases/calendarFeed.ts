@@ -10,6 +10,6 @@ const call = (method: string): Promise<CalendarFeedLink> =>
     url: '/calendar-feed',
   });
 
-export const fetchFeedLink = (): Promise<CalendarFeedLink> => call('GET');
+export const askFeedLink = (): Promise<CalendarFeedLink> => call('GET');
 export const makeFeedLink = (): Promise<CalendarFeedLink> => call('POST');
 export const revokeFeedLink = (): Promise<CalendarFeedLink> => call('DELETE');

@@ -2,8 +2,8 @@ import type { Customer } from '@vanbook/core/records/customers';
 import * as field from '@vanbook/core/records/fields';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
+import { useOnline } from '../../hooks/useOnline';
 import { useServerStatus } from '../../hooks/useServerStatus';
-import { useConnection } from '../../store/connection';
 import { edit } from '../../usecases/edit';
 import { EmailField, FormSheet, useAppForm } from '../forms';
 import { Callout } from '../ui';
@@ -12,7 +12,7 @@ const schema = z.object({ email: field.email });
 
 /** Why nothing can be emailed to this customer just now, if that is so. */
 export function useWhyNotSend(customer: Customer | undefined): string | false {
-  const online = useConnection(state => state.status === 'online');
+  const online = useOnline();
   return customer?.email
     ? !online && 'Needs a connection'
     : 'Add an email first';

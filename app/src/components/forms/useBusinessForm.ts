@@ -11,7 +11,7 @@ import { useAppForm, type AppForm } from './useAppForm';
 export function useBusinessForm<
   In extends FieldValues,
   Out extends Partial<Business>,
->(schema: z.ZodType<Out, In>): AppForm<In, Out> {
+>(schema: z.ZodType<Out, In>, saved = 'Saved'): AppForm<In, Out> {
   const navigation = useAppNavigation();
   return useAppForm({
     schema,
@@ -19,7 +19,7 @@ export function useBusinessForm<
     async onSubmit(_values, changed) {
       if (Object.keys(changed).length) await edit('business.update', changed);
       navigation.goBack();
-      toast('Saved');
+      toast(saved);
     },
   });
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
+import { useOnline } from '../../hooks/useOnline';
 import { photoUri } from '../../services/photoFiles';
-import { useConnection } from '../../store/connection';
 import { fetchPhoto } from '../../usecases/fetchPhoto';
 import { messageOf } from '../ui';
 
@@ -14,7 +14,7 @@ const NOT_HERE = 'It will download when you are back online.';
 
 /** Downloads the photo if need be, and tries again when the connection returns. */
 export function usePhotoFile(id: string): PhotoFile {
-  const online = useConnection(state => state.status === 'online');
+  const online = useOnline();
   const [file, setFile] = useState<PhotoFile & { id: string }>();
   useEffect(() => {
     let wanted = true;

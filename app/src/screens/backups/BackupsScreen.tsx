@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { Button, EmptyState, Page, Section, Text } from '../../components/ui';
 import { useMe } from '../../hooks/useBusiness';
+import { useOnline } from '../../hooks/useOnline';
 import { useProjection } from '../../hooks/useProjection';
 import { rescuedCounts } from '../../projections/rescued';
-import { useConnection } from '../../store/connection';
 import { downloadEverything } from '../../usecases/backups';
 import { BackupStanding } from './BackupStanding';
 import { KeyReminder } from './KeyReminder';
 import { RescuedRecords } from './RescuedRecords';
 
 function OwnCopy(): ReactElement {
-  const online = useConnection(state => state.status === 'online');
+  const online = useOnline();
   return (
     <Section title="Your own copy">
       <Text colour="secondary">

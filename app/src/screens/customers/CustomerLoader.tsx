@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { EmptyState, Page, Skeleton } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useHasHistory } from '../../hooks/useHasHistory';
 import { useProjection } from '../../hooks/useProjection';
 import {
   customerRecord,
   type CustomerRecord,
 } from '../../projections/customers';
-import { useConnection } from '../../store/connection';
 
 interface CustomerLoaderProps {
   customerId: string;
@@ -20,7 +20,7 @@ export function CustomerLoader({
 }: CustomerLoaderProps): ReactElement {
   const navigation = useAppNavigation();
   const customer = useProjection(customerRecord, customerId);
-  const complete = useConnection(state => state.historyProgress === undefined);
+  const hasHistory = useHasHistory();
   if (customer) return children(customer);
   return (
     <Page>
@@ -32,7 +32,7 @@ export function CustomerLoader({
           tone="neutral"
           title="This customer is not here"
           message={
-            complete
+            hasHistory
               ? 'They may have been deleted.'
               : 'Older customers are still arriving on this device.'
           }

@@ -24,10 +24,10 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
+import { useHasHistory } from '../../hooks/useHasHistory';
 import type { ScreenProps } from '../../navigation/routes';
 import type { CustomerRecord } from '../../projections/customers';
 import * as outside from '../../services/outsideApps';
-import { useConnection } from '../../store/connection';
 import { edit, newId } from '../../usecases/edit';
 import { CustomerLoader } from './CustomerLoader';
 import { CustomerDebts, CustomerJobs } from './CustomerWork';
@@ -39,7 +39,7 @@ interface Props {
 
 function Heading({ customer }: Props): ReactElement {
   const { timezone, currency } = useBusiness();
-  const complete = useConnection(state => state.historyProgress === undefined);
+  const hasHistory = useHasHistory();
   const paid = sum(customer.invoices.map(invoice => invoice.paidCents));
   return (
     <Card>
@@ -51,7 +51,7 @@ function Heading({ customer }: Props): ReactElement {
           </Text>
           <Text variant="small" colour="muted">
             Since {formatInstant(customer.createdAt, timezone, 'MMM YYYY')}
-            {complete && paid > 0 && ` · ${formatMoney(paid, currency)} paid`}
+            {hasHistory && paid > 0 && ` · ${formatMoney(paid, currency)} paid`}
           </Text>
           {customer.tags.length > 0 && (
             <Row wrap gap="xs">
@@ -142,7 +142,7 @@ function Details({ customer }: Props): ReactElement {
 function CustomerDetail({ customer }: Props): ReactElement {
   const navigation = useAppNavigation();
   const desk = useDesk();
-  const complete = useConnection(state => state.historyProgress === undefined);
+  const hasHistory = useHasHistory();
   const { id: customerId, jobs } = customer;
   const lastJob =
     jobs.find(job => !job.lost && job.stage !== 'enquiry') ?? jobs[0];
@@ -178,7 +178,7 @@ function CustomerDetail({ customer }: Props): ReactElement {
                   navigation.navigate('MergeCustomers', { customerId }),
               },
               // Until all their jobs have arrived, the question could not say what would go.
-              complete &&
+              hasHistory &&
                 removalOf(customer, () =>
                   navigation.popTo('Tabs', { screen: 'Customers' }),
                 ),

@@ -18,9 +18,9 @@ import {
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useHasHistory } from '../../hooks/useHasHistory';
 import { useToday } from '../../hooks/useNow';
 import type { CustomerRecord } from '../../projections/customers';
-import { useConnection } from '../../store/connection';
 
 const JOBS_AT_FIRST = 5;
 const PAGE_SIZE = 25;
@@ -34,7 +34,7 @@ export function CustomerDebts({ customer }: Props): ReactElement | null {
   const navigation = useAppNavigation();
   const { currency } = useBusiness();
   const today = useToday();
-  const complete = useConnection(state => state.historyProgress === undefined);
+  const hasHistory = useHasHistory();
   const unpaid = customer.invoices
     .filter(invoice =>
       UNPAID_STATUSES.some(status => status === invoice.status),
@@ -45,7 +45,7 @@ export function CustomerDebts({ customer }: Props): ReactElement | null {
     <Section
       ruled
       title={
-        complete
+        hasHistory
           ? `Owes ${formatMoney(sum(unpaid.map(dueCents)), currency)}`
           : 'Owes'
       }

@@ -1,5 +1,5 @@
 import type { CalendarFeedLink } from '@vanbook/core/protocol/calendarFeed';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   askToConfirm,
   Button,
@@ -15,11 +15,11 @@ import {
   Text,
   toast,
 } from '../../components/ui';
+import { useFetched } from '../../hooks/useFetched';
 import { copyText } from '../../services/clipboard';
 import { openLink } from '../../services/outsideApps';
-import { useConnection } from '../../store/connection';
 import {
-  fetchFeedLink,
+  askFeedLink,
   makeFeedLink,
   revokeFeedLink,
 } from '../../usecases/calendarFeed';
@@ -115,17 +115,18 @@ function FeedLink({ url, onChange }: FeedLinkProps): ReactElement {
 }
 
 export function CalendarFeedScreen(): ReactElement {
-  const online = useConnection(state => state.status === 'online');
-  const [link, setLink] = useState<CalendarFeedLink>();
-  const [failure, setFailure] = useState<unknown>();
-  const load = useCallback(() => fetchFeedLink().then(setLink, setFailure), []);
-  useEffect(() => void load(), [load, online]);
+  const {
+    answer: link,
+    setAnswer: setLink,
+    error,
+    reload,
+  } = useFetched(askFeedLink);
 
   function content(): ReactElement {
     if (link?.url) return <FeedLink url={link.url} onChange={setLink} />;
     if (!link)
-      return failure ? (
-        <ErrorState error={failure} onRetry={load} />
+      return error ? (
+        <ErrorState error={error} onRetry={reload} />
       ) : (
         <Skeleton cards={2} />
       );

@@ -1,10 +1,8 @@
 import { businessSchema } from '@vanbook/core/records/business';
 import type { ReactElement } from 'react';
-import { FormPage, TextField, useAppForm } from '../../components/forms';
-import { Text, toast } from '../../components/ui';
-import { useBusiness } from '../../hooks/useBusiness';
-import type { ScreenProps } from '../../navigation/routes';
-import { edit } from '../../usecases/edit';
+import { FormPage, TextField } from '../../components/forms';
+import { useBusinessForm } from '../../components/forms/useBusinessForm';
+import { Text } from '../../components/ui';
 
 const schema = businessSchema.pick({
   accountCode: true,
@@ -12,19 +10,8 @@ const schema = businessSchema.pick({
   untaxedTaxType: true,
 });
 
-export function AccountingScreen({
-  navigation,
-}: ScreenProps<'Accounting'>): ReactElement {
-  const { accountCode, taxedTaxType, untaxedTaxType } = useBusiness();
-  const form = useAppForm({
-    schema,
-    defaults: { accountCode, taxedTaxType, untaxedTaxType },
-    async onSubmit(_values, changed) {
-      await edit('business.update', changed);
-      toast('Accounting settings saved');
-      navigation.goBack();
-    },
-  });
+export function AccountingScreen(): ReactElement {
+  const form = useBusinessForm(schema, 'Accounting settings saved');
   return (
     <FormPage form={form} submitLabel="Save">
       <Text colour="secondary">

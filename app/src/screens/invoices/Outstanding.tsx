@@ -17,6 +17,7 @@ import {
   Tiles,
 } from '../../components/ui';
 import { useDesk } from '../../hooks/useDesk';
+import { useHasHistory } from '../../hooks/useHasHistory';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import {
@@ -24,7 +25,6 @@ import {
   type DebtBand,
   type InvoiceFilter,
 } from '../../projections/invoiceCards';
-import { useConnection } from '../../store/connection';
 
 const TITLE = 'Debts by age';
 
@@ -90,8 +90,8 @@ export function Outstanding({
 }): ReactElement | null {
   const money = useMoney();
   const bands = useProjection(debtsByAge, useToday());
-  const partial = useConnection(state => state.historyProgress !== undefined);
-  if (partial)
+  const hasHistory = useHasHistory();
+  if (!hasHistory)
     return (
       <Callout message="Older invoices are still arriving. Totals will show once they are all here." />
     );

@@ -17,10 +17,10 @@ import {
   toast,
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useOnline } from '../../hooks/useOnline';
 import { useServerStatus } from '../../hooks/useServerStatus';
 import { copyText } from '../../services/clipboard';
 import { openLink } from '../../services/outsideApps';
-import { useConnection } from '../../store/connection';
 import { useSession } from '../../store/session';
 import { radius, space, themedStyles } from '../../theme';
 import { replaceIntakeKey } from '../../usecases/replaceIntakeKey';
@@ -88,7 +88,7 @@ export function IntakeScreen(): ReactElement {
   const business = useBusiness();
   const status = useServerStatus();
   const server = useSession(state => state.server);
-  const online = useConnection(state => state.status === 'online');
+  const online = useOnline();
   const [revealed, setRevealed] = useState(false);
   const publicUrl = status?.publicUrl ?? server;
   const pageUrl = intakeUrl(publicUrl, business);

@@ -9,9 +9,9 @@ import {
 } from '../../components/forms';
 import { Callout } from '../../components/ui';
 import { useMe } from '../../hooks/useBusiness';
+import { useOnline } from '../../hooks/useOnline';
 import { useProjection } from '../../hooks/useProjection';
 import { messageById } from '../../projections/messages';
-import { useConnection } from '../../store/connection';
 import { edit } from '../../usecases/edit';
 
 const schema = sendTestMessage.args.pick({ to: true });
@@ -50,7 +50,7 @@ export function TestSendSheet({
   onClose,
 }: TestSendSheetProps): ReactElement {
   const me = useMe();
-  const online = useConnection(state => state.status === 'online');
+  const online = useOnline();
   const [messageId, setMessageId] = useState<string | null>(null);
   const message = useProjection(messageById, messageId);
   const bySms = wording.channel === 'sms';

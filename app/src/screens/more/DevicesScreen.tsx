@@ -16,13 +16,13 @@ import {
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useFetched } from '../../hooks/useFetched';
-import { listDevices, signOutDevice } from '../../usecases/devices';
+import { askDevices, signOutDevice } from '../../usecases/devices';
 
 const COMPUTER = /Windows|Mac|Linux|Chromebook/;
 
 export function DevicesScreen(): ReactElement {
   const { timezone } = useBusiness();
-  const { answer, error, reload } = useFetched(listDevices);
+  const { answer, error, reload } = useFetched(askDevices);
 
   async function remove({
     id,

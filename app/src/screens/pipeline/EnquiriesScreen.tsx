@@ -17,7 +17,7 @@ import {
   type IconName,
 } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
-import { useProjection } from '../../hooks/useProjection';
+import { usePagedProjection } from '../../hooks/usePagedProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   openEnquiries,
@@ -46,9 +46,8 @@ export function EnquiriesScreen({
   navigation,
 }: ScreenProps<'Enquiries'>): ReactElement {
   const now = useNow();
-  const [limit, setLimit] = useState(PAGE_SIZE);
   const [losing, setLosing] = useState<Enquiry>();
-  const enquiries = useProjection(openEnquiries, limit);
+  const enquiries = usePagedProjection(openEnquiries, PAGE_SIZE);
 
   function renderEnquiry(enquiry: Enquiry): ReactElement {
     const { job, quote, message } = enquiry;
@@ -114,11 +113,10 @@ export function EnquiriesScreen({
       }
     >
       <PagedList
-        items={enquiries}
+        {...enquiries}
         keyOf={({ job }) => job.id}
         renderItem={renderEnquiry}
         onRefresh={syncNow}
-        onEndReached={() => enquiries?.length === limit && setLimit(limit * 2)}
         empty={
           <EmptyState
             icon="file-tray-outline"

@@ -7,7 +7,7 @@ import {
   SearchField,
   Text,
 } from '../../components/ui';
-import { useProjection } from '../../hooks/useProjection';
+import { usePagedProjection } from '../../hooks/usePagedProjection';
 import type { JobSummary } from '../../projections/jobCards';
 import { findJobs } from '../../projections/jobSearch';
 import { PAGE_SIZE } from '../../projections/pipeline';
@@ -28,8 +28,8 @@ function renderJob(summary: JobSummary): ReactElement {
 }
 
 export function FindJobScreen(): ReactElement {
-  const [{ text, limit }, setQuery] = useState({ text: '', limit: PAGE_SIZE });
-  const cards = useProjection(findJobs, text, limit);
+  const [text, setText] = useState('');
+  const cards = usePagedProjection(findJobs, PAGE_SIZE, text);
   return (
     <ListPage
       toolbar={
@@ -38,18 +38,14 @@ export function FindJobScreen(): ReactElement {
           label="Search jobs"
           placeholder="Customer, quote or invoice"
           value={text}
-          onChange={typed => setQuery({ text: typed, limit: PAGE_SIZE })}
+          onChange={setText}
         />
       }
     >
       <PagedList
-        items={cards}
-        topWhen={text}
+        {...cards}
         keyOf={({ job }) => job.id}
         renderItem={renderJob}
-        onEndReached={() =>
-          cards?.length === limit && setQuery({ text, limit: limit * 2 })
-        }
         empty={
           <EmptyState
             icon="search-outline"

@@ -9,13 +9,12 @@ import {
   SearchField,
   Text,
 } from '../../components/ui';
-import { useProjection } from '../../hooks/useProjection';
+import { usePagedProjection } from '../../hooks/usePagedProjection';
 import { lostJobs, PAGE_SIZE } from '../../projections/pipeline';
 
 export function LostJobsScreen(): ReactElement {
   const [text, setText] = useState('');
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const cards = useProjection(lostJobs, text, limit);
+  const cards = usePagedProjection(lostJobs, PAGE_SIZE, text);
   return (
     <ListPage
       toolbar={
@@ -28,9 +27,8 @@ export function LostJobsScreen(): ReactElement {
       }
     >
       <PagedList
-        items={cards}
+        {...cards}
         keyOf={({ job }) => job.id}
-        onEndReached={() => cards?.length === limit && setLimit(limit * 2)}
         renderItem={summary => (
           <JobCard
             summary={summary}

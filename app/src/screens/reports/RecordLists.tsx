@@ -5,7 +5,7 @@ import {
 import { formatDuration } from '@vanbook/core/rules/hours';
 import { QUOTE_OUTCOME_LABELS } from '@vanbook/core/rules/reports';
 import { formatDay, formatInstant } from '@vanbook/core/rules/zones';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useMoney } from '../../components/billing/useMoney';
 import { JobCard } from '../../components/jobs/JobCard';
 import {
@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePagedProjection } from '../../hooks/usePagedProjection';
 import { useProjection } from '../../hooks/useProjection';
 import {
   countedJobs,
@@ -28,7 +29,7 @@ import { completedJobs, type ReportScope } from '../../projections/reports';
 import type { Tone } from '../../theme';
 import { OUTCOME_TONES } from './ReportCards';
 
-const FIRST_PAGE = 30;
+const PAGE_SIZE = 30;
 
 const NOTHING = (
   <EmptyState
@@ -93,14 +94,12 @@ function RecordCard({
 export function PaymentList({ scope }: ListProps): ReactElement {
   const navigation = useAppNavigation();
   const money = useMoney();
-  const [limit, setLimit] = useState(FIRST_PAGE);
-  const payments = useProjection(countedPayments, scope, limit);
+  const payments = usePagedProjection(countedPayments, PAGE_SIZE, scope);
   return (
     <PagedList
-      items={payments}
+      {...payments}
       keyOf={payment => payment.id}
       empty={NOTHING}
-      onEndReached={() => payments?.length === limit && setLimit(limit * 2)}
       renderItem={({ invoiceId, ...payment }) => (
         <RecordCard
           tone={payment.amountCents < 0 ? 'danger' : 'success'}
@@ -116,14 +115,12 @@ export function PaymentList({ scope }: ListProps): ReactElement {
 }
 
 export function JobList({ scope, only }: ListProps): ReactElement {
-  const [limit, setLimit] = useState(FIRST_PAGE);
-  const cards = useProjection(countedJobs, scope, only, limit);
+  const cards = usePagedProjection(countedJobs, PAGE_SIZE, scope, only);
   return (
     <PagedList
-      items={cards}
+      {...cards}
       keyOf={({ job }) => job.id}
       empty={NOTHING}
-      onEndReached={() => cards?.length === limit && setLimit(limit * 2)}
       renderItem={summary => <JobCard summary={summary} />}
     />
   );

@@ -18,11 +18,11 @@ import {
   Page,
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useHasHistory } from '../../hooks/useHasHistory';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps, StackRoutes } from '../../navigation/routes';
 import { reportFigures, type ReportScope } from '../../projections/reports';
-import { useConnection } from '../../store/connection';
 import { CompletedList, JobList, PaymentList, QuoteList } from './RecordLists';
 import { WholeHistory } from './WholeHistory';
 
@@ -92,7 +92,7 @@ export function ReportRecordsScreen({
 }: ScreenProps<'ReportRecords'>): ReactElement {
   const zone = useBusiness().timezone;
   const today = useToday();
-  const arriving = useConnection(state => state.historyProgress !== undefined);
+  const hasHistory = useHasHistory();
   const period = periodSchema.safeParse(params).data;
   const list = LISTS.find(({ figure }) => figure === params.figure);
   if (!period || !list)
@@ -114,8 +114,8 @@ export function ReportRecordsScreen({
     <ListPage
       title={list.title}
       subtitle={formatPeriod(period)}
-      scroll={arriving}
-      toolbar={!arriving && <FigureTotal figure={list.figure} {...subject} />}
+      scroll={!hasHistory}
+      toolbar={hasHistory && <FigureTotal figure={list.figure} {...subject} />}
     >
       <WholeHistory>
         <list.List {...subject} />

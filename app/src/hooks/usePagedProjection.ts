@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import type { Projection } from '../repositories/Reader';
+import { useProjection } from './useProjection';
+
+/** Props for a `PagedList`. */
+interface Pages<Item> {
+  items: Item[] | undefined;
+  topWhen: string;
+  /** Absent once every row has been read. */
+  onEndReached?: () => void;
+}
+
+/** `useProjection` for a list, whose last argument is a limit. New arguments start again from the first page. */
+export function usePagedProjection<Args extends unknown[], Item>(
+  projection: Projection<[...NoInfer<Args>, number], Item[]>,
+  firstPage: number,
+  ...args: Args
+): Pages<Item> {
+  const key = JSON.stringify(args);
+  const [paging, setPaging] = useState({ key, limit: firstPage });
+  if (paging.key !== key) setPaging({ key, limit: firstPage });
+  const { limit } = paging;
+  const items = useProjection<[...Args, number], Item[]>(
+    projection,
+    ...args,
+    limit,
+  );
+  return {
+    items,
+    topWhen: key,
+    onEndReached:
+      items?.length === limit
+        ? () => setPaging({ key, limit: limit * 2 })
+        : undefined,
+  };
+}
