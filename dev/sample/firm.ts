@@ -68,7 +68,7 @@ const TRUCKS = [
   { name: 'Luton van', capacityM3: '17' },
 ];
 
-export interface Founding {
+interface Founding {
   domain: string;
   foundedAt: string;
   teamCount: number;

@@ -22,7 +22,7 @@ export type FeaturedJobs = Record<
 >;
 
 /** Days on which everyday jobs must leave a team alone. */
-export interface Hold {
+interface Hold {
   team?: Team;
   first: string;
   last: string;

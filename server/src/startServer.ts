@@ -19,7 +19,7 @@ import { KeyRecords } from './status/KeyRecords.ts';
 // The same path from server/src and from the bundle in dist/server.
 const BUILT_WEB_APP = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
-export interface ServerOptions {
+interface ServerOptions {
   env: Environment;
   clock?: Clock;
   logger?: LoggerService;

@@ -1,5 +1,4 @@
-import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,7 +7,7 @@ import { Site } from './api.ts';
 import { Mailbox } from './mail.ts';
 import { createDatabase, startPostgres } from './postgres.ts';
 import { serverEnv, type Env } from './serverEnv.ts';
-import { waitFor } from './waitFor.ts';
+import { startProcess, type ServerProcess } from './serverProcess.ts';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -16,7 +15,7 @@ export const DATABASES = ['SQLite', 'PostgreSQL'] as const;
 
 /** The built `vanbook` with a folder and settings of its own, in processes of its own. */
 export class Installation extends Site {
-  private server?: { child: ChildProcess; ended: Promise<unknown> };
+  private server?: ServerProcess;
 
   constructor(
     private readonly main: string,
@@ -32,43 +31,30 @@ export class Installation extends Site {
   }
 
   /** Runs a command to its end. */
-  run(args: string[], env?: Env) {
-    return this.spawn([process.execPath, this.main, ...args], env).ended;
+  async run(args: string[], env?: Env) {
+    const command = [process.execPath, this.main, ...args];
+    const { status, stdout, stderr } = await startProcess(
+      command,
+      { ...this.env, ...env },
+      this.folder,
+    ).ended;
+    return { status, output: stdout + stderr };
   }
 
   /** `wrapper` is a command that goes on to run the server. */
   async serve(wrapper: string[] = []) {
-    const { child, printed } = (this.server = this.spawn([
-      ...wrapper,
-      process.execPath,
-      this.main,
-    ]));
-    const address = () => {
-      if (child.exitCode !== null) throw new Error(printed());
-      return /http:\/\/127\.0\.0\.1:\d+/.exec(printed())?.[0];
-    };
-    this.url = await waitFor('the server to listen', address, 90);
+    this.server = startProcess(
+      [...wrapper, process.execPath, this.main],
+      this.env,
+      this.folder,
+    );
+    this.url = await this.server.listening();
     return this;
   }
 
   async kill(signal: NodeJS.Signals = 'SIGKILL') {
     this.server?.child.kill(signal);
     await this.server?.ended;
-  }
-
-  private spawn([program, ...args]: string[], env?: Env) {
-    const child = spawn(program!, args, {
-      cwd: this.folder,
-      env: { PATH: process.env.PATH, HOME: this.folder, ...this.env, ...env },
-    });
-    let output = '';
-    for (const stream of [child.stdout, child.stderr])
-      stream.setEncoding('utf8').on('data', text => (output += text));
-    return {
-      child,
-      printed: () => output,
-      ended: once(child, 'close').then(([status]) => ({ status, output })),
-    };
   }
 }
 

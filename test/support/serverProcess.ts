@@ -9,9 +9,13 @@ const MAIN = fileURLToPath(
 );
 const LOADER = import.meta.resolve('@oxc-node/core/register');
 
-/** Runs `vanbook` from source in its own process, with no settings but those given. */
-export function vanbook(args: string[], env: Env, cwd: string) {
-  const child = spawn(process.execPath, ['--import', LOADER, MAIN, ...args], {
+/** Runs a command that starts Vanbook, with no settings but those given. */
+export function startProcess(
+  [program, ...args]: string[],
+  env: Env,
+  cwd: string,
+) {
+  const child = spawn(program!, args, {
     cwd,
     env: { PATH: process.env.PATH, HOME: cwd, USERPROFILE: cwd, ...env },
   });
@@ -33,7 +37,13 @@ export function vanbook(args: string[], env: Env, cwd: string) {
           if (child.exitCode !== null) throw new Error(printed.stderr);
           return /http:\/\/127\.0\.0\.1:\d+/.exec(printed.stdout)?.[0];
         },
-        60,
+        90,
       ),
   };
 }
+
+export type ServerProcess = ReturnType<typeof startProcess>;
+
+/** Runs `vanbook` from source. */
+export const vanbook = (args: string[], env: Env, cwd: string) =>
+  startProcess([process.execPath, '--import', LOADER, MAIN, ...args], env, cwd);

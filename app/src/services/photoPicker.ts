@@ -1,6 +1,7 @@
 import ImageResizer, {
   type ResizeFormat,
 } from '@bam.tech/react-native-image-resizer';
+import { LIMITS } from '@vanbook/core/rules/limits';
 import { Platform } from 'react-native';
 import {
   type ImagePickerResponse,
@@ -15,12 +16,7 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 import { pathOf, readBase64 } from './phoneFiles';
-import {
-  fitLogo,
-  PHOTO_EDGE,
-  PHOTO_QUALITY_PCT,
-  UNREADABLE_PICTURE,
-} from './pictureSizes';
+import { fitLogo, UNREADABLE_PICTURE } from './pictureSizes';
 import { readPreference, writePreference } from './preferences';
 
 export interface PickedPhoto {
@@ -51,7 +47,7 @@ export async function pickPhotos(
   const photos: PickedPhoto[] = [];
   // One at a time: a few full-size bitmaps at once exhaust a modest phone's memory.
   for (const uri of uris.slice(0, limit)) {
-    photos.push(await resize(uri, PHOTO_EDGE, 'JPEG'));
+    photos.push(await resize(uri, LIMITS.photoEdge, 'JPEG'));
   }
   return { photos, leftOut: uris.length - photos.length };
 }
@@ -119,7 +115,7 @@ async function resize(
       edge,
       edge,
       format,
-      PHOTO_QUALITY_PCT,
+      LIMITS.photoQualityPct,
       0,
       null,
       false,

@@ -1,11 +1,7 @@
+import { LIMITS } from '@vanbook/core/rules/limits';
 import { chooseFiles } from './browserFiles.web';
 import type * as Phone from './photoPicker';
-import {
-  fitLogo,
-  PHOTO_EDGE,
-  PHOTO_QUALITY_PCT,
-  UNREADABLE_PICTURE,
-} from './pictureSizes';
+import { fitLogo, UNREADABLE_PICTURE } from './pictureSizes';
 
 export const pickPhotos: typeof Phone.pickPhotos = async (from, limit) => {
   const files = await chooseFiles({
@@ -34,9 +30,9 @@ export const openSystemSettings: typeof Phone.openSystemSettings =
 
 async function toPhoto(file: File): Promise<Phone.PickedPhoto> {
   // JPEG has no transparency, and would turn it black.
-  const canvas = await draw(file, PHOTO_EDGE, 'white');
+  const canvas = await draw(file, LIMITS.photoEdge, 'white');
   const jpeg = await new Promise<Blob | null>(resolve =>
-    canvas.toBlob(resolve, 'image/jpeg', PHOTO_QUALITY_PCT / 100),
+    canvas.toBlob(resolve, 'image/jpeg', LIMITS.photoQualityPct / 100),
   );
   if (!jpeg) throw new Error(UNREADABLE_PICTURE);
   const { width, height } = canvas;

@@ -1,8 +1,5 @@
 import { LIMITS } from '@vanbook/core/rules/limits';
 
-export const PHOTO_EDGE = 1600;
-export const PHOTO_QUALITY_PCT = 70;
-
 export const UNREADABLE_PICTURE =
   'That picture could not be read. Choose a JPEG or PNG.';
 

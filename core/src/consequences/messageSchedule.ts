@@ -11,12 +11,12 @@ import { NO_CONTACT } from '../rules/messageFacts.ts';
 import type { Timing } from '../rules/messageTiming.ts';
 import { wordingFor } from '../rules/templates.ts';
 
-export interface Plan extends Timing {
+interface Plan extends Timing {
   aboutId?: string;
 }
 
 /** One job's messages of one kind. */
-export interface Schedule {
+interface Schedule {
   job: Job;
   kind: TemplateKind;
   /** The channels of the message that the queue has yet to touch. */

@@ -16,6 +16,7 @@ import {
   particularsOf,
   sellerOf,
 } from '../rules/particulars.ts';
+import { hasReached, lostLabel } from '../rules/stages.ts';
 import { formatVolume, totalLitres } from '../rules/volumes.ts';
 import { dayOf, formatDay, formatInstant } from '../rules/zones.ts';
 import { formatAccess, inventory } from './inventory.ts';
@@ -152,7 +153,7 @@ export async function jobSheet(
     facts: [
       {
         label: 'Status',
-        value: job.lost ? 'Cancelled' : STAGE_LABELS[job.stage],
+        value: job.lost ? lostLabel(job) : STAGE_LABELS[job.stage],
       },
       { label: 'Printed', value: stamp(desk, now) },
     ],
@@ -203,7 +204,7 @@ export async function runSheet(desk: Desk, day: string): Promise<Printable> {
       text: `${at + 1}. ${job.title}`,
       aside: formatJobDates(job, business.timezone, 'ddd D MMM'),
     });
-    if (job.stage === 'enquiry' || job.stage === 'quoted') {
+    if (!hasReached(job, 'confirmed')) {
       blocks.push({
         type: 'notice',
         tone: 'warning',

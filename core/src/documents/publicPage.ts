@@ -2,10 +2,6 @@ import { html, type Html } from './html.ts';
 import { INK, TONES } from './printable.ts';
 import { DOCUMENT_STYLES, FONT_STACK } from './documentStyles.ts';
 
-/** The Content-Security-Policy of a public page: it runs no script and loads nothing. */
-export const PUBLIC_PAGE_POLICY =
-  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; base-uri 'none'";
-
 const STYLES = html`<style>
   * {
     box-sizing: border-box;

@@ -10,7 +10,7 @@ import {
 } from './printable.ts';
 import { businessOf, stationeryOf } from './stationery.ts';
 
-export interface Report {
+interface Report {
   title: string;
   /** In words. */
   period: string;

@@ -8,10 +8,11 @@ import { deriveId } from '../engine/deriveId.ts';
 import { refuse } from '../engine/Refusal.ts';
 import { enquirySchema } from '../records/enquiries.ts';
 import * as field from '../records/fields.ts';
-import { formatAddress } from '../rules/contacts.ts';
-import { enquiryNote, senderOf, shorten } from '../rules/enquiries.ts';
+import { addressKey, formatAddress } from '../rules/contacts.ts';
+import { enquiryNote, senderOf } from '../rules/enquiries.ts';
 import { LIMITS } from '../rules/limits.ts';
 import { findCustomer } from '../rules/matching.ts';
+import { shorten } from '../rules/shorten.ts';
 import { readDay } from '../rules/typedDays.ts';
 import { dayOf, instantAt } from '../rules/zones.ts';
 import { createCustomer, saveAddress } from './customers.ts';
@@ -42,13 +43,11 @@ async function addressIdOf(
   typed: string,
 ): Promise<string | null> {
   if (!typed) return null;
-  const bare = (text: string): string =>
-    text.toLowerCase().replace(/[\s,.]/g, '');
   const theirs = await context.records.find('addresses', 'customerId', [
     customerId,
   ]);
   const known = theirs.find(
-    address => bare(formatAddress(address)) === bare(typed),
+    address => addressKey(formatAddress(address)) === addressKey(typed),
   );
   if (known || !isNew) return known?.id ?? null;
   const id = deriveId(customerId, 'address', theirs.length);

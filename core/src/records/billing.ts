@@ -118,7 +118,7 @@ export const lineSchema = lineItemSchema.omit({
 });
 export type Line = z.infer<typeof lineSchema>;
 
-export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'other'] as const;
+const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'other'] as const;
 
 export const paymentSchema = z.object({
   id: field.id,

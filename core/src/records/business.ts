@@ -83,4 +83,3 @@ export const logoSchema = z.object({
       'A logo must be a PNG or JPEG image.',
     ),
 });
-export type Logo = z.infer<typeof logoSchema>;

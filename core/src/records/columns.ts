@@ -1,19 +1,18 @@
 import type { z } from 'zod';
-import { SCHEMAS, TABLES, type Row, type Table } from './tables.ts';
+import { byTable, SCHEMAS, type Row, type Table } from './tables.ts';
 
-export interface Column {
+interface Column {
   name: string;
   /** Ids, instants, days and decimals are all text. */
   kind: 'text' | 'integer' | 'boolean' | 'json';
   nullable: boolean;
 }
 
-function kindOf(schema: z.core.$ZodType): Column['kind'] {
-  const { def } = (schema as z.core.$ZodTypes)._zod;
-  switch (def.type) {
+function kindOf(schema: z.ZodType): Column['kind'] {
+  switch (schema.type) {
     case 'nullable':
     case 'default':
-      return kindOf(def.innerType);
+      return kindOf((schema as z.ZodNullable<z.ZodType>).unwrap());
     case 'number':
       return 'integer';
     case 'boolean':
@@ -27,18 +26,19 @@ function kindOf(schema: z.core.$ZodType): Column['kind'] {
 }
 
 /** How each table's fields are stored, on the server and on a device. */
-export const COLUMNS = Object.fromEntries(
-  TABLES.map(table => [
-    table,
-    Object.entries<z.ZodType>(SCHEMAS[table].shape).map(
-      ([name, schema]): Column => ({
-        name,
-        kind: kindOf(schema),
-        nullable: schema.type === 'nullable',
-      }),
-    ),
-  ]),
-) as Record<Table, Column[]>;
+export const COLUMNS = byTable(table =>
+  Object.entries<z.ZodType>(SCHEMAS[table].shape).map(
+    ([name, schema]): Column => ({
+      name,
+      kind: kindOf(schema),
+      nullable: schema.type === 'nullable',
+    }),
+  ),
+);
+
+export const COLUMN_NAMES = byTable(table =>
+  COLUMNS[table].map(({ name }) => name),
+);
 
 /** Turns rows as a database gives them, with 0 or 1 for a boolean and text for JSON, into records. It changes them in place. */
 export function decodeRows<T extends Table>(

@@ -51,14 +51,12 @@ export const assignmentSchema = z.object({
   jobId: field.id,
   memberId: field.id,
 });
-export type Assignment = z.infer<typeof assignmentSchema>;
 
 export const vehicleAssignmentSchema = z.object({
   id: field.id,
   jobId: field.id,
   vehicleId: field.id,
 });
-export type VehicleAssignment = z.infer<typeof vehicleAssignmentSchema>;
 
 export const noteSchema = z.object({
   id: field.id,

@@ -106,7 +106,7 @@ export async function clashesWith(
   return commitments.filter(commitment => commitment.job?.id !== job.id);
 }
 
-/** The time off that leaves an unfinished job short of someone who is on it. */
+/** Whether time off leaves an unfinished job short of someone who is on it. */
 export function needsCover(
   job: Parameters<typeof busySpan>[0],
   crewTimeOff: readonly Span[],

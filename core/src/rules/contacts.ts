@@ -36,3 +36,7 @@ export function formatAddress(
   const place = `${address.suburb} ${address.postcode}`.trim();
   return [address.line, place].filter(Boolean).join(', ');
 }
+
+/** The same for every spelling of an address. Strokes and hyphens count, since 4/12 Banksia St is not number 412. */
+export const addressKey = (typed: string): string =>
+  typed.toLowerCase().replace(/[\s,.]/g, '');

@@ -12,7 +12,7 @@ import { audiencesOf, type Audience } from './access.ts';
 export type RowsByTable = { [T in Table]?: Row<T>[] };
 
 /** A row whose crew audience an edit changed. */
-export interface ScopeShift {
+interface ScopeShift {
   table: Table;
   id: string;
   /** Someone can see it who could not, so it must be stamped afresh. */

@@ -3,11 +3,7 @@ import type { Enquiry } from '../records/enquiries.ts';
 import * as field from '../records/fields.ts';
 import { LIMITS } from './limits.ts';
 import { contactKeys } from './matching.ts';
-
-export const shorten = (text: string, length: number): string =>
-  text.length > length
-    ? `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…`
-    : text;
+import { shorten } from './shorten.ts';
 
 /** What can be used of the sender's details. Any that cannot stays in the note. */
 export function senderOf(

@@ -3,7 +3,7 @@ import { addMinutes } from './zones.ts';
 
 export const INVITATION_DAYS = 14;
 
-export type Standing = 'joined' | 'invited' | 'expired' | 'inactive';
+type Standing = 'joined' | 'invited' | 'expired' | 'inactive';
 
 export function standingOf(
   member: Pick<Member, 'active' | 'authUserId' | 'invitedAt'>,

@@ -10,5 +10,8 @@ export const LIMITS = {
   cents: 999_999_999_999,
   itemLitres: 100_000,
   photosPerJob: 30,
+  /** The longest, in pixels. */
+  photoEdge: 1600,
+  photoQualityPct: 70,
   operationsPerBatch: 500,
 } as const;

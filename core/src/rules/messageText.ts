@@ -16,7 +16,7 @@ import { formatMoney } from './money.ts';
 import { fillTemplate, wordingFor, type Fillings } from './templates.ts';
 import { addDays, dayOf, formatInstant, instantAt } from './zones.ts';
 
-export type MessageText = Pick<Message, 'subject' | 'body'>;
+type MessageText = Pick<Message, 'subject' | 'body'>;
 
 const whenFillings = (
   start: string | null | undefined,

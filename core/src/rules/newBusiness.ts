@@ -60,7 +60,7 @@ const OTHER_TAX_WORDS: TaxWords = {
 };
 
 /** What only the server can choose. */
-export interface Founding {
+interface Founding {
   businessId: string;
   memberId: string;
   authUserId: string;

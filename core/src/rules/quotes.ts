@@ -1,5 +1,6 @@
 import type { Quote } from '../records/billing.ts';
 import type { Business } from '../records/business.ts';
+import { oldestFirst } from './ordering.ts';
 import { addDays, dayOf } from './zones.ts';
 
 /** Counts a quote as expired from the end of its last valid day, before the server has marked it so. */
@@ -19,6 +20,4 @@ export const mainQuote = <Q extends Pick<Quote, 'id' | 'status' | 'createdAt'>>(
   quotes: readonly Q[],
 ): Q | undefined =>
   quotes.find(quote => quote.status === 'accepted') ??
-  [...quotes].sort((a, b) =>
-    a.createdAt + a.id < b.createdAt + b.id ? 1 : -1,
-  )[0];
+  oldestFirst(quotes).pop();

@@ -9,7 +9,7 @@ const ROOM = {
   unicode: { single: 70, part: 67 },
 };
 
-export interface SmsLength {
+interface SmsLength {
   characters: number;
   /** How many texts the carrier charges for. */
   parts: number;

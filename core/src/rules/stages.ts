@@ -4,7 +4,7 @@ import { STAGES, type Job, type Stage } from '../records/jobs.ts';
 import { STAGE_LABELS } from '../records/labels.ts';
 import type { Role } from '../records/team.ts';
 
-export interface StageFacts {
+interface StageFacts {
   job: Pick<Job, 'stage' | 'lost' | 'start'>;
   quotes: readonly Pick<Quote, 'status'>[];
   invoices: readonly Pick<Invoice, 'status'>[];

@@ -17,7 +17,7 @@ export const PLACEHOLDERS = [
 export type Placeholder = (typeof PLACEHOLDERS)[number];
 export type Fillings = Record<Placeholder | 'number', string>;
 
-export type Wording = Pick<Template, 'body' | 'enabled'>;
+type Wording = Pick<Template, 'body' | 'enabled'>;
 
 const BRACES = /\{+([^{}]*)\}+/g;
 const nameIn = (braced: string): string => braced.trim().toLowerCase();

@@ -29,7 +29,7 @@ const TOKEN_MILLISECONDS = 60 * 60_000;
 /** Long enough for a seasonal hand's winter off. */
 export const IDLE_MINUTES = 180 * 24 * 60;
 
-export interface Tokens {
+interface Tokens {
   sessionToken: string;
   refreshToken: string;
 }
@@ -40,7 +40,7 @@ export interface Grant extends Tokens {
 }
 
 /** `role` is null unless the session's member is active. */
-type Standing = Session & { role: Role | null };
+type SessionWithRole = Session & { role: Role | null };
 
 @Injectable()
 export class Sessions {
@@ -166,7 +166,7 @@ export class Sessions {
     this.broadcasts.publish('signed-out', id);
   }
 
-  private async requireCurrent(token: string): Promise<Standing> {
+  private async requireCurrent(token: string): Promise<SessionWithRole> {
     const session = await this.require(token, ['tokenHash']);
     const age = Date.parse(this.clock.now()) - Date.parse(session.refreshedAt);
     if (age >= TOKEN_MILLISECONDS) throw signedOut();
@@ -177,10 +177,10 @@ export class Sessions {
   private async require(
     token: string,
     hashes: (keyof Session)[],
-  ): Promise<Standing> {
+  ): Promise<SessionWithRole> {
     const id = sessionIdOf(token);
     const [session] = await this.database.use(
-      manager => manager.sql<Standing[]>`
+      manager => manager.sql<SessionWithRole[]>`
         SELECT s.*, m."role" FROM "sessions" s
         LEFT JOIN "members" m ON m."businessId" = s."businessId" AND m."id" = s."memberId" AND m."active"
         WHERE s."id" = ${id}`,

@@ -1,7 +1,8 @@
+import { DISK_FULL } from '../files/diskFull.ts';
 import { UnreadableBackup } from './backupFormat.ts';
 
 const REASONS: [codes: string[], reason: string][] = [
-  [['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'], 'The disk is full.'],
+  [DISK_FULL, 'The disk is full.'],
   [
     ['EACCES', 'EPERM', 'EROFS'],
     'The server is not allowed to write to its backup folder.',

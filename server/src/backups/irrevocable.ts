@@ -8,7 +8,7 @@ import { SessionEntity, type Session } from '../database/entities/auth.ts';
 import { CURRENT_SCHEMA, schemaOf } from '../database/schemaVersions.ts';
 
 /** What a business has done that a restore must not undo, because people outside it already act on it. */
-export interface Irrevocable {
+interface Irrevocable {
   business: Business;
   numbers: Pick<RetiredNumber, 'parentType' | 'number'>[];
   deactivatedIds: string[];

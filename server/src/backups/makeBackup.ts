@@ -13,7 +13,7 @@ import { thinBackups } from './thinBackups.ts';
 
 const DAY_MS = 24 * 60 * 60_000;
 
-export interface Order {
+interface Order {
   occasion: Occasion;
   madeAt: string;
   signal?: AbortSignal;

@@ -6,7 +6,7 @@ import {
   type Opening,
 } from './backupFormat.ts';
 
-export interface TablePage extends Heading {
+interface TablePage extends Heading {
   rows: unknown[][];
 }
 

@@ -13,8 +13,8 @@ import { Caller, Public, type MemberCaller } from '../auth/Caller.ts';
 import { Clock } from '../config/Clock.ts';
 import { Settings } from '../config/Settings.ts';
 import { Database } from '../database/Database.ts';
+import { CalendarFeedEntity } from '../database/entities/calendarFeeds.ts';
 import { Ledger } from '../sync/Ledger.ts';
-import { CalendarFeedEntity } from './CalendarFeedEntity.ts';
 import { scheduleCalendar } from './scheduleCalendar.ts';
 
 const FILE_NAME = /^([\w-]{32})\.ics$/;

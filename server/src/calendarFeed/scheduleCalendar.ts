@@ -4,6 +4,7 @@ import type { RecordSource } from '@vanbook/core/engine/source';
 import type { Job } from '@vanbook/core/records/jobs';
 import { daysCovered } from '@vanbook/core/rules/calendar';
 import { particularsOf } from '@vanbook/core/rules/particulars';
+import { hasReached } from '@vanbook/core/rules/stages';
 import {
   addDays,
   dayOf,
@@ -71,7 +72,7 @@ export async function scheduleCalendar(
     const times = timesOf(job, business.timezone, now);
     if (!times) continue;
     const { buyer, work } = await particularsOf(source, business, job, now);
-    const pencilled = job.stage === 'enquiry' || job.stage === 'quoted';
+    const pencilled = !hasReached(job, 'confirmed');
     calendar.createEvent({
       ...times,
       id: job.id,

@@ -3,7 +3,7 @@ import { Settings } from '../config/Settings.ts';
 import { Database } from '../database/Database.ts';
 import { KeyRecords } from '../status/KeyRecords.ts';
 
-export interface Installation {
+interface Installation {
   database: Database;
   settings: Settings;
   clock: Clock;

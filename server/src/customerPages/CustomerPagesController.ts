@@ -16,12 +16,13 @@ import { CustomerLinks, type LinkTarget } from '../documents/CustomerLinks.ts';
 import { PdfPress } from '../documents/PdfPress.ts';
 import { BodyLimit } from '../http/bodyLimit.ts';
 import { RateLimits } from '../http/RateLimits.ts';
+import { sendPage } from '../http/sendPage.ts';
 import { Ledger } from '../sync/Ledger.ts';
 import { OperationRunner } from '../sync/OperationRunner.ts';
 import { answerSchema } from './answerForms.ts';
 import { customerPage } from './customerPage.ts';
 import { customerView, type CustomerView } from './customerView.ts';
-import { RefusalPage, sendPage } from './RefusalPage.ts';
+import { RefusalPage } from './RefusalPage.ts';
 
 interface Link {
   kind: string;
@@ -40,7 +41,7 @@ export class CustomerPagesController {
     private readonly ledger: Ledger,
     private readonly runner: OperationRunner,
     private readonly press: PdfPress,
-    private readonly rateLimits: RateLimits,
+    private readonly limits: RateLimits,
     private readonly clock: Clock,
   ) {}
 
@@ -63,7 +64,7 @@ export class CustomerPagesController {
   ): Promise<FastifyReply> {
     const { printable } = await this.viewOf(link);
     if (!printable) return reply.redirect(`../${link.secret}`, 303);
-    await this.rateLimits.spend(DOWNLOADS, link.secret);
+    await this.limits.spend(DOWNLOADS, link.secret);
     const { filename, content, contentType } =
       await this.press.print(printable);
     return reply

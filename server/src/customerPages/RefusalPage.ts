@@ -4,28 +4,9 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import { html } from '@vanbook/core/documents/html';
-import {
-  PUBLIC_PAGE_POLICY,
-  publicPage,
-} from '@vanbook/core/documents/publicPage';
+import { publicPage } from '@vanbook/core/documents/publicPage';
 import { Refusal } from '@vanbook/core/engine/Refusal';
-import type { FastifyReply } from 'fastify';
-
-export function sendPage(
-  reply: FastifyReply,
-  status: number,
-  page: string,
-): FastifyReply {
-  return reply
-    .status(status)
-    .type('text/html; charset=utf-8')
-    .header(
-      'content-security-policy',
-      `${PUBLIC_PAGE_POLICY}; frame-ancestors 'none'`,
-    )
-    .header('x-robots-tag', 'noindex')
-    .send(page);
-}
+import { sendPage } from '../http/sendPage.ts';
 
 /** A customer is never shown JSON. A wrong link and a deleted document look the same. */
 @Catch(Refusal)

@@ -21,7 +21,7 @@ export interface CustomerView {
   invoice?: Invoice;
 }
 
-async function standingOf(
+async function quoteStandingOf(
   records: Records,
   quote: Quote,
   today: string,
@@ -47,7 +47,11 @@ export async function customerView(
     const quote = await records.require('quotes', id);
     view.quote = {
       ...quote,
-      standing: await standingOf(records, quote, dayOf(now, business.timezone)),
+      standing: await quoteStandingOf(
+        records,
+        quote,
+        dayOf(now, business.timezone),
+      ),
     };
     if (quote.status === 'draft') return view;
   } else if (kind === 'invoice') {

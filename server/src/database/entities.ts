@@ -2,6 +2,7 @@ import { COLUMNS } from '@vanbook/core/records/columns';
 import { TABLES, type Row, type Table } from '@vanbook/core/records/tables';
 import { EntitySchema } from 'typeorm';
 import { BackupRecordEntity } from './entities/backups.ts';
+import { CalendarFeedEntity } from './entities/calendarFeeds.ts';
 import { MailboxPositionEntity } from './entities/mailboxes.ts';
 import {
   KeyRecordEntity,
@@ -16,7 +17,6 @@ import {
   TombstoneEntity,
   VerdictEntity,
 } from './entities/sync.ts';
-import { CalendarFeedEntity } from '../calendarFeed/CalendarFeedEntity.ts';
 
 export type StoredRow<T extends Table> = Row<T> & {
   businessId: string;

@@ -8,7 +8,7 @@ import { Ledger } from '../sync/Ledger.ts';
 import { CustomerLinks, type CustomerKind } from './CustomerLinks.ts';
 import { PdfPress, type PdfFile } from './PdfPress.ts';
 
-export interface EmailedDocument {
+interface EmailedDocument {
   title: string;
   html: Html;
   link: string;

@@ -7,6 +7,7 @@ import {
 import { Refusal, type RefusalBody } from '@vanbook/core/engine/Refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { logFailure } from '../config/log.ts';
+import { DISK_FULL } from '../files/diskFull.ts';
 import { TooFast } from './TooFast.ts';
 
 const BODIES = {
@@ -37,9 +38,6 @@ const BODIES = {
   },
 } satisfies Record<number, RefusalBody>;
 type Status = keyof typeof BODIES;
-
-/** From the file system, SQLite and PostgreSQL. */
-const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
 
 function statusOf(error: unknown): Status {
   const { code = '', statusCode = 500 } = Object(error) as {

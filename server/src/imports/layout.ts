@@ -1,7 +1,7 @@
 import type { ColumnUse, ImportColumn } from '@vanbook/core/protocol/imports';
 import { isEmail } from '@vanbook/core/records/fields';
 import { readPhone } from '@vanbook/core/rules/contacts';
-import { shorten } from '@vanbook/core/rules/enquiries';
+import { shorten } from '@vanbook/core/rules/shorten';
 import { meaningOf, meaningsOf } from './headings.ts';
 
 /** A row that is not empty, with the number that a spreadsheet would show beside it. */

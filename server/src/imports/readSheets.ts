@@ -14,7 +14,7 @@ import {
   type SheetRow,
 } from './layout.ts';
 
-export interface Sheet {
+interface Sheet {
   /** Empty for a CSV file. */
   name: string;
   rows: SheetRow[];

@@ -2,7 +2,7 @@ import { splitList } from '@vanbook/core/exports/cellLists';
 import type { ColumnUse } from '@vanbook/core/protocol/imports';
 import type { Address } from '@vanbook/core/records/customers';
 import { coordinate } from '@vanbook/core/records/fields';
-import { formatAddress } from '@vanbook/core/rules/contacts';
+import { addressKey, formatAddress } from '@vanbook/core/rules/contacts';
 
 export type ReadAddress = Omit<Address, 'id' | 'customerId'>;
 
@@ -83,19 +83,16 @@ export function readAddresses(
     .filter(formatAddress);
 }
 
-/** Strokes and hyphens count, since 4/12 Banksia St is not number 412. */
-const spelling = (address: ReadAddress): string =>
-  formatAddress(address)
-    .toLowerCase()
-    .replace(/[\s,.]/g, '');
+const keyOf = (address: ReadAddress): string =>
+  addressKey(formatAddress(address));
 
 /** Those that are not yet held, each once. */
 export function newAddresses(
   held: readonly ReadAddress[],
   offered: readonly ReadAddress[],
 ): ReadAddress[] {
-  const seen = new Set(held.map(spelling));
+  const seen = new Set(held.map(keyOf));
   return offered.filter(
-    address => !seen.has(spelling(address)) && seen.add(spelling(address)),
+    address => !seen.has(keyOf(address)) && seen.add(keyOf(address)),
   );
 }

@@ -1,11 +1,11 @@
 import { optionalEmail } from '@vanbook/core/records/fields';
 import { readPhone } from '@vanbook/core/rules/contacts';
-import { shorten } from '@vanbook/core/rules/enquiries';
+import { shorten } from '@vanbook/core/rules/shorten';
 import type { CountryCode } from 'libphonenumber-js/min';
 import usualMobiles from 'libphonenumber-js/mobile/examples';
 
 /** A customer has one phone and one email. Whatever else the cells hold is for the notes. */
-export interface ReadContact {
+interface ReadContact {
   value: string;
   notes: string[];
   problems: string[];

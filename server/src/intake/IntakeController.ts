@@ -8,12 +8,12 @@ import {
   Req,
   Res,
 } from '@nestjs/common';
-import { PUBLIC_PAGE_POLICY } from '@vanbook/core/documents/publicPage';
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Caller, Public, Roles, type MemberCaller } from '../auth/Caller.ts';
 import { CallerNetwork } from '../http/origin.ts';
 import { RateLimits } from '../http/RateLimits.ts';
+import { sendFrameablePage } from '../http/sendPage.ts';
 import { OperationRunner } from '../sync/OperationRunner.ts';
 import { enquiryPage, refusalPage, thankYouPage } from './enquiryPages.ts';
 import { Intake } from './Intake.ts';
@@ -41,19 +41,6 @@ const CORS = {
   'access-control-allow-headers': 'content-type',
 };
 
-/** The firm may show these pages in a frame on its own site. */
-const sendPage = (
-  reply: FastifyReply,
-  page: string,
-  status = 200,
-): FastifyReply =>
-  reply
-    .status(status)
-    .type('text/html; charset=utf-8')
-    .header('content-security-policy', PUBLIC_PAGE_POLICY)
-    .removeHeader('x-frame-options')
-    .send(page);
-
 @Controller('intake')
 export class IntakeController {
   constructor(
@@ -70,8 +57,12 @@ export class IntakeController {
   ): Promise<FastifyReply> {
     const business = await this.intake.businessWithKey(key);
     return business
-      ? sendPage(reply, enquiryPage(business, { submission: randomUUID() }))
-      : sendPage(reply, refusalPage(WRONG_KEY.body), 404);
+      ? sendFrameablePage(
+          reply,
+          200,
+          enquiryPage(business, { submission: randomUUID() }),
+        )
+      : sendFrameablePage(reply, 404, refusalPage(WRONG_KEY.body));
   }
 
   @Public()
@@ -108,17 +99,17 @@ export class IntakeController {
         typed: form?.enquiry,
         problem: error.body,
       };
-      return sendPage(
+      return sendFrameablePage(
         reply,
-        business ? enquiryPage(business, filled) : refusalPage(error.body),
         error.status,
+        business ? enquiryPage(business, filled) : refusalPage(error.body),
       );
     }
     const fromPage =
       headers['content-type']?.includes('form') &&
       !headers.accept?.includes('json');
     return fromPage
-      ? sendPage(reply, thankYouPage(business))
+      ? sendFrameablePage(reply, 200, thankYouPage(business))
       : reply.send({ received: true });
   }
 

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 
-const LIMITS = {
+const FORM_LIMITS = {
   parts: 100,
   fieldSize: 100_000,
   files: 20,
@@ -12,7 +12,7 @@ export async function postedBody(request: FastifyRequest): Promise<unknown> {
   if (!request.isMultipart()) return request.body;
   const fields = new Map<string, unknown[]>();
   try {
-    for await (const part of request.parts({ limits: LIMITS })) {
+    for await (const part of request.parts({ limits: FORM_LIMITS })) {
       if (part.type === 'file') part.file.resume();
       const value =
         part.type === 'file'

@@ -3,8 +3,8 @@ import { deriveId } from '@vanbook/core/engine/deriveId';
 import type { ArgsOf } from '@vanbook/core/operations/catalogue';
 import type { Enquiry } from '@vanbook/core/records/enquiries';
 import * as field from '@vanbook/core/records/fields';
-import { shorten } from '@vanbook/core/rules/enquiries';
 import { LIMITS } from '@vanbook/core/rules/limits';
+import { shorten } from '@vanbook/core/rules/shorten';
 import type { Email } from 'postal-mime';
 import { fieldCalled } from './fieldNames.ts';
 import {

@@ -6,12 +6,11 @@ import type { Message } from '@vanbook/core/records/messages';
 import { formatPhone } from '@vanbook/core/rules/contacts';
 import { Settings } from '../config/Settings.ts';
 import { CustomerDocuments } from '../documents/CustomerDocuments.ts';
+import type { CustomerKind } from '../documents/CustomerLinks.ts';
 import { Mailer, type Email } from '../mail/Mailer.ts';
 import { Undelivered } from './Undelivered.ts';
 
-type DocumentKind = 'quote' | 'invoice' | 'receipt';
-
-const DOCUMENTS: Partial<Record<Message['kind'], DocumentKind>> = {
+const DOCUMENTS: Partial<Record<Message['kind'], CustomerKind>> = {
   quote: 'quote',
   quote_nudge: 'quote',
   invoice: 'invoice',

@@ -10,13 +10,13 @@ import { logFailure } from '../config/log.ts';
 import { repeat, type Repeating } from '../config/repeat.ts';
 import { Ledger } from '../sync/Ledger.ts';
 import { Claims } from './Claims.ts';
-import { Courier } from './Courier.ts';
+import { MessageSender } from './MessageSender.ts';
 
 const PAUSE_MS = 1000;
 /** For each channel. Mail providers allow an account only a few connections. */
 const AT_ONCE = 5;
 
-/** Hands due messages to the courier. Each channel has a lane of its own, so that a slow gateway holds up no email. */
+/** Hands due messages to the sender. Each channel has a lane of its own, so that a slow gateway holds up no email. */
 @Injectable()
 export class MessageQueue implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly lanes: Record<Channel, Map<string, Promise<void>>> = {
@@ -27,7 +27,7 @@ export class MessageQueue implements OnApplicationBootstrap, OnModuleDestroy {
 
   constructor(
     private readonly claims: Claims,
-    private readonly courier: Courier,
+    private readonly sender: MessageSender,
     private readonly ledger: Ledger,
     private readonly clock: Clock,
   ) {}
@@ -61,7 +61,7 @@ export class MessageQueue implements OnApplicationBootstrap, OnModuleDestroy {
     for (const key of await this.claims.due(channel, AT_ONCE)) {
       const name = key.businessId + key.id;
       if (lane.has(name) || lane.size === AT_ONCE) continue;
-      const delivery = this.courier
+      const delivery = this.sender
         .deliver(key)
         .finally(() => lane.delete(name));
       lane.set(

@@ -1,9 +1,9 @@
 import { Module } from '@nestjs/common';
 import { DocumentsModule } from '../documents/DocumentsModule.ts';
 import { Claims } from './Claims.ts';
-import { Courier } from './Courier.ts';
 import { MessageMail } from './MessageMail.ts';
 import { MessageQueue } from './MessageQueue.ts';
+import { MessageSender } from './MessageSender.ts';
 import { QuoteExpiry } from './QuoteExpiry.ts';
 import { SmsGateway } from './SmsGateway.ts';
 
@@ -11,7 +11,7 @@ import { SmsGateway } from './SmsGateway.ts';
   imports: [DocumentsModule],
   providers: [
     Claims,
-    Courier,
+    MessageSender,
     MessageMail,
     MessageQueue,
     QuoteExpiry,

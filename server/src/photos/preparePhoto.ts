@@ -1,13 +1,12 @@
 import { Refusal } from '@vanbook/core/engine/Refusal';
+import { LIMITS } from '@vanbook/core/rules/limits';
 import sharp, { type Sharp } from 'sharp';
 import { withoutMetadata } from './jpegMetadata.ts';
 
-const LONGEST_EDGE = 1600;
-const QUALITY = 70;
 const MOST_MEGAPIXELS = 65;
 const FORMATS = ['jpeg', 'png', 'webp'];
 
-export interface Picture {
+interface Picture {
   jpeg: Buffer;
   width: number;
   height: number;
@@ -25,12 +24,12 @@ function unreadable(): never {
 async function encode(image: Sharp): Promise<Picture> {
   const { data, info } = await image
     .autoOrient()
-    .resize(LONGEST_EDGE, LONGEST_EDGE, {
+    .resize(LIMITS.photoEdge, LIMITS.photoEdge, {
       fit: 'inside',
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .jpeg({ quality: QUALITY })
+    .jpeg({ quality: LIMITS.photoQualityPct })
     .toBuffer({ resolveWithObject: true });
   return { jpeg: data, width: info.width, height: info.height };
 }
@@ -56,7 +55,7 @@ export async function preparePhoto(file: Buffer): Promise<Picture> {
   if (
     format !== 'jpeg' ||
     orientation > 1 ||
-    Math.max(width, height) > LONGEST_EDGE
+    Math.max(width, height) > LIMITS.photoEdge
   )
     return encode(image).catch(unreadable);
   await image.raw().toBuffer().catch(unreadable);

@@ -5,7 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 const MOST_MEGABYTES = 25;
-const LIMITS = {
+const FORM_LIMITS = {
   fileSize: MOST_MEGABYTES * 1024 * 1024,
   files: 1,
   fields: 20,
@@ -40,7 +40,7 @@ const refusalOf = ({ statusCode }: { statusCode?: number }): Refusal =>
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
   const form = new Map<string, unknown>();
   try {
-    for await (const part of request.parts({ limits: LIMITS }))
+    for await (const part of request.parts({ limits: FORM_LIMITS }))
       form.set(
         part.fieldname,
         part.type === 'file' ? await part.toBuffer() : part.value || undefined,

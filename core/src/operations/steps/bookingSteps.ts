@@ -66,7 +66,7 @@ export async function release(
   }
 }
 
-export interface ClashPolicy {
+interface ClashPolicy {
   /** Takes whoever clashes off the job, instead of refusing. */
   unassignClashes?: boolean;
   /** Lets time off stand, to be flagged as needing cover. */

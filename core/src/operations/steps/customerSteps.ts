@@ -4,7 +4,7 @@ import type { Customer } from '../../records/customers.ts';
 import { phoneKey } from '../../rules/contacts.ts';
 import { later } from '../../rules/zones.ts';
 
-export type CustomerDetails = Partial<
+type CustomerDetails = Partial<
   Pick<Customer, 'name' | 'phone' | 'email' | 'tags' | 'notes' | 'archived'>
 >;
 

@@ -8,6 +8,6 @@ export const MIGRATIONS = [
   Records1799000000000,
   SignIn1799000000100,
   Backups1799000000200,
-  CalendarFeeds1799000000400,
   Mailboxes1799000000300,
+  CalendarFeeds1799000000400,
 ];

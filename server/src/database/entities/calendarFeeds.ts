@@ -1,7 +1,7 @@
 import { EntitySchema } from 'typeorm';
 
 /** A member has at most one. Whoever holds its secret reads that member's schedule. */
-export interface CalendarFeed {
+interface CalendarFeed {
   businessId: string;
   memberId: string;
   secret: string;

@@ -30,7 +30,7 @@ function asUndelivered(error: unknown): Undelivered {
 
 /** Takes one message from its claim to the record of how it went. */
 @Injectable()
-export class Courier {
+export class MessageSender {
   /** What went but could not be recorded, as on a full disk. The next try only records it. */
   private readonly unrecorded = new Map<string, Message>();
 
