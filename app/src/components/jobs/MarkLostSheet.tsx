@@ -1,6 +1,7 @@
 import { markLost } from '@vanbook/core/operations/stages';
 import { hasReached } from '@vanbook/core/rules/stages';
 import type { ReactElement } from 'react';
+import { z } from 'zod';
 import type { JobSummary } from '../../projections/jobCards';
 import { edit } from '../../usecases/edit';
 import {
@@ -9,7 +10,7 @@ import {
   SettlementFields,
   settlementFormSchema,
 } from '../billing/SettlementFields';
-import { FormSheet, TextField, useAppForm } from '../forms';
+import { CheckboxField, FormSheet, TextField, useAppForm } from '../forms';
 import { Chip, Row, Text, toast } from '../ui';
 
 const USUAL_REASONS = [
@@ -32,13 +33,17 @@ export function MarkLostSheet({
 }): ReactElement {
   const { job, customer, invoice } = summary;
   const label = markLostLabel(summary);
+  const owing = invoice?.status === 'sent';
   const form = useAppForm({
     schema: settlementFormSchema(invoice).extend({
       reason: markLost.args.shape.reason,
+      voiding: z.boolean(),
     }),
-    defaults: { ...BLANK_SETTLEMENT, reason: '' },
-    async onSubmit(values) {
-      await edit('job.markLost', { ...values, id: job.id });
+    defaults: { ...BLANK_SETTLEMENT, reason: '', voiding: true },
+    async onSubmit({ voiding, ...values }) {
+      // Any choice about the money voids the invoice, and here none has been paid.
+      const money = owing && voiding ? 'keep' : values.money;
+      await edit('job.markLost', { ...values, money, id: job.id });
       toast('Moved to Lost and cancelled');
       onClose();
     },
@@ -62,6 +67,14 @@ export function MarkLostSheet({
           />
         ))}
       </Row>
+      {owing && (
+        <CheckboxField
+          form={form}
+          name="voiding"
+          label={`Void invoice ${invoice.number ?? ''}`}
+          hint="It has been sent. Unless it is voided, the customer still owes it."
+        />
+      )}
       {holdsMoney(invoice) && (
         <SettlementFields form={form} invoice={invoice} />
       )}
