@@ -6,7 +6,8 @@ import {
 } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bell } from '../components/notices/Bell';
-import { ErrorState, NoPermission, Page, Skeleton } from '../components/ui';
+import { LoadingPage } from '../components/states/LoadingPage';
+import { ErrorState, NoPermission, Page } from '../components/ui';
 import { CrashGuard } from '../components/ui/CrashGuard';
 import { Destinations } from '../components/ui/destinations';
 import { PagePlacement } from '../components/ui/Page';
@@ -28,13 +29,7 @@ function LoadedScreen(props: AnyScreenProps): ReactElement {
       ComponentType<AnyScreenProps>
     >,
   );
-  return Screen ? (
-    <Screen {...props} />
-  ) : (
-    <Page>
-      <Skeleton />
-    </Page>
-  );
+  return Screen ? <Screen {...props} /> : <LoadingPage />;
 }
 
 const renderFailure = (error: Error, retry: () => void): ReactElement => (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EmptyState, Page, Skeleton } from '../../components/ui';
+import { NotHere } from '../../components/states/NotHere';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useHasHistory } from '../../hooks/useHasHistory';
 import { useProjection } from '../../hooks/useProjection';
@@ -23,25 +23,19 @@ export function CustomerLoader({
   const hasHistory = useHasHistory();
   if (customer) return children(customer);
   return (
-    <Page>
-      {customer === undefined ? (
-        <Skeleton />
-      ) : (
-        <EmptyState
-          icon="person-outline"
-          tone="neutral"
-          title="This customer is not here"
-          message={
-            hasHistory
-              ? 'They may have been deleted.'
-              : 'Older customers are still arriving on this device.'
-          }
-          action={{
-            label: 'See all customers',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Customers' }),
-          }}
-        />
-      )}
-    </Page>
+    <NotHere
+      noun="customer"
+      found={customer}
+      icon="person-outline"
+      message={
+        hasHistory
+          ? 'They may have been deleted.'
+          : 'Older customers are still arriving on this device.'
+      }
+      action={{
+        label: 'See all customers',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Customers' }),
+      }}
+    />
   );
 }

@@ -2,7 +2,6 @@ import { invoiceSchema, lineSchema } from '@vanbook/core/records/billing';
 import { isEditable } from '@vanbook/core/rules/invoices';
 import type { ReactElement } from 'react';
 import { LinesEditor } from '../../components/billing/LinesEditor';
-import { PaperGone } from '../../components/billing/PaperParts';
 import { RunningTotals } from '../../components/billing/Totals';
 import {
   linesFormOf,
@@ -10,6 +9,7 @@ import {
 } from '../../components/billing/typedLines';
 import { useRevisedForm } from '../../components/billing/useRevisedForm';
 import { DayField, SubmitButton, useLeaveGuard } from '../../components/forms';
+import { NotHere } from '../../components/states/NotHere';
 import { Columns, Page, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
@@ -94,6 +94,6 @@ export function InvoiceEditScreen({
   return detail ? (
     <InvoiceForm key={detail.invoice.id} detail={detail} />
   ) : (
-    <PaperGone noun="invoice" found={detail} />
+    <NotHere noun="invoice" found={detail} />
   );
 }

@@ -9,7 +9,7 @@ import {
   TextField,
   useAppForm,
 } from '../../components/forms';
-import { JobGone } from '../../components/jobs/JobGone';
+import { NotHere } from '../../components/states/NotHere';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -62,5 +62,9 @@ function JobForm({ job, customer, from, to }: JobSummary): ReactElement {
 
 export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
   const summary = useProjection(jobSummary, route.params.jobId);
-  return summary ? <JobForm {...summary} /> : <JobGone found={summary} />;
+  return summary ? (
+    <JobForm {...summary} />
+  ) : (
+    <NotHere noun="job" found={summary} />
+  );
 }

@@ -19,16 +19,8 @@ import {
   CHANNEL_WORDS,
   KIND_LABELS,
 } from '../../components/messages/messageWords';
-import {
-  Columns,
-  EmptyState,
-  Page,
-  Section,
-  Segmented,
-  Skeleton,
-  Stack,
-  toast,
-} from '../../components/ui';
+import { NotHere } from '../../components/states/NotHere';
+import { Columns, Section, Segmented, Stack, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
@@ -149,16 +141,12 @@ export function TemplateScreen({
   if (kind && templates)
     return <TemplateEditor key={kind} kind={kind} templates={templates} />;
   return (
-    <Page>
-      {kind ? (
-        <Skeleton />
-      ) : (
-        <EmptyState
-          icon="mail-outline"
-          title="There is no such message"
-          message="Choose one in Message settings."
-        />
-      )}
-    </Page>
+    <NotHere
+      noun="message"
+      found={kind ? undefined : null}
+      icon="mail-outline"
+      title="There is no such message"
+      message="Choose one in Message settings."
+    />
   );
 }

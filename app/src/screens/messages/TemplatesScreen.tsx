@@ -10,7 +10,8 @@ import {
   KIND_LABELS,
 } from '../../components/messages/messageWords';
 import { SetUpWarning } from '../../components/messages/SetUpWarning';
-import { Badge, MenuRow, Page, Section, Skeleton } from '../../components/ui';
+import { LoadingPage } from '../../components/states/LoadingPage';
+import { Badge, MenuRow, Page, Section } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,12 +29,7 @@ export function TemplatesScreen({
 }: ScreenProps<'Templates'>): ReactElement {
   const business = useBusiness();
   const templates = useProjection(savedTemplates);
-  if (!templates)
-    return (
-      <Page width="form">
-        <Skeleton />
-      </Page>
-    );
+  if (!templates) return <LoadingPage width="form" />;
 
   const row = (kind: TemplateKind): ReactElement => {
     const channels = channelsOf(kind)

@@ -1,7 +1,6 @@
 import { packageSchema, type Package } from '@vanbook/core/records/billing';
 import type { ReactElement } from 'react';
 import { LinesEditor } from '../../components/billing/LinesEditor';
-import { PaperGone } from '../../components/billing/PaperParts';
 import { RunningTotals } from '../../components/billing/Totals';
 import {
   linesFormOf,
@@ -9,6 +8,7 @@ import {
   typedLinesSchema,
 } from '../../components/billing/typedLines';
 import { FormPage, TextField, useAppForm } from '../../components/forms';
+import { NotHere } from '../../components/states/NotHere';
 import { OverflowMenu, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -83,6 +83,6 @@ export function PackageScreen({ route }: ScreenProps<'Package'>): ReactElement {
   return saved ? (
     <PackageForm key={saved.id} saved={saved} />
   ) : (
-    <PaperGone noun="package" found={list && null} />
+    <NotHere noun="package" found={list && null} />
   );
 }

@@ -3,13 +3,13 @@ import { totalsOf } from '@vanbook/core/rules/money';
 import { useState, type ReactElement } from 'react';
 import { priceWords } from '../../components/billing/priceWords';
 import { useMoney } from '../../components/billing/useMoney';
+import { LoadingPage } from '../../components/states/LoadingPage';
 import {
   Columns,
   counted,
   MenuRow,
   Page,
   Section,
-  Skeleton,
   Text,
 } from '../../components/ui';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
@@ -27,12 +27,7 @@ export function PriceListScreen({
   const isOwner = useMe().role === 'owner';
   const [editing, setEditing] = useState<{ price?: PriceItem }>();
   const list = useProjection(priceList);
-  if (!list)
-    return (
-      <Page width="detail">
-        <Skeleton />
-      </Page>
-    );
+  if (!list) return <LoadingPage width="detail" />;
 
   const { prices, packages } = list;
   return (

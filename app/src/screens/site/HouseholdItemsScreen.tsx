@@ -20,6 +20,7 @@ import {
   useAppForm,
 } from '../../components/forms';
 import { typedVolume } from '../../components/site/typedVolume';
+import { LoadingPage } from '../../components/states/LoadingPage';
 import {
   Badge,
   Chip,
@@ -29,7 +30,6 @@ import {
   Page,
   SearchField,
   Section,
-  Skeleton,
   Split,
   Text,
   toast,
@@ -119,12 +119,7 @@ export function HouseholdItemsScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<string>();
   const [open, setOpen] = useState<Draft>();
-  if (!list)
-    return (
-      <Page>
-        <Skeleton />
-      </Page>
-    );
+  if (!list) return <LoadingPage />;
 
   const rooms = roomsOf(list);
   const room = chosen ?? rooms[0] ?? '';

@@ -3,13 +3,13 @@ import { groupedBy } from '@vanbook/core/rules/grouping';
 import { roomsOf } from '@vanbook/core/rules/household';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { JobGone } from '../../components/jobs/JobGone';
 import {
   itemWithCount,
   loadProgress,
   piecesIn,
   piecesLoaded,
 } from '../../components/site/loadWords';
+import { NotHere } from '../../components/states/NotHere';
 import {
   Badge,
   Button,
@@ -74,7 +74,8 @@ export function LoadListScreen({
   const { jobId } = route.params;
   const summary = useProjection(jobSummary, jobId);
   const items = useProjection(surveyItems, jobId);
-  if (!summary || !items) return <JobGone found={summary && undefined} />;
+  if (!summary || !items)
+    return <NotHere noun="job" found={summary && undefined} />;
 
   const toSurvey = (): void => navigation.navigate('Survey', { jobId });
   if (!items.length) {

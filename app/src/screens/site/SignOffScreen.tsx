@@ -11,8 +11,8 @@ import {
   useField,
   type FormOf,
 } from '../../components/forms';
-import { JobGone } from '../../components/jobs/JobGone';
 import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
+import { NotHere } from '../../components/states/NotHere';
 import { Button, InfoRow, Page, Section, Text } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -157,7 +157,7 @@ export function SignOffScreen({ route }: ScreenProps<'SignOff'>): ReactElement {
   const signOff = useProjection(latestSignOff, route.params.jobId);
   const [replacing, setReplacing] = useState<string>();
   if (!summary || signOff === undefined)
-    return <JobGone found={summary && undefined} />;
+    return <NotHere noun="job" found={summary && undefined} />;
   return signOff && signOff.id !== replacing ? (
     <Signed
       summary={summary}

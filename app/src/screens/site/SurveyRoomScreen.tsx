@@ -7,8 +7,8 @@ import {
   sameName,
 } from '@vanbook/core/rules/household';
 import { useState, type ReactElement } from 'react';
-import { JobGone } from '../../components/jobs/JobGone';
 import { loadSize } from '../../components/site/loadWords';
+import { NotHere } from '../../components/states/NotHere';
 import {
   AmountRow,
   Button,
@@ -196,7 +196,7 @@ export function SurveyRoomScreen({
   const items = useProjection(surveyItems, jobId);
   const list = useProjection(offeredItems);
   if (!summary || !items || !list)
-    return <JobGone found={summary && undefined} />;
+    return <NotHere noun="job" found={summary && undefined} />;
   return (
     <Room
       key={room}

@@ -4,9 +4,9 @@ import { hasReached } from '@vanbook/core/rules/stages';
 import { formatVolume, totalLitres } from '@vanbook/core/rules/volumes';
 import type { ReactElement } from 'react';
 import { Switch } from '../../components/forms';
-import { JobGone } from '../../components/jobs/JobGone';
 import { loadSize, piecesIn } from '../../components/site/loadWords';
 import { TruckWarning } from '../../components/site/TruckWarning';
+import { NotHere } from '../../components/states/NotHere';
 import {
   Badge,
   Button,
@@ -37,7 +37,8 @@ export function SurveyScreen({
   const mayQuote = useMe().role !== 'crew' || crewCanQuote;
   const detail = useProjection(jobDetail, jobId);
   const items = useProjection(surveyItems, jobId);
-  if (!detail || !items) return <JobGone found={detail && undefined} />;
+  if (!detail || !items)
+    return <NotHere noun="job" found={detail && undefined} />;
 
   const { job, quote, survey, customer } = detail;
   const itemsIn = groupedBy(items, 'room');

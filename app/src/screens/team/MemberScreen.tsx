@@ -2,7 +2,8 @@ import type { Member } from '@vanbook/core/records/team';
 import type { ReactElement } from 'react';
 import { FormPage, useAppForm } from '../../components/forms';
 import { JobCard } from '../../components/jobs/JobCard';
-import { EmptyState, Page, Skeleton, Text, toast } from '../../components/ui';
+import { NotHere } from '../../components/states/NotHere';
+import { Text, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -45,18 +46,14 @@ function MemberForm({ member }: { member: Member }): ReactElement {
 export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
   const members = useProjection(team);
   const member = members?.find(({ id }) => id === route.params.memberId);
-  if (member) return <MemberForm member={member} />;
+  if (member) return <MemberForm key={member.id} member={member} />;
   return (
-    <Page>
-      {members ? (
-        <EmptyState
-          tone="neutral"
-          icon="person-outline"
-          title="Nobody on the team has this link"
-        />
-      ) : (
-        <Skeleton />
-      )}
-    </Page>
+    <NotHere
+      noun="member"
+      found={members && null}
+      icon="person-outline"
+      title="Nobody on the team has this link"
+      message=""
+    />
   );
 }
