@@ -4,7 +4,7 @@ import { addDays, startOfDay } from '@vanbook/core/rules/zones';
 import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
 import { debtsByAge } from './invoiceCards';
-import { jobCards, type JobSummary } from './jobCards';
+import { jobCards, jobCardsFor, type JobSummary } from './jobCards';
 import { messageCounts } from './messages';
 import { rescuedCounts } from './rescued';
 
@@ -97,20 +97,17 @@ export async function concernedJobs(
   concern: JobConcern,
   ids: readonly string[],
 ): Promise<JobSummary[]> {
-  const list = [JSON.stringify(ids)];
-  const cards = await jobCards(reader, `id ${IN_LIST}`, list);
+  const cards = await jobCardsFor(reader, ids);
   const open =
     concern === 'expiring'
       ? await reader.rows(
           'quotes',
           `jobId ${IN_LIST} AND status IN ('sent', 'expired') ORDER BY validUntil DESC`,
-          list,
+          [JSON.stringify(ids)],
         )
       : [];
-  return cards
-    .map(card => ({
-      ...card,
-      quote: open.find(({ jobId }) => jobId === card.job.id) ?? card.quote,
-    }))
-    .sort((a, b) => ids.indexOf(a.job.id) - ids.indexOf(b.job.id));
+  return cards.map(card => ({
+    ...card,
+    quote: open.find(({ jobId }) => jobId === card.job.id) ?? card.quote,
+  }));
 }

@@ -7,6 +7,7 @@ import {
   type Commitment,
 } from '@vanbook/core/rules/availability';
 import type { Reader } from '../repositories/Reader';
+import { allVehicles } from './vehicles';
 
 export interface BookingChoice extends Bookable {
   row: Member | Vehicle;
@@ -26,7 +27,7 @@ export async function bookingChoices(
   const job = await records.get('jobs', jobId);
   if (!job) return null;
   const team = await rows('members', "TRUE ORDER BY role <> 'crew', name");
-  const vehicles = await rows('vehicles', 'TRUE ORDER BY name');
+  const vehicles = await allVehicles({ rows });
   const all = [
     ...team.map(row => ({ kind: 'member' as const, id: row.id, row })),
     ...vehicles.map(row => ({ kind: 'vehicle' as const, id: row.id, row })),

@@ -12,7 +12,8 @@ import { groupedBy } from '@vanbook/core/rules/grouping';
 import { earlier } from '@vanbook/core/rules/zones';
 import { jobsAroundCondition } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
-import { CUSTOMER_NAME } from './reports';
+import { CUSTOMER_NAME, GOES_ON_JOBS } from './conditions';
+import { allMembers } from './members';
 
 /** A job, or someone's time off. */
 export interface CalendarEntry extends JobDates {
@@ -48,10 +49,6 @@ type DatedJob = Pick<Job, 'id' | 'title' | 'stage' | 'end' | 'completedAt'> & {
   toPlace: string | null;
 };
 
-/** A condition on `members`. An owner or office member counts once they have been put on a job. */
-export const GOES_ON_JOBS =
-  "active AND (role = 'crew' OR EXISTS (SELECT 1 FROM assignments WHERE memberId = members.id))";
-
 const placeAt = (column: string): string =>
   `(SELECT coalesce(nullif(suburb, ''), line) FROM addresses WHERE id = ${column})`;
 
@@ -77,7 +74,7 @@ export async function diary(
     span.start,
   );
   const [team, fleet, timeOff, bookings] = await Promise.all([
-    rows('members', 'TRUE ORDER BY name'),
+    allMembers({ rows }),
     rows('vehicles', '(SELECT usesVehicles FROM businesses) ORDER BY name'),
     rows('unavailabilities', '"end" > ?', [since]),
     bookedOn(

@@ -1,10 +1,9 @@
 import type { Customer } from '@vanbook/core/records/customers';
 import { phoneKey } from '@vanbook/core/rules/contacts';
-import { UNPAID_STATUSES } from '@vanbook/core/rules/invoices';
 import { LIMITS } from '@vanbook/core/rules/limits';
-import type { SqlValue } from '../database/Sqlite';
 import type { Reader } from '../repositories/Reader';
 import { digitsOf, fold, PHONES_MARK } from '../repositories/searchText';
+import { allOf, OPEN_JOB, UNPAID_INVOICE, type Condition } from './conditions';
 
 export interface CustomerQuery {
   text: string;
@@ -21,17 +20,6 @@ export interface FoundCustomer extends Pick<
 > {
   archived: 0 | 1;
 }
-
-export type Condition = [sql: string, ...parameters: SqlValue[]];
-
-export const allOf = (conditions: readonly Condition[]): Condition => [
-  conditions.map(([sql]) => sql).join(' AND '),
-  ...conditions.flatMap(([, ...parameters]) => parameters),
-];
-
-/** Work that is still to be won or done. */
-export const OPEN_JOB = `jobs.lost = 0 AND jobs.stage IN ('enquiry', 'quoted', 'confirmed', 'in_progress')`;
-export const UNPAID_INVOICE = `invoices.status IN (${UNPAID_STATUSES.map(status => `'${status}'`)})`;
 
 const PHONE = /^[+(]*\d[\d\s().-]*[\d)]$/;
 /** A phone number stays one word, however it is spaced. */

@@ -12,10 +12,9 @@ import { mainQuote } from '@vanbook/core/rules/quotes';
 import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
 import { fold } from '../repositories/searchText';
+import { OPEN_JOB, UNPAID_INVOICE } from './conditions';
 import {
-  OPEN_JOB,
   searchCustomers,
-  UNPAID_INVOICE,
   type CustomerQuery,
   type FoundCustomer,
 } from './customerSearch';

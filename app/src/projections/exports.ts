@@ -17,7 +17,7 @@ import { particularsOf } from '@vanbook/core/rules/particulars';
 import { mainQuote } from '@vanbook/core/rules/quotes';
 import { addDays, startOfDay } from '@vanbook/core/rules/zones';
 import type { Reader } from '../repositories/Reader';
-import { jobsWithin } from './reports';
+import { jobsWithin } from './conditions';
 
 const idsOf = (rows: readonly { id: string }[]): string[] =>
   rows.map(({ id }) => id);

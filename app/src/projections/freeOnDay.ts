@@ -10,7 +10,7 @@ import {
 } from '@vanbook/core/rules/calendar';
 import { instantAt } from '@vanbook/core/rules/zones';
 import type { Reader } from '../repositories/Reader';
-import { GOES_ON_JOBS } from './calendar';
+import { GOES_ON_JOBS } from './conditions';
 
 export const AFTERNOON_FROM = '13:00';
 

@@ -10,12 +10,8 @@ import type { SqlValue } from '../database/Sqlite';
 import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
 import { fold } from '../repositories/searchText';
-import {
-  allOf,
-  fewCustomers,
-  UNPAID_INVOICE,
-  type Condition,
-} from './customerSearch';
+import { allOf, oneOf, UNPAID_INVOICE, type Condition } from './conditions';
+import { fewCustomers } from './customerSearch';
 
 /** The title and name are missing only while a first sync is still under way. */
 export interface InvoiceSummary {
@@ -34,7 +30,7 @@ export interface DebtBand {
 }
 
 // Naming every status lets the index give the order.
-const ANY_INVOICE = `status IN (${invoiceSchema.shape.status.options.map(status => `'${status}'`)})`;
+const ANY_INVOICE = `status ${oneOf(invoiceSchema.shape.status.options)}`;
 
 /** In days past the due date. */
 const AGES = [

@@ -5,7 +5,9 @@ import type { Member } from '@vanbook/core/records/team';
 import { isAbsent } from '@vanbook/core/rules/availability';
 import { mainQuote } from '@vanbook/core/rules/quotes';
 import type { SqlValue } from '../database/Sqlite';
+import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
+import { allMembers } from './members';
 
 /** A job with what its card shows. Crew have no invoice, and no quote but their own drafts. */
 export interface JobSummary {
@@ -48,7 +50,7 @@ export async function jobCards(
     timeOff,
   ] = await Promise.all([
     records.all('businesses'),
-    rows('members', 'TRUE ORDER BY name'),
+    allMembers({ rows }),
     records.find(
       'customers',
       'id',
@@ -82,6 +84,15 @@ export async function jobCards(
       ),
     };
   });
+}
+
+/** In the order of the ids. */
+export async function jobCardsFor(
+  reader: Reader,
+  ids: readonly string[],
+): Promise<JobSummary[]> {
+  const cards = await jobCards(reader, `id ${IN_LIST}`, [JSON.stringify(ids)]);
+  return cards.sort((a, b) => ids.indexOf(a.job.id) - ids.indexOf(b.job.id));
 }
 
 export const jobSummary = async (

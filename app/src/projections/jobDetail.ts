@@ -5,7 +5,7 @@ import type { Survey } from '@vanbook/core/records/site';
 import type { Vehicle } from '@vanbook/core/records/team';
 import type { Reader } from '../repositories/Reader';
 import { jobSummary, type JobSummary } from './jobCards';
-import { bookedVehicles } from './site';
+import { bookedVehicles } from './vehicles';
 
 export interface JobDetail extends JobSummary {
   vehicles: Vehicle[];

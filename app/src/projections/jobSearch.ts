@@ -1,7 +1,8 @@
 import { paperNumber } from '@vanbook/core/rules/paperNumbers';
 import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
-import { allOf, wordConditions } from './customerSearch';
+import { allOf } from './conditions';
+import { wordConditions } from './customerSearch';
 import { jobCards, type JobSummary } from './jobCards';
 
 /** "Q-0042", "inv 42", "#42". */

@@ -1,13 +1,9 @@
 import { STAGES, type Stage } from '@vanbook/core/records/jobs';
 import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
-import {
-  allOf,
-  fewCustomers,
-  wordConditions,
-  type Condition,
-} from './customerSearch';
-import { jobCards, type JobSummary } from './jobCards';
+import { allOf, oneOf, type Condition } from './conditions';
+import { fewCustomers, wordConditions } from './customerSearch';
+import { jobCards, jobCardsFor, type JobSummary } from './jobCards';
 
 export interface PipelineColumn {
   stage: Stage;
@@ -23,7 +19,7 @@ export interface Enquiry extends JobSummary {
 export const PAGE_SIZE = 12;
 
 // Naming every stage lets the index give the order.
-const ANY_LOST = `lost = 1 AND stage IN (${STAGES.map(stage => `'${stage}'`)})`;
+const ANY_LOST = `lost = 1 AND stage ${oneOf(STAGES)}`;
 
 /** Booked work comes in the order in which it will be done, and the rest with the latest change first. */
 const orderIn = (stage: Stage): string =>
@@ -47,8 +43,7 @@ export async function pipeline(
     STAGES.map(stage => limits[stage] ?? PAGE_SIZE),
   );
   const ids = columns.flatMap((column): string[] => JSON.parse(column.ids));
-  const cards = await jobCards(reader, `id ${IN_LIST}`, [JSON.stringify(ids)]);
-  cards.sort((a, b) => ids.indexOf(a.job.id) - ids.indexOf(b.job.id));
+  const cards = await jobCardsFor(reader, ids);
   return columns.map(({ stage, count }) => ({
     stage,
     count,

@@ -2,14 +2,9 @@ import type { Payment, Quote } from '@vanbook/core/records/billing';
 import { spanOfPeriod } from '@vanbook/core/rules/calendar';
 import { quoteStatusOn } from '@vanbook/core/rules/quotes';
 import type { Reader } from '../repositories/Reader';
+import { CUSTOMER_NAME, jobsWithin } from './conditions';
 import { jobCards, type JobSummary } from './jobCards';
-import {
-  CUSTOMER_NAME,
-  JOB_STANDING,
-  jobsWithin,
-  REVENUE_BETWEEN,
-  type ReportScope,
-} from './reports';
+import { JOB_STANDING, REVENUE_BETWEEN, type ReportScope } from './reports';
 
 type CountedPayment = Payment & { number: string | null; customerName: string };
 

@@ -1,11 +1,7 @@
 import type { Shift } from '@vanbook/core/exports/reportTables';
 import type { Payment, Quote } from '@vanbook/core/records/billing';
 import type { Break } from '@vanbook/core/records/jobs';
-import {
-  spanOfPeriod,
-  type Period,
-  type Span,
-} from '@vanbook/core/rules/calendar';
+import { spanOfPeriod, type Period } from '@vanbook/core/rules/calendar';
 import { minutesWorked } from '@vanbook/core/rules/hours';
 import { sum } from '@vanbook/core/rules/money';
 import { quoteStatusOn } from '@vanbook/core/rules/quotes';
@@ -18,6 +14,8 @@ import {
   type Workload,
 } from '@vanbook/core/rules/reports';
 import type { Reader } from '../repositories/Reader';
+import { CUSTOMER_NAME, jobsWithin } from './conditions';
+import { allMembers } from './members';
 
 export interface ReportScope {
   period: Period;
@@ -34,19 +32,6 @@ interface CompletedJob extends Omit<Shift, 'memberName'> {
 export const REVENUE_BETWEEN = "paidOn BETWEEN ? AND ? AND kind != 'moved'";
 
 export const JOB_STANDING = "iif(lost, 'lost', stage)";
-
-export const CUSTOMER_NAME =
-  '(SELECT name FROM customers WHERE id = jobs.customerId) AS customerName';
-
-/** Jobs that fall in the span or run through it. One with no date goes by when it came in. */
-export const jobsWithin = ({ start, end }: Span): [string, string[]] => [
-  `jobs.rowid IN (
-    SELECT rowid FROM jobs WHERE "end" > ? AND start < ?
-    UNION ALL SELECT rowid FROM jobs WHERE "end" IS NULL AND start >= ? AND start < ?
-    UNION ALL SELECT rowid FROM jobs WHERE "end" IS NULL AND start IS NULL AND createdAt >= ? AND createdAt < ?
-    UNION ALL SELECT rowid FROM jobs WHERE ongoing = 1 AND (lost = 0 OR lostAt >= ?) AND start < ?)`,
-  [start, end, start, end, start, end, start, end],
-];
 
 /** In the order in which they were completed. */
 export async function completedJobs(
@@ -78,7 +63,7 @@ export async function shiftsWorked(
   scope: ReportScope,
 ): Promise<Shift[]> {
   const jobs = await completedJobs(reader, scope);
-  const team = await reader.rows('members', 'TRUE ORDER BY name');
+  const team = await allMembers(reader);
   return team.flatMap(({ id, name }) =>
     jobs
       .filter(job => job.memberIds.includes(id))
@@ -108,7 +93,7 @@ export async function reportFigures(
   reader: Reader,
   scope: ReportScope,
 ): Promise<ReportFigures> {
-  const { sql, rows } = reader;
+  const { sql } = reader;
   const { period, zone, today } = scope;
   const span = spanOfPeriod(period, zone);
   const [within, bounds] = jobsWithin(span);
@@ -126,7 +111,7 @@ export async function reportFigures(
       [span.start, span.end],
     ),
     completedJobs(reader, scope),
-    rows('members', 'TRUE ORDER BY name'),
+    allMembers(reader),
   ]);
   const takenIn = ({ first, last }: Period): number =>
     sum(

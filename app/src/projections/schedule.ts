@@ -7,7 +7,7 @@ import {
   startOfDay,
 } from '@vanbook/core/rules/zones';
 import type { Reader } from '../repositories/Reader';
-import { OPEN_JOB } from './customerSearch';
+import { ASSIGNED_TO, OPEN_JOB } from './conditions';
 import { jobCards, type JobSummary } from './jobCards';
 
 export interface ScheduleEntry {
@@ -40,7 +40,7 @@ export async function schedule(
     `rowid IN (
       SELECT rowid FROM jobs WHERE ${OPEN_JOB}
       UNION ALL SELECT rowid FROM jobs WHERE lost = 0 AND stage IN ('completed', 'invoiced') AND updatedAt > ? AND completedAt > ?)
-    AND EXISTS (SELECT 1 FROM assignments WHERE jobId = jobs.id AND memberId = ?)
+    AND ${ASSIGNED_TO}
     ORDER BY completedAt IS NOT NULL, completedAt DESC, start`,
     [recently, recently, memberId],
   );

@@ -1,10 +1,9 @@
 import type { Break, Job } from '@vanbook/core/records/jobs';
 import type { SignOff, SurveyItem } from '@vanbook/core/records/site';
-import type { Vehicle } from '@vanbook/core/records/team';
 import { itemsRoomByRoom } from '@vanbook/core/rules/particulars';
 import { capacityLitres, totalLitres } from '@vanbook/core/rules/volumes';
 import type { Reader } from '../repositories/Reader';
-import { OPEN_JOB } from './customerSearch';
+import { bookedVehicles } from './vehicles';
 
 export interface JobHours {
   job: Job;
@@ -18,19 +17,6 @@ export const surveyItems = (
   { records }: Reader,
   jobId: string,
 ): Promise<SurveyItem[]> => itemsRoomByRoom(records, jobId);
-
-export const allVehicles = ({ rows }: Reader): Promise<Vehicle[]> =>
-  rows('vehicles', 'TRUE ORDER BY name');
-
-export const bookedVehicles = (
-  { rows }: Reader,
-  jobId: string,
-): Promise<Vehicle[]> =>
-  rows(
-    'vehicles',
-    'id IN (SELECT vehicleId FROM vehicleAssignments WHERE jobId = ?) ORDER BY name',
-    [jobId],
-  );
 
 /** In litres. Null unless a job that is still to be done is known not to fit its trucks. */
 export async function truckShortfall(
@@ -74,16 +60,3 @@ export const latestSignOff = async (
       [jobId],
     )
   )[0] ?? null;
-
-/** How many jobs that are still to be done have the vehicle booked. */
-export async function openBookings(
-  { sql }: Reader,
-  vehicleId: string,
-): Promise<number> {
-  const [found] = await sql<{ count: number }>(
-    `SELECT COUNT(*) AS count FROM jobs CROSS JOIN vehicleAssignments ON jobs.id = jobId
-     WHERE vehicleId = ? AND ${OPEN_JOB}`,
-    [vehicleId],
-  );
-  return found?.count ?? 0;
-}

@@ -1,7 +1,7 @@
 import type { Member, Unavailability } from '@vanbook/core/records/team';
 import { needsCover } from '@vanbook/core/rules/availability';
 import type { Reader } from '../repositories/Reader';
-import { OPEN_JOB } from './customerSearch';
+import { ASSIGNED_TO, OPEN_JOB } from './conditions';
 import { jobCards, type JobSummary } from './jobCards';
 
 export interface TimeOff extends Unavailability {
@@ -19,7 +19,7 @@ export const comingJobs = (
 ): Promise<JobSummary[]> =>
   jobCards(
     reader,
-    `${OPEN_JOB} AND EXISTS (SELECT 1 FROM assignments WHERE jobId = jobs.id AND memberId = ?) ORDER BY start IS NULL, start`,
+    `${OPEN_JOB} AND ${ASSIGNED_TO} ORDER BY start IS NULL, start`,
     [memberId],
   );
 
