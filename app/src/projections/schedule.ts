@@ -1,11 +1,6 @@
 import { daysCovered } from '@vanbook/core/rules/calendar';
-import {
-  addDays,
-  dayOf,
-  formatDay,
-  later,
-  startOfDay,
-} from '@vanbook/core/rules/zones';
+import { dayName, nearDayName } from '@vanbook/core/rules/dayWords';
+import { addDays, dayOf, later, startOfDay } from '@vanbook/core/rules/zones';
 import type { Reader } from '../repositories/Reader';
 import { ASSIGNED_TO, OPEN_JOB } from './conditions';
 import { jobCards, type JobSummary } from './jobCards';
@@ -21,11 +16,6 @@ export interface ScheduleEntry {
 }
 
 const RECENT_DAYS = 7;
-
-function dayHeading(day: string, today: string): string {
-  if (day === today) return 'Today';
-  return day === addDays(today, 1) ? 'Tomorrow' : formatDay(day, 'dddd D MMMM');
-}
 
 /** A member's jobs on every day that they cover from today on, then those that are undated, missed or lately done. */
 export async function schedule(
@@ -52,7 +42,10 @@ export async function schedule(
     'Done lately': [],
   };
   const onDay = (day: string, entry: Omit<ScheduleEntry, 'group'>): void => {
-    (byDay[day] ??= []).push({ ...entry, group: dayHeading(day, today) });
+    (byDay[day] ??= []).push({
+      ...entry,
+      group: nearDayName(day, today) ?? dayName(day),
+    });
   };
   const apart = (group: string, card: JobSummary): void => {
     others[group]?.push({ group, card });

@@ -44,6 +44,16 @@ export const startOfDay = (day: string, zone: string): string =>
 export const endOfDay = (day: string, zone: string): string =>
   startOfDay(addDays(day, 1), zone);
 
+/** An end with no time, or at 00:00, is the end of that day. */
+export const endingAt = (
+  day: string,
+  clock: string | null,
+  zone: string,
+): string =>
+  clock && clock !== '00:00'
+    ? instantAt(day, clock, zone)
+    : endOfDay(day, zone);
+
 export const addDays = (day: string, days: number): string =>
   dayjs.utc(day).add(days, 'day').format(DAY_FORMAT);
 

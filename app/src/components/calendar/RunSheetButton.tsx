@@ -1,4 +1,4 @@
-import { formatDay } from '@vanbook/core/rules/zones';
+import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button } from '../ui';
@@ -10,7 +10,7 @@ export function RunSheetButton({ day }: { day: string }): ReactElement {
       variant="quiet"
       icon="print-outline"
       label="Run sheet"
-      spokenLabel={`Run sheet for ${formatDay(day, 'dddd D MMMM')}`}
+      spokenLabel={`Run sheet for ${dayName(day)}`}
       onPress={() =>
         navigation.navigate('Preview', { kind: 'runSheet', id: day })
       }

@@ -1,6 +1,8 @@
 import type { Address } from '@vanbook/core/records/customers';
 import { formatJobDates } from '@vanbook/core/rules/calendar';
+import { shortDayPattern } from '@vanbook/core/rules/dayWords';
 import { formatMoney } from '@vanbook/core/rules/money';
+import { dayOf } from '@vanbook/core/rules/zones';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -80,12 +82,13 @@ export function JobCard({
       {formatMoney(priced.totalCents, currency)}
     </Text>
   );
-  const thisYear = job.start?.slice(0, 4) === now().slice(0, 4);
-  const dates = formatJobDates(
-    job,
-    timezone,
-    thisYear ? 'ddd D MMM' : undefined,
-  );
+  const dates =
+    job.start &&
+    formatJobDates(
+      job,
+      timezone,
+      shortDayPattern(dayOf(job.start, timezone), dayOf(now(), timezone)),
+    );
   const route = [placeOf(from), placeOf(to)].filter(Boolean).join(' to ');
   const uncrewed = !crew.length && !job.lost && job.stage === 'confirmed';
 

@@ -1,11 +1,7 @@
 import type { Message } from '@vanbook/core/records/messages';
+import { nearDayName, shortDayPattern } from '@vanbook/core/rules/dayWords';
 import { NO_CONTACT } from '@vanbook/core/rules/messageFacts';
-import {
-  clockOf,
-  dayOf,
-  daysBetween,
-  formatDay,
-} from '@vanbook/core/rules/zones';
+import { clockOf, dayOf, formatDay } from '@vanbook/core/rules/zones';
 import type { Tone } from '../../theme';
 import type { IconName } from '../ui';
 
@@ -66,10 +62,9 @@ export function timeOf(
 ): string {
   const instant = sentAt ?? sendAt;
   const day = dayOf(instant, zone);
-  const near = ['Yesterday', 'Today', 'Tomorrow'][daysBetween(today, day) + 1];
-  const pattern =
-    day.slice(0, 4) === today.slice(0, 4) ? 'ddd D MMM' : 'ddd D MMM YYYY';
-  return `${near ?? formatDay(day, pattern)}, ${clockOf(instant, zone)}`;
+  const name =
+    nearDayName(day, today) ?? formatDay(day, shortDayPattern(day, today));
+  return `${name}, ${clockOf(instant, zone)}`;
 }
 
 /** Its first paragraph after any greeting, on one line. */

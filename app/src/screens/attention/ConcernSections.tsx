@@ -1,4 +1,5 @@
 import { formatJobDates } from '@vanbook/core/rules/calendar';
+import { relativeDay } from '@vanbook/core/rules/dayWords';
 import { dueCents } from '@vanbook/core/rules/invoices';
 import { dayOf, daysBetween } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
@@ -32,15 +33,6 @@ const TITLES: Record<JobConcern, string> = {
   expiring: 'Quotes running out',
   uninvoiced: 'Completed, not invoiced',
 };
-
-/** "yesterday", "in 3 days". */
-function relativeDay(day: string, today: string): string {
-  const days = daysBetween(today, day);
-  return (
-    ['yesterday', 'today', 'tomorrow'][days + 1] ??
-    (days < 0 ? `${-days} days ago` : `in ${days} days`)
-  );
-}
 
 interface JobConcernsProps {
   concern: JobConcern;

@@ -1,10 +1,11 @@
+import { dayName } from '@vanbook/core/rules/dayWords';
 import { formatDay } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { counted, Text } from '../../components/ui';
 import type { CalendarEntry } from '../../projections/calendar';
 import { radius, themedStyles } from '../../theme';
-import { dayName, isJob } from './days';
+import { isJob } from './days';
 import { isPencilled } from './entryLook';
 
 interface DayMarkProps {

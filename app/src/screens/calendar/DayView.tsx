@@ -1,10 +1,11 @@
 import { weekOf } from '@vanbook/core/rules/calendar';
+import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Stack, Text, useGutter } from '../../components/ui';
 import { useDesk } from '../../hooks/useDesk';
 import { space, themedStyles } from '../../theme';
-import { dayName, entriesOn, isJob, type ViewProps } from './days';
+import { entriesOn, isJob, type ViewProps } from './days';
 import { EntryLine, EntryRow } from './EntryBlocks';
 import { TimeGrid } from './TimeGrid';
 import { WeekStrip } from './WeekStrip';

@@ -1,7 +1,7 @@
+import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { dayName } from './days';
 
 export function NewOnDay({ day }: { day: string }): ReactElement {
   const navigation = useAppNavigation();

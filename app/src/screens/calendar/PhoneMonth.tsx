@@ -1,14 +1,9 @@
+import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Stack, Text } from '../../components/ui';
 import { space, themedStyles } from '../../theme';
-import {
-  dayName,
-  entriesOn,
-  isJob,
-  weeksOfMonth,
-  type ViewProps,
-} from './days';
+import { entriesOn, isJob, weeksOfMonth, type ViewProps } from './days';
 import { EntryRow } from './EntryBlocks';
 import { Weekdays } from './Weekdays';
 import { WeekStrip } from './WeekStrip';

@@ -1,9 +1,10 @@
 import type { Period } from '@vanbook/core/rules/calendar';
+import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { CalendarEntry } from '../../projections/calendar';
 import { themedStyles } from '../../theme';
-import { dayName, daysOf, entriesOn, spansDays } from './days';
+import { daysOf, entriesOn, spansDays } from './days';
 import { EntryLine } from './EntryBlocks';
 import { barRows } from './lanes';
 

@@ -1,10 +1,5 @@
 import { monthOf, weekOf, type Period } from '@vanbook/core/rules/calendar';
-import {
-  addDays,
-  addMonths,
-  daysBetween,
-  formatDay,
-} from '@vanbook/core/rules/zones';
+import { addDays, addMonths, daysBetween } from '@vanbook/core/rules/zones';
 import { touches, type CalendarEntry } from '../../projections/calendar';
 
 /** "team" is a week with a row for each member. */
@@ -51,8 +46,6 @@ export const weeksOfMonth = (day: string): Period[] =>
 
 export const inSameMonth = (a: string, b: string): boolean =>
   a.slice(0, 7) === b.slice(0, 7);
-
-export const dayName = (day: string): string => formatDay(day, 'dddd D MMMM');
 
 export const entriesOn = (
   entries: readonly CalendarEntry[],

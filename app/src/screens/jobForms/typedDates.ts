@@ -1,7 +1,7 @@
 import { refuse } from '@vanbook/core/engine/Refusal';
 import * as field from '@vanbook/core/records/fields';
 import { periodOfSpan, type JobDates } from '@vanbook/core/rules/calendar';
-import { clockOf, dayOf, endOfDay, instantAt } from '@vanbook/core/rules/zones';
+import { clockOf, dayOf, endingAt, instantAt } from '@vanbook/core/rules/zones';
 import { z } from 'zod';
 
 const USUAL_START = '08:00';
@@ -33,7 +33,6 @@ export function typedDatesOf(
   };
 }
 
-/** An end at 00:00, or a last day with no time, is the end of that day. */
 export function readTypedDates(
   { day, startTime, endTime, length, ...typed }: TypedDates,
   zone: string,
@@ -46,10 +45,7 @@ export function readTypedDates(
 
   const start = instantAt(day, startTime, zone);
   const lastDay = length === 'one' ? endTime && day : typed.lastDay;
-  const toMidnight = !endTime || endTime === '00:00';
-  const end =
-    lastDay &&
-    (toMidnight ? endOfDay(lastDay, zone) : instantAt(lastDay, endTime, zone));
+  const end = lastDay && endingAt(lastDay, endTime, zone);
   if (end && end <= start) {
     throw length === 'one'
       ? refuse(

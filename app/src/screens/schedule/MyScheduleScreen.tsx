@@ -1,4 +1,4 @@
-import { formatDay } from '@vanbook/core/rules/zones';
+import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement } from 'react';
 import { RunSheetButton } from '../../components/calendar/RunSheetButton';
 import { NotificationOffer } from '../../components/notices/NotificationOffer';
@@ -30,7 +30,7 @@ export function MyScheduleScreen(): ReactElement {
       actions={
         entries?.[0]?.group === 'Today' && <RunSheetButton day={today} />
       }
-      subtitle={`${formatDay(today, 'dddd D MMMM')}${freeToday ? ' · nothing on today' : ''}`}
+      subtitle={`${dayName(today)}${freeToday ? ' · nothing on today' : ''}`}
     >
       <PagedList
         items={entries}

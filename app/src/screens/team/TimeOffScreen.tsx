@@ -1,10 +1,6 @@
-import {
-  formatJobDates,
-  periodOfSpan,
-  spanOfPeriod,
-  type Span,
-} from '@vanbook/core/rules/calendar';
-import { clockOf, formatDay, startOfDay } from '@vanbook/core/rules/zones';
+import { formatJobDates } from '@vanbook/core/rules/calendar';
+import { formatTimeOff } from '@vanbook/core/rules/dayWords';
+import { startOfDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
 import {
@@ -27,19 +23,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { timeOff, type TimeOff } from '../../projections/team';
 import { edit } from '../../usecases/edit';
 import { TimeOffSheet } from './TimeOffSheet';
-
-function formatTimeOff({ start, end }: Span, zone: string): string {
-  const days = periodOfSpan({ start, end }, zone);
-  const whole = spanOfPeriod(days, zone);
-  const last = formatDay(days.last, 'ddd D MMM YYYY');
-  if (whole.start !== start || whole.end !== end)
-    return days.first === days.last && whole.end === end
-      ? `${last}, from ${clockOf(start, zone)}`
-      : formatJobDates({ start, end, ongoing: false }, zone);
-  return days.first === days.last
-    ? last
-    : `${formatDay(days.first, 'ddd D MMM')} – ${last}`;
-}
 
 async function remove({ id, member }: TimeOff): Promise<void> {
   const message = `${member?.name} can then be booked for that time.`;

@@ -1,6 +1,6 @@
 import { refuse } from '@vanbook/core/engine/Refusal';
 import * as field from '@vanbook/core/records/fields';
-import { endOfDay, instantAt } from '@vanbook/core/rules/zones';
+import { endingAt, instantAt } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -52,10 +52,7 @@ export function TimeOffSheet({
         throw refuse('invalid', 'Choose who is off.', 'memberId');
       const lastDay = values.lastDay ?? firstDay;
       const start = instantAt(firstDay, from ?? '00:00', timezone);
-      const end =
-        until && until !== '00:00'
-          ? instantAt(lastDay, until, timezone)
-          : endOfDay(lastDay, timezone);
+      const end = endingAt(lastDay, until, timezone);
       if (end <= start)
         throw refuse(
           'end_before_start',

@@ -1,0 +1,42 @@
+import {
+  formatJobDates,
+  periodOfSpan,
+  spanOfPeriod,
+  type Span,
+} from './calendar.ts';
+import { clockOf, daysBetween, formatDay } from './zones.ts';
+
+const NEAR_DAYS = ['Yesterday', 'Today', 'Tomorrow'];
+
+/** "Friday 12 March". */
+export const dayName = (day: string): string => formatDay(day, 'dddd D MMMM');
+
+/** "Tomorrow". A day that is further off has no such name. */
+export const nearDayName = (day: string, today: string): string | undefined =>
+  NEAR_DAYS[daysBetween(today, day) + 1];
+
+/** "yesterday", "in 3 days". */
+export function relativeDay(day: string, today: string): string {
+  const days = daysBetween(today, day);
+  return (
+    nearDayName(day, today)?.toLowerCase() ??
+    (days < 0 ? `${-days} days ago` : `in ${days} days`)
+  );
+}
+
+/** For `formatDay` and its like. It leaves out the present year. */
+export const shortDayPattern = (day: string, today: string): string =>
+  day.slice(0, 4) === today.slice(0, 4) ? 'ddd D MMM' : 'ddd D MMM YYYY';
+
+/** Whole days go without their times. */
+export function formatTimeOff({ start, end }: Span, zone: string): string {
+  const days = periodOfSpan({ start, end }, zone);
+  const whole = spanOfPeriod(days, zone);
+  const last = formatDay(days.last, 'ddd D MMM YYYY');
+  const oneDay = days.first === days.last;
+  if (whole.start === start && whole.end === end)
+    return oneDay ? last : `${formatDay(days.first, 'ddd D MMM')} – ${last}`;
+  return oneDay && whole.end === end
+    ? `${last}, from ${clockOf(start, zone)}`
+    : formatJobDates({ start, end, ongoing: false }, zone);
+}
