@@ -1,7 +1,5 @@
+import { OFFICE, OWNER } from '@vanbook/core/engine/defineOperation';
 import type { ScreenList } from './screenEntry';
-
-const OWNER = ['owner'] as const;
-const OFFICE = ['owner', 'office'] as const;
 
 /** Every screen behind Sign in. Menus list theirs in this order. */
 export const SCREENS: ScreenList = {

@@ -5,6 +5,7 @@ import {
   daysCovered,
   periodOfSpan,
   spanOfPeriod,
+  touches,
   type JobDates,
   type Period,
 } from '@vanbook/core/rules/calendar';
@@ -51,9 +52,6 @@ type DatedJob = Pick<Job, 'id' | 'title' | 'stage' | 'end' | 'completedAt'> & {
 
 const placeAt = (column: string): string =>
   `(SELECT coalesce(nullif(suburb, ''), line) FROM addresses WHERE id = ${column})`;
-
-export const touches = (a: Period, b: Period): boolean =>
-  a.first <= b.last && b.first <= a.last;
 
 export async function diary(
   { sql, rows, records }: Reader,

@@ -3,6 +3,7 @@ import type { Invoice } from '@vanbook/core/records/billing';
 import type { Address, Customer } from '@vanbook/core/records/customers';
 import type { Job } from '@vanbook/core/records/jobs';
 import { groupedBy } from '@vanbook/core/rules/grouping';
+import { jobValueCents } from '@vanbook/core/rules/invoices';
 import {
   contactKeys,
   matchCustomer,
@@ -111,8 +112,10 @@ export async function customerRecord(
     invoices,
     jobs: jobs.map(job => ({
       ...job,
-      valueCents: (invoicesOf(job.id)[0] ?? mainQuote(quotesOf(job.id)))
-        ?.totalCents,
+      valueCents: jobValueCents(
+        mainQuote(quotesOf(job.id)),
+        invoicesOf(job.id)[0],
+      ),
     })),
   };
 }

@@ -4,6 +4,7 @@ import { forbidden, notFound, refuse } from '../engine/Refusal.ts';
 import * as field from '../records/fields.ts';
 import { noteSchema, photoSchema } from '../records/jobs.ts';
 import { signOffSchema } from '../records/site.ts';
+import { mayDeletePhoto } from '../rules/crewRights.ts';
 import { LIMITS } from '../rules/limits.ts';
 import { mayWorkOn, requireJobWorkedOn, timeOn } from './steps/jobSteps.ts';
 
@@ -59,7 +60,7 @@ export const deletePhoto = defineOperation({
     const { records, actor } = context;
     const photo = await records.require('photos', id);
     if (!(await mayWorkOn(context, photo.jobId))) throw notFound('photos');
-    if (actor.role === 'crew' && photo.authorId !== actor.id) {
+    if (!mayDeletePhoto(actor, photo)) {
       throw forbidden('You can only delete your own photos.');
     }
     records.remove('photos', [photo]);

@@ -10,6 +10,7 @@ import { withFields } from '../engine/Records.ts';
 import { forbidden, notFound, refuse } from '../engine/Refusal.ts';
 import { quoteSchema, type Quote } from '../records/billing.ts';
 import * as field from '../records/fields.ts';
+import { mayQuote } from '../rules/crewRights.ts';
 import { percentOf } from '../rules/money.ts';
 import { particularsOf, surveyToPrint } from '../rules/particulars.ts';
 import { usualValidUntil } from '../rules/quotes.ts';
@@ -41,7 +42,7 @@ async function quoteToEdit(
 ): Promise<Quote | undefined> {
   const { records, business, actor } = context;
   if (actor.role !== 'crew') return records.get('quotes', id);
-  if (!business.crewCanQuote)
+  if (!mayQuote(actor, business))
     throw forbidden('The owner has not allowed crew to draft quotes.');
   const quote = await records.get('quotes', id);
   if (!quote) return undefined;

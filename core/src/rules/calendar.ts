@@ -79,3 +79,7 @@ export function formatJobDates(
     ? `${format(start)}–${clockOf(end, zone)}`
     : `${format(start)} – ${format(end)}`;
 }
+
+/** Whether they have a day in common. */
+export const touches = (a: Period, b: Period): boolean =>
+  a.first <= b.last && b.first <= a.last;

@@ -60,3 +60,14 @@ export function usualDueDate(business: Business, job: Job, at: string): string {
   const supplied = supplyDateOf(job, business.timezone) ?? today;
   return addDays(later(today, supplied), business.paymentTermsDays);
 }
+
+/** Voiding it then needs a choice about that money. */
+export const holdsMoney = (invoice: Invoice | undefined): invoice is Invoice =>
+  !!invoice?.paidCents && invoice.status !== 'void';
+
+/** What a job is worth: its invoice's total, or without a live one its quote's. */
+export const jobValueCents = (
+  quote: Pick<Quote, 'totalCents'> | undefined,
+  invoice: Balance | undefined,
+): number | undefined =>
+  (invoice && invoice.status !== 'void' ? invoice : quote)?.totalCents;

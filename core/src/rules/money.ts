@@ -56,3 +56,5 @@ export function formatMoney(cents: number, currency: string): string {
   );
   return `${cents < 0 ? '-' : ''}${currencySymbol(currency)}${amount}`;
 }
+
+export const isTaxed = (taxRatePct: string): boolean => Number(taxRatePct) > 0;

@@ -1,5 +1,5 @@
 import { priceItemSchema, type Line } from '@vanbook/core/records/billing';
-import { totalsOf } from '@vanbook/core/rules/money';
+import { isTaxed, totalsOf } from '@vanbook/core/rules/money';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -26,7 +26,6 @@ import {
 } from '../ui';
 import { LineFields, LineHeadings } from './LineFields';
 import { packageContents, priceWords } from './priceWords';
-import { isTaxed } from './Totals';
 import { isBlank, newLine, type LinesForm } from './typedLines';
 import { useMoney } from './useMoney';
 

@@ -1,8 +1,8 @@
 import type { Invoice, LineItem, Quote } from '@vanbook/core/records/billing';
-import { lineTotal } from '@vanbook/core/rules/money';
+import { isTaxed, lineTotal } from '@vanbook/core/rules/money';
 import type { ReactElement, ReactNode } from 'react';
 import { Divider, Row, Section, Stack, Text, type Action } from '../ui';
-import { isTaxed, TotalsBlock } from './Totals';
+import { TotalsBlock } from './Totals';
 import { useMoney } from './useMoney';
 
 interface LinesSectionProps {

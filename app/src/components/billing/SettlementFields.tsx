@@ -1,7 +1,7 @@
 import { settlementSchema } from '@vanbook/core/operations/steps/invoiceSteps';
 import type { Invoice } from '@vanbook/core/records/billing';
 import { PAYMENT_METHOD_LABELS } from '@vanbook/core/records/labels';
-import { dueCents } from '@vanbook/core/rules/invoices';
+import { dueCents, holdsMoney } from '@vanbook/core/rules/invoices';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -35,9 +35,6 @@ export const BLANK_SETTLEMENT: Settlement = {
   method: 'transfer',
   toInvoiceId: null,
 };
-
-export const holdsMoney = (invoice: Invoice | undefined): invoice is Invoice =>
-  !!invoice?.paidCents && invoice.status !== 'void';
 
 /** Insists on a choice when the invoice holds money. */
 export const settlementFormSchema = (

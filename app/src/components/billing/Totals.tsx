@@ -1,4 +1,4 @@
-import { totalsOf, type Totals } from '@vanbook/core/rules/money';
+import { isTaxed, totalsOf, type Totals } from '@vanbook/core/rules/money';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -6,8 +6,6 @@ import { useDesk } from '../../hooks/useDesk';
 import { AmountRow, Row, Stack, Text } from '../ui';
 import { usePricedLines, type LinesForm } from './typedLines';
 import { useMoney } from './useMoney';
-
-export const isTaxed = (taxRatePct: string): boolean => Number(taxRatePct) > 0;
 
 interface TotalsBlockProps {
   priced: Totals & { taxRatePct: string };

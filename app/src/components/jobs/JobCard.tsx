@@ -1,6 +1,7 @@
 import type { Address } from '@vanbook/core/records/customers';
 import { formatJobDates } from '@vanbook/core/rules/calendar';
 import { shortDayPattern } from '@vanbook/core/rules/dayWords';
+import { jobValueCents } from '@vanbook/core/rules/invoices';
 import { formatMoney } from '@vanbook/core/rules/money';
 import { dayOf } from '@vanbook/core/rules/zones';
 import type { ReactElement, ReactNode } from 'react';
@@ -76,10 +77,10 @@ export function JobCard({
   const navigation = useAppNavigation();
   const { timezone, currency } = useBusiness();
   const waiting = useConnection(state => state.waitingJobIds.includes(job.id));
-  const priced = invoice && invoice.status !== 'void' ? invoice : quote;
-  const value = priced && (
+  const cents = jobValueCents(quote, invoice);
+  const value = cents !== undefined && (
     <Text figures variant="label">
-      {formatMoney(priced.totalCents, currency)}
+      {formatMoney(cents, currency)}
     </Text>
   );
   const dates =

@@ -1,4 +1,5 @@
 import { markLost } from '@vanbook/core/operations/stages';
+import { holdsMoney } from '@vanbook/core/rules/invoices';
 import { hasReached } from '@vanbook/core/rules/stages';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -6,7 +7,6 @@ import type { JobSummary } from '../../projections/jobCards';
 import { edit } from '../../usecases/edit';
 import {
   BLANK_SETTLEMENT,
-  holdsMoney,
   SettlementFields,
   settlementFormSchema,
 } from '../billing/SettlementFields';

@@ -1,6 +1,11 @@
-import { monthOf, weekOf, type Period } from '@vanbook/core/rules/calendar';
+import {
+  monthOf,
+  touches,
+  weekOf,
+  type Period,
+} from '@vanbook/core/rules/calendar';
 import { addDays, addMonths, daysBetween } from '@vanbook/core/rules/zones';
-import { touches, type CalendarEntry } from '../../projections/calendar';
+import type { CalendarEntry } from '../../projections/calendar';
 
 /** "team" is a week with a row for each member. */
 export const VIEWS = ['day', 'week', 'team', 'month'] as const;

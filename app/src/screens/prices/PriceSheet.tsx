@@ -1,6 +1,6 @@
 import { priceItemSchema, type PriceItem } from '@vanbook/core/records/billing';
+import { isTaxed } from '@vanbook/core/rules/money';
 import type { ReactElement } from 'react';
-import { isTaxed } from '../../components/billing/Totals';
 import {
   AmountField,
   CheckboxField,

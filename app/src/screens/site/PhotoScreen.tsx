@@ -1,3 +1,4 @@
+import { mayDeletePhoto } from '@vanbook/core/rules/crewRights';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import { useCallback, type ReactElement } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
@@ -121,17 +122,14 @@ export function PhotoScreen({
                 </Text>
               )}
             </Row>
-            {photo &&
-              (me.role !== 'crew' ||
-                photo.waiting ||
-                photo.authorId === me.id) && (
-                <IconButton
-                  icon="trash-outline"
-                  label="Delete photo"
-                  colour="text"
-                  onPress={() => remove(photo)}
-                />
-              )}
+            {photo && (photo.waiting || mayDeletePhoto(me, photo)) && (
+              <IconButton
+                icon="trash-outline"
+                label="Delete photo"
+                colour="text"
+                onPress={() => remove(photo)}
+              />
+            )}
           </Row>
           {photo && (
             <>

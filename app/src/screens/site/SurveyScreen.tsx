@@ -1,3 +1,4 @@
+import { mayQuote } from '@vanbook/core/rules/crewRights';
 import { groupedBy } from '@vanbook/core/rules/grouping';
 import { roomsOf } from '@vanbook/core/rules/household';
 import { hasReached } from '@vanbook/core/rules/stages';
@@ -33,8 +34,9 @@ export function SurveyScreen({
   navigation,
 }: ScreenProps<'Survey'>): ReactElement {
   const { jobId } = route.params;
-  const { volumeUnit, crewCanQuote } = useBusiness();
-  const mayQuote = useMe().role !== 'crew' || crewCanQuote;
+  const business = useBusiness();
+  const { volumeUnit } = business;
+  const quoting = mayQuote(useMe(), business);
   const detail = useProjection(jobDetail, jobId);
   const items = useProjection(surveyItems, jobId);
   if (!detail || !items)
@@ -78,7 +80,7 @@ export function SurveyScreen({
       side={
         <>
           <SurveyAccess detail={detail} />
-          {mayQuote && (
+          {quoting && (
             <Section>
               <Switch
                 label="Print with the quote"
@@ -99,7 +101,7 @@ export function SurveyScreen({
         </>
       }
       footer={
-        mayQuote &&
+        quoting &&
         !job.lost &&
         !hasReached(job, 'confirmed') && (
           <Button
