@@ -12,7 +12,7 @@ interface Pages<Item> {
 
 /** `useProjection` for a list, whose last argument is a limit. New arguments start again from the first page. */
 export function usePagedProjection<Args extends unknown[], Item>(
-  projection: Projection<[...NoInfer<Args>, number], Item[]>,
+  projection: Projection<[...Args, number], Item[]>,
   firstPage: number,
   ...args: Args
 ): Pages<Item> {
