@@ -1,7 +1,7 @@
 import type { HouseholdItem } from '@vanbook/core/records/site';
 import { householdList } from '@vanbook/core/rules/household';
 import type { Reader } from '../repositories/Reader';
-import { fold } from '../repositories/searchText';
+import { hasEveryWord } from './hasEveryWord';
 
 export const householdItems = async ({
   rows,
@@ -11,13 +11,7 @@ export const householdItems = async ({
 export const offeredItems = async (reader: Reader): Promise<HouseholdItem[]> =>
   (await householdItems(reader)).filter(item => !item.hidden);
 
-/** Those whose name holds every word that was typed. */
-export function itemsMatching<Item extends { name: string }>(
+export const itemsMatching = <Item extends { name: string }>(
   items: readonly Item[],
   typed: string,
-): Item[] {
-  const words = fold(typed).split(/\s+/);
-  return items.filter(({ name }) =>
-    words.every(word => fold(name).includes(word)),
-  );
-}
+): Item[] => items.filter(({ name }) => hasEveryWord(name, typed));

@@ -17,3 +17,10 @@ export function chooseFiles(choice: Choice): Promise<File[]> {
     input.click();
   });
 }
+
+const DOWNLOAD_START_MS = 60_000;
+
+/** A download reads its blob some time after the click. */
+export function revokeAfterDownload(uri: string): void {
+  setTimeout(() => URL.revokeObjectURL(uri), DOWNLOAD_START_MS);
+}

@@ -1,6 +1,7 @@
 import { PAGE_MARGIN, pageSizeOf } from '@vanbook/core/documents/paper';
 import type { Printable } from '@vanbook/core/documents/printable';
 import { printPage } from '@vanbook/core/documents/printPage';
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { pathOf, readBase64, remove, uriOf } from './phoneFiles';
@@ -12,11 +13,11 @@ export interface MadePdf {
 }
 
 // The library refuses to start a PDF while it is making another.
-let turn: Promise<unknown> = Promise.resolve();
+const printer = new Mutex();
 let made = 0;
 
 export async function makePdf(printable: Printable): Promise<MadePdf> {
-  const making = turn.then(() =>
+  const { filePath } = await printer.runExclusive(() =>
     generatePDF({
       // Android takes its margins from the page, and iOS from the padding.
       html: printPage(printable, Platform.OS === 'ios' ? 0 : PAGE_MARGIN),
@@ -27,8 +28,6 @@ export async function makePdf(printable: Printable): Promise<MadePdf> {
       shouldPrintBackgrounds: true,
     }),
   );
-  turn = making.catch(() => {});
-  const { filePath } = await making;
   return { uri: uriOf(filePath), discard: () => remove(filePath) };
 }
 

@@ -1,8 +1,6 @@
 import { fromByteArray } from 'base64-js';
+import { revokeAfterDownload } from './browserFiles.web';
 import type * as Phone from './pdf';
-
-/** A download reads its blob some time after the click. */
-const DOWNLOAD_START_MS = 60_000;
 
 /** Each PDF has a worker of its own, so the page stays responsive and a long export's memory is given back. */
 export const makePdf: typeof Phone.makePdf = async printable => {
@@ -24,7 +22,7 @@ export const makePdf: typeof Phone.makePdf = async printable => {
   return {
     uri,
     async discard() {
-      setTimeout(() => URL.revokeObjectURL(uri), DOWNLOAD_START_MS);
+      revokeAfterDownload(uri);
     },
   };
 };

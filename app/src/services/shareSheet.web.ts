@@ -1,13 +1,12 @@
+import { revokeAfterDownload } from './browserFiles.web';
 import type * as Phone from './shareSheet';
-
-const DOWNLOAD_START_MS = 60_000;
 
 export const shareFile: typeof Phone.shareFile = async file => {
   if ('uri' in file) return download(file.uri, file.name);
   const content = 'text' in file ? file.text : new Uint8Array(file.bytes);
   const uri = URL.createObjectURL(new Blob([content], { type: file.mimeType }));
   download(uri, file.name);
-  setTimeout(() => URL.revokeObjectURL(uri), DOWNLOAD_START_MS);
+  revokeAfterDownload(uri);
 };
 
 function download(uri: string, name: string): void {

@@ -1,10 +1,10 @@
 import { formatPhone } from '@vanbook/core/rules/contacts';
-import { formatMoney } from '@vanbook/core/rules/money';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
 import type { CustomerSummary } from '../../projections/customers';
+import { useMoney } from '../billing/useMoney';
 import { Avatar, Badge, Card, counted, Row, Stack, Text } from '../ui';
 
 const MOST_TAGS = 2;
@@ -28,7 +28,8 @@ export function CustomerCard({
   customer,
   onPress,
 }: CustomerCardProps): ReactElement {
-  const { country, currency } = useBusiness();
+  const { country } = useBusiness();
+  const money = useMoney();
   const desk = useDesk();
   const { name, email, openJobs, dueCents, tags, archived } = customer;
   const phone = formatPhone(customer.phone, country);
@@ -40,10 +41,7 @@ export function CustomerCard({
         <Badge label={counted(openJobs, 'open job')} tone="info" />
       )}
       {dueCents > 0 && (
-        <Badge
-          label={`${formatMoney(dueCents, currency)} due`}
-          tone="warning"
-        />
+        <Badge label={`${money(dueCents)} due`} tone="warning" />
       )}
       {tags.slice(0, MOST_TAGS).map(tag => (
         <Badge key={tag} label={tag} />

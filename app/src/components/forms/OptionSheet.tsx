@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
-import { fold } from '../../repositories/searchText';
+import { hasEveryWord } from '../../projections/hasEveryWord';
 import { space, target } from '../../theme';
 import {
   Icon,
@@ -24,17 +24,6 @@ interface OptionSheetProps<T> {
   onClose: () => void;
 }
 
-function matching<T>(
-  options: readonly Option<T>[],
-  search: string,
-): Option<T>[] {
-  const words = fold(search).split(/\s+/);
-  return options.filter(({ label, detail = '' }) => {
-    const text = fold(`${label} ${detail}`);
-    return words.every(word => text.includes(word));
-  });
-}
-
 /** A list to choose one from, with a search field when it is long. */
 export function OptionSheet<T>({
   title,
@@ -46,7 +35,9 @@ export function OptionSheet<T>({
   const desk = useDesk();
   const [search, setSearch] = useState('');
   const searchable = options.length >= SEARCH_FROM;
-  const found = matching(options, search);
+  const found = options.filter(({ label, detail = '' }) =>
+    hasEveryWord(`${label} ${detail}`, search),
+  );
 
   function choose(option: Option<T> | undefined): void {
     if (!option) return;

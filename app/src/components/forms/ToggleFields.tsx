@@ -19,107 +19,88 @@ interface ToggleProps extends ToggleWords {
   onChange: (value: boolean) => void;
 }
 
+interface ToggleKind {
+  role: 'switch' | 'checkbox';
+}
+
 type ToggleFieldProps<In extends FieldValues, Out> = Pick<
   FieldProps<In, Out>,
   'form' | 'name'
 > &
   ToggleWords;
 
-function Words({ label, hint }: ToggleWords): ReactElement {
+/** The whole row is the control, so the switch or the box in it is only drawn. */
+function Toggle({
+  role,
+  label,
+  hint,
+  spokenLabel = label,
+  disabled,
+  value,
+  onChange,
+}: ToggleProps & ToggleKind): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.words}>
-      <Text weight="medium">{label}</Text>
-      {!!hint && (
-        <Text variant="small" colour="muted">
-          {hint}
-        </Text>
+    <Touchable
+      role={role}
+      aria-label={spokenLabel}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      {role === 'checkbox' && (
+        <Icon
+          name={value ? 'checkbox' : 'square-outline'}
+          size={24}
+          colour={value ? 'action' : 'muted'}
+        />
       )}
-    </View>
-  );
-}
-
-/** The whole row is the control, so the switch in it is only drawn. */
-export function Switch({
-  label,
-  hint,
-  spokenLabel = label,
-  disabled,
-  value,
-  onChange,
-}: ToggleProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="switch"
-      aria-label={spokenLabel}
-      aria-checked={value}
-      accessibilityHint={hint}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={[styles.row, disabled && styles.disabled]}
-    >
-      <Words label={label} hint={hint} />
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
+      <View style={styles.words}>
+        <Text weight="medium">{label}</Text>
+        {!!hint && (
+          <Text variant="small" colour="muted">
+            {hint}
+          </Text>
+        )}
       </View>
+      {role === 'switch' && (
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
+      )}
     </Touchable>
   );
 }
 
-export function Checkbox({
-  label,
-  hint,
-  spokenLabel = label,
-  disabled,
-  value,
-  onChange,
-}: ToggleProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={spokenLabel}
-      aria-checked={value}
-      accessibilityHint={hint}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={[styles.row, disabled && styles.disabled]}
-    >
-      <Icon
-        name={value ? 'checkbox' : 'square-outline'}
-        size={24}
-        colour={value ? 'action' : 'muted'}
-      />
-      <Words label={label} hint={hint} />
-    </Touchable>
-  );
-}
-
-export function SwitchField<In extends FieldValues, Out>({
+function ToggleField<In extends FieldValues, Out>({
   form,
   name,
-  ...words
-}: ToggleFieldProps<In, Out>): ReactElement {
+  ...toggle
+}: ToggleFieldProps<In, Out> & ToggleKind): ReactElement {
   const { value, onChange, error } = useField<boolean, In, Out>(form, name);
   return (
-    <Field hideLabel label={words.label} error={error}>
-      <Switch {...words} value={!!value} onChange={onChange} />
+    <Field hideLabel label={toggle.label} error={error}>
+      <Toggle {...toggle} value={!!value} onChange={onChange} />
     </Field>
   );
 }
 
-export function CheckboxField<In extends FieldValues, Out>({
-  form,
-  name,
-  ...words
-}: ToggleFieldProps<In, Out>): ReactElement {
-  const { value, onChange, error } = useField<boolean, In, Out>(form, name);
-  return (
-    <Field hideLabel label={words.label} error={error}>
-      <Checkbox {...words} value={!!value} onChange={onChange} />
-    </Field>
-  );
+export function Switch(props: ToggleProps): ReactElement {
+  return <Toggle role="switch" {...props} />;
+}
+
+export function SwitchField<In extends FieldValues, Out>(
+  props: ToggleFieldProps<In, Out>,
+): ReactElement {
+  return <ToggleField role="switch" {...props} />;
+}
+
+export function CheckboxField<In extends FieldValues, Out>(
+  props: ToggleFieldProps<In, Out>,
+): ReactElement {
+  return <ToggleField role="checkbox" {...props} />;
 }
 
 const useStyles = themedStyles(({ colours }) => ({

@@ -2,7 +2,6 @@ import type { Address } from '@vanbook/core/records/customers';
 import { formatJobDates } from '@vanbook/core/rules/calendar';
 import { shortDayPattern } from '@vanbook/core/rules/dayWords';
 import { jobValueCents } from '@vanbook/core/rules/invoices';
-import { formatMoney } from '@vanbook/core/rules/money';
 import { dayOf } from '@vanbook/core/rules/zones';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { useBusiness } from '../../hooks/useBusiness';
 import type { JobSummary } from '../../projections/jobCards';
 import { useConnection } from '../../store/connection';
 import { now } from '../../usecases/edit';
+import { useMoney } from '../billing/useMoney';
 import {
   Avatars,
   Badge,
@@ -21,6 +21,7 @@ import {
   Text,
   type IconName,
 } from '../ui';
+import { WaitingBadge } from './WaitingBadge';
 
 interface JobCardProps {
   summary: JobSummary;
@@ -75,12 +76,13 @@ export function JobCard({
 }: JobCardProps): ReactElement {
   const { job, customer, from, to, crew, absent, quote, invoice } = summary;
   const navigation = useAppNavigation();
-  const { timezone, currency } = useBusiness();
+  const { timezone } = useBusiness();
+  const money = useMoney();
   const waiting = useConnection(state => state.waitingJobIds.includes(job.id));
   const cents = jobValueCents(quote, invoice);
   const value = cents !== undefined && (
     <Text figures variant="label">
-      {formatMoney(cents, currency)}
+      {money(cents)}
     </Text>
   );
   const dates =
@@ -138,13 +140,7 @@ export function JobCard({
       {(absent.length > 0 || waiting) && (
         <Row wrap gap="xs">
           {absent.length > 0 && <Badge tone="danger" label="Needs cover" />}
-          {waiting && (
-            <Badge
-              tone="info"
-              icon="cloud-upload-outline"
-              label="Waiting to upload"
-            />
-          )}
+          {waiting && <WaitingBadge />}
         </Row>
       )}
     </Card>

@@ -1,7 +1,6 @@
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { Job, Stage } from '@vanbook/core/records/jobs';
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
-import { formatMoney } from '@vanbook/core/rules/money';
 import { dayOf, formatInstant } from '@vanbook/core/rules/zones';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -9,6 +8,7 @@ import { jobSummary } from '../../projections/jobCards';
 import { sentQuotes } from '../../projections/jobDetail';
 import { latestSignOff } from '../../projections/site';
 import { edit, now, read } from '../../usecases/edit';
+import { useMoney } from '../billing/useMoney';
 import { askToConfirm } from '../ui';
 import { offerToUnassign } from './offerToUnassign';
 
@@ -54,7 +54,8 @@ const mayStart = async (start: string | null, zone: string): Promise<boolean> =>
 /** Moves a job to a stage. When something is missing, it says what, and offers to see to it. */
 export function useStageMove(): MoveStage {
   const navigation = useAppNavigation();
-  const { currency, timezone } = useBusiness();
+  const { timezone } = useBusiness();
+  const money = useMoney();
 
   async function remedyFor(
     code: string,
@@ -79,7 +80,7 @@ export function useStageMove(): MoveStage {
               navigation.navigate('Job', { jobId, ask: 'whichQuote' }),
           };
         return {
-          message: `Has the customer accepted the quote for ${formatMoney(sent.totalCents, currency)}?`,
+          message: `Has the customer accepted the quote for ${money(sent.totalCents)}?`,
           confirmLabel: 'Mark accepted',
           apply: () =>
             edit('quote.accept', { id: sent.id, revision: sent.revision }).then(

@@ -1,4 +1,6 @@
 import type { Table } from '@vanbook/core/records/tables';
+import { sum } from '@vanbook/core/rules/money';
+import { totalOf } from '@vanbook/core/rules/reports';
 import type { ReactElement } from 'react';
 import { askToConfirm, Callout, counted } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -20,8 +22,8 @@ function summaryOf(counts: Counts): string {
     count: counts[table] ?? 0,
     noun: table.slice(0, -1),
   }));
-  const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
-  const others = named.reduce((left, { count }) => left - count, total);
+  const total = totalOf(counts);
+  const others = total - sum(named.map(({ count }) => count));
   return [
     ...named,
     { count: others, noun: others < total ? 'other record' : 'record' },

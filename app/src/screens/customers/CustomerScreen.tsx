@@ -1,7 +1,8 @@
 import { formatAddress, formatPhone } from '@vanbook/core/rules/contacts';
-import { formatMoney, sum } from '@vanbook/core/rules/money';
+import { sum } from '@vanbook/core/rules/money';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
+import { useMoney } from '../../components/billing/useMoney';
 import { MessageLog } from '../../components/messages/MessageLog';
 import {
   Avatar,
@@ -38,7 +39,8 @@ interface Props {
 }
 
 function Heading({ customer }: Props): ReactElement {
-  const { timezone, currency } = useBusiness();
+  const { timezone } = useBusiness();
+  const money = useMoney();
   const hasHistory = useHasHistory();
   const paid = sum(customer.invoices.map(invoice => invoice.paidCents));
   return (
@@ -51,7 +53,7 @@ function Heading({ customer }: Props): ReactElement {
           </Text>
           <Text variant="small" colour="muted">
             Since {formatInstant(customer.createdAt, timezone, 'MMM YYYY')}
-            {hasHistory && paid > 0 && ` · ${formatMoney(paid, currency)} paid`}
+            {hasHistory && paid > 0 && ` · ${money(paid)} paid`}
           </Text>
           {customer.tags.length > 0 && (
             <Row wrap gap="xs">

@@ -4,9 +4,10 @@ import {
   isOverdue,
   UNPAID_STATUSES,
 } from '@vanbook/core/rules/invoices';
-import { formatMoney, sum } from '@vanbook/core/rules/money';
+import { sum } from '@vanbook/core/rules/money';
 import { formatDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
+import { useMoney } from '../../components/billing/useMoney';
 import {
   Badge,
   Button,
@@ -32,7 +33,7 @@ interface Props {
 /** Nothing for a customer who owes nothing. */
 export function CustomerDebts({ customer }: Props): ReactElement | null {
   const navigation = useAppNavigation();
-  const { currency } = useBusiness();
+  const money = useMoney();
   const today = useToday();
   const hasHistory = useHasHistory();
   const unpaid = customer.invoices
@@ -44,11 +45,7 @@ export function CustomerDebts({ customer }: Props): ReactElement | null {
   return (
     <Section
       ruled
-      title={
-        hasHistory
-          ? `Owes ${formatMoney(sum(unpaid.map(dueCents)), currency)}`
-          : 'Owes'
-      }
+      title={hasHistory ? `Owes ${money(sum(unpaid.map(dueCents)))}` : 'Owes'}
     >
       {unpaid.map(invoice => (
         <MenuRow
@@ -66,7 +63,7 @@ export function CustomerDebts({ customer }: Props): ReactElement | null {
                 <Badge label="Overdue" tone="danger" />
               )}
               <Text figures variant="strong">
-                {formatMoney(dueCents(invoice), currency)}
+                {money(dueCents(invoice))}
               </Text>
             </Stack>
           }
@@ -78,7 +75,8 @@ export function CustomerDebts({ customer }: Props): ReactElement | null {
 
 export function CustomerJobs({ customer: { jobs } }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const { currency, timezone } = useBusiness();
+  const { timezone } = useBusiness();
+  const money = useMoney();
   const [shown, setShown] = useState(JOBS_AT_FIRST);
   return (
     <Section ruled={jobs.length > 0} title="Jobs">
@@ -94,7 +92,7 @@ export function CustomerJobs({ customer: { jobs } }: Props): ReactElement {
               <StageBadge stage={job.stage} lost={job.lost} />
               {job.valueCents !== undefined && (
                 <Text figures variant="small" colour="secondary">
-                  {formatMoney(job.valueCents, currency)}
+                  {money(job.valueCents)}
                 </Text>
               )}
             </Stack>

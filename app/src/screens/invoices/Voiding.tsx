@@ -1,4 +1,5 @@
 import type { Invoice } from '@vanbook/core/records/billing';
+import { holdsMoney } from '@vanbook/core/rules/invoices';
 import { useState, type ReactElement } from 'react';
 import {
   BLANK_SETTLEMENT,
@@ -46,7 +47,7 @@ export function VoidSheet({
         It stays on record, but nothing is owed on it. This cannot be undone,
         though you can reissue it under a new number.
       </Text>
-      {invoice.paidCents > 0 && (
+      {holdsMoney(invoice) && (
         <SettlementFields reissuable form={form} invoice={invoice} />
       )}
     </FormSheet>

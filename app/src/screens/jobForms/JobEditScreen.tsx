@@ -63,7 +63,7 @@ function JobForm({ job, customer, from, to }: JobSummary): ReactElement {
 export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
   const summary = useProjection(jobSummary, route.params.jobId);
   return summary ? (
-    <JobForm {...summary} />
+    <JobForm key={summary.job.id} {...summary} />
   ) : (
     <NotHere noun="job" found={summary} />
   );

@@ -3,8 +3,8 @@ import { hasReached, lostLabel } from '@vanbook/core/rules/stages';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { WaitingBadge } from '../../components/jobs/WaitingBadge';
 import {
-  Badge,
   Callout,
   Card,
   Row,
@@ -44,13 +44,7 @@ export function JobHeader({
           </Stack>
           <StageBadge stage={job.stage} lost={job.lost} />
         </Row>
-        {waiting && (
-          <Badge
-            tone="info"
-            icon="cloud-upload-outline"
-            label="Waiting to upload"
-          />
-        )}
+        {waiting && <WaitingBadge />}
         {onAssign && (
           <Row aria-hidden gap="xs" style={styles.steps}>
             {STAGES.map(stage => (

@@ -5,18 +5,11 @@ import {
 import { formatDuration } from '@vanbook/core/rules/hours';
 import { QUOTE_OUTCOME_LABELS } from '@vanbook/core/rules/reports';
 import { formatDay, formatInstant } from '@vanbook/core/rules/zones';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { RecordCard } from '../../components/billing/RecordCard';
 import { useMoney } from '../../components/billing/useMoney';
 import { JobCard } from '../../components/jobs/JobCard';
-import {
-  Badge,
-  Card,
-  EmptyState,
-  PagedList,
-  Row,
-  Stack,
-  Text,
-} from '../../components/ui';
+import { Badge, EmptyState, PagedList } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedProjection } from '../../hooks/usePagedProjection';
 import { useProjection } from '../../hooks/useProjection';
@@ -26,7 +19,6 @@ import {
   countedQuotes,
 } from '../../projections/reportRecords';
 import { completedJobs, type ReportScope } from '../../projections/reports';
-import type { Tone } from '../../theme';
 import { OUTCOME_TONES } from './ReportCards';
 
 const PAGE_SIZE = 30;
@@ -43,52 +35,6 @@ interface ListProps {
   scope: ReportScope;
   /** The stage, outcome or member that the figure counted. */
   only: string | null;
-}
-
-interface RecordCardProps {
-  tone: Tone;
-  overline: string;
-  name: string;
-  value: string;
-  detail: string;
-  badge?: ReactNode;
-  onPress: () => void;
-}
-
-function RecordCard({
-  tone,
-  overline,
-  name,
-  value,
-  detail,
-  badge,
-  onPress,
-}: RecordCardProps): ReactElement {
-  return (
-    <Card tone={tone} onPress={onPress}>
-      <Text variant="overline" colour="muted" numberOfLines={1}>
-        {overline}
-      </Text>
-      <Row align="flex-start">
-        <Stack fill>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-        </Stack>
-        <Text figures variant="strong">
-          {value}
-        </Text>
-      </Row>
-      <Row>
-        <Stack fill>
-          <Text variant="small" colour="secondary">
-            {detail}
-          </Text>
-        </Stack>
-        {badge}
-      </Row>
-    </Card>
-  );
 }
 
 export function PaymentList({ scope }: ListProps): ReactElement {
