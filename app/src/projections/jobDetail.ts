@@ -13,7 +13,7 @@ export interface JobDetail extends JobSummary {
   deletable: boolean;
 }
 
-export interface SignedNote extends Note {
+interface SignedNote extends Note {
   /** Null when the customer wrote it. */
   authorName: string | null;
 }

@@ -17,7 +17,7 @@ export interface MessageEntry {
   authorName?: string;
 }
 
-export interface MessagePage {
+interface MessagePage {
   entries: MessageEntry[];
   more: boolean;
 }
@@ -33,7 +33,7 @@ const FILTERS = {
   failed: `${OUT} = 'failed' ORDER BY ${SKIPPED}, sendAt DESC`,
   received: "direction = 'in' AND status = 'sent' ORDER BY sendAt DESC",
 };
-export type MessageFilter = keyof typeof FILTERS;
+type MessageFilter = keyof typeof FILTERS;
 
 async function pageOf(
   { records }: Reader,

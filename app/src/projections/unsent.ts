@@ -3,12 +3,12 @@ import { selectUploads, type PhotoUpload } from '../repositories/photoUploads';
 import type { Reader } from '../repositories/Reader';
 
 /** Each is waiting, or has the `refusal` for which it was not saved. */
-export interface UnsentWork {
+interface UnsentWork {
   edits: OutboxEntry[];
   photos: PhotoUpload[];
 }
 
-export interface UnsentCounts {
+interface UnsentCounts {
   waiting: number;
   notSaved: number;
   /** The jobs that have something waiting. */

@@ -7,7 +7,7 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 
-export interface LocalNotification {
+interface LocalNotification {
   /** Showing the same id again replaces the notification. */
   id: string;
   title: string;

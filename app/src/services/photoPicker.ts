@@ -25,7 +25,7 @@ export interface PickedPhoto {
   height: number;
 }
 
-export type PhotoPick =
+type PhotoPick =
   /** `leftOut` counts those chosen past the limit, which not every picker can enforce. */
   { photos: PickedPhoto[]; leftOut: number } | { cameraDenied: true };
 

@@ -7,7 +7,7 @@ import {
   writeFile,
 } from './phoneFiles';
 
-export type SharedFile = { name: string; mimeType: string } & FileContent;
+type SharedFile = { name: string; mimeType: string } & FileContent;
 
 /** Opens the share sheet. Closing it without choosing is not an error. */
 export async function shareFile(file: SharedFile): Promise<void> {

@@ -3,7 +3,7 @@ import type { Business } from '@vanbook/core/records/business';
 import type { Member } from '@vanbook/core/records/team';
 import { create } from 'zustand';
 
-export interface SessionState {
+interface SessionState {
   /** `failed`: the keychain or database would not open. `loading`: signed in, and waiting for the first rows. */
   phase:
     'starting' | 'failed' | 'signedOut' | 'noBusiness' | 'loading' | 'ready';

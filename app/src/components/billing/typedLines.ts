@@ -12,7 +12,7 @@ export interface TypedLine extends Omit<Line, 'qty' | 'unitPriceCents'> {
   unitPriceCents: number | null;
 }
 
-export type WithLines = { items: TypedLine[] };
+type WithLines = { items: TypedLine[] };
 export type LinesForm = AppForm<WithLines>;
 
 export const isBlank = (line: TypedLine): boolean =>

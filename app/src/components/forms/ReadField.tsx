@@ -5,7 +5,7 @@ import { Input } from '../ui';
 import { Field, submitOnEnter, useField } from './Field';
 import type { TextFieldProps } from './TextFields';
 
-interface Reader<T> {
+interface Conversion<T> {
   read: (text: string) => Reading<T>;
   write: (value: T) => string;
   /** What the form holds while the text is empty or cannot be read. */
@@ -31,7 +31,7 @@ export function ReadField<T, In extends FieldValues, Out>({
   write,
   blank = null,
   ...input
-}: TextFieldProps<In, Out> & Reader<T>): ReactElement {
+}: TextFieldProps<In, Out> & Conversion<T>): ReactElement {
   const field = useField<T | null, In, Out>(form, name);
   const value = field.value ?? null;
   const [lastTyping, setTyping] = useState<Typing<T>>();

@@ -13,5 +13,5 @@ export {
   PhoneField,
   TextField,
 } from './TextFields';
-export { Checkbox, CheckboxField, Switch, SwitchField } from './ToggleFields';
+export { CheckboxField, Switch, SwitchField } from './ToggleFields';
 export { useAppForm, type AppForm, type FormOf } from './useAppForm';

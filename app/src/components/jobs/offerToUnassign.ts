@@ -1,7 +1,7 @@
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import { askToConfirm } from '../ui';
 
-export const isClash = (error: unknown): error is Refusal =>
+const isClash = (error: unknown): error is Refusal =>
   error instanceof Refusal &&
   ['double_booked', 'unavailable'].includes(error.body.code);
 
