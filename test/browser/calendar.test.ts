@@ -6,6 +6,7 @@ import {
   type BrowserRig,
   type Visitor,
 } from '../support/browser.ts';
+import { eventually } from '../support/eventually.ts';
 import { sydney } from '../support/sydney.ts';
 
 let rig: BrowserRig;
@@ -26,9 +27,6 @@ const book = (
     end: end && sydney(end),
     ...plan,
   });
-
-const eventually = <T>(read: () => Promise<T>) =>
-  expect.poll(read, { timeout: 20_000 });
 
 const daysShowing = (name: string) =>
   eventually(() =>
@@ -177,4 +175,13 @@ test('a new enquiry on a day says who is free then', async () => {
   await app.button('Back').click();
   await app.button(/Morning/).click();
   await app.page.waitForURL(/\/jobs\//);
+});
+
+test('a tap on time off leads to that time off, not to adding more', async () => {
+  await app.goto('calendar?view=day&day=2027-01-30');
+  await app.button(/^Ben Okafor.*Time off/).click();
+  await app.button('Remove time off for Ben Okafor').click();
+  expect(await app.dialog.allInnerTexts()).toEqual([
+    expect.stringContaining('Remove this time off?'),
+  ]);
 });

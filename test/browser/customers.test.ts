@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import type { Client } from '../support/api.ts';
@@ -10,6 +9,7 @@ import {
   type Visitor,
 } from '../support/browser.ts';
 import { customersOf } from '../support/imports.ts';
+import { choose, download, fromMenu } from '../support/screenSteps.ts';
 
 // These follow one business from empty, in order.
 let rig: BrowserRig;
@@ -26,24 +26,6 @@ afterAll(() => rig.stop());
 
 const named = async (name: string) =>
   (await owner.sync()).customers.find(customer => customer.name === name)!;
-
-async function fromMenu(name: string) {
-  await app.button('More actions').click();
-  await app.page.getByRole('menuitem', { name }).click();
-}
-
-async function choose(label: string, option: string) {
-  await app.button(new RegExp(`^${label}:`)).click();
-  await app.dialog.getByRole('radio', { name: option, exact: true }).click();
-}
-
-async function download(button: string) {
-  const [file] = await Promise.all([
-    app.page.waitForEvent('download', { timeout: 90_000 }),
-    app.button(button).click(),
-  ]);
-  return readFile(await file.path());
-}
 
 test('the first customer is added, and an edit leaves a colleague’s alone', async () => {
   await app.text('Add your first customer').waitFor();
@@ -90,7 +72,7 @@ test('a duplicate is warned of, and can be merged', async () => {
   await app.field('Phone').fill('+61491570006');
   await app.text('Renée Muñoz is already a customer').waitFor();
   await app.button('Save customer').click();
-  await fromMenu('Merge with a duplicate');
+  await fromMenu(app, 'Merge with a duplicate');
   await app.button(/Renée Muñoz/).click();
   await app.button('Use the other’s details').click();
   await app.button('Merge customers').click();
@@ -115,14 +97,14 @@ test('a file is previewed, corrected by hand and imported', async () => {
       buffer: Buffer.from(text),
     });
   }
-  await fromMenu('Import customers');
+  await fromMenu(app, 'Import customers');
   await pick('\n');
   await app.text('This file is empty.').waitFor();
   await pick(
     'Who;Mobile;Suburb\nTom Aldous;0491 570 110;Coburg\nUna Birch;ask Tom;Kew\n',
   );
   await app.text('Choose the column of names first').waitFor();
-  await choose('Who', 'Name');
+  await choose(app, 'Who', 'Name');
   await app.text('The phone “ask Tom” does not look right').waitFor();
   expect(await app.accessFaults()).toEqual([]);
   expect(await customersOf(owner)).toHaveLength(1);
@@ -149,7 +131,7 @@ test('customers export offline, whatever the period, and as a PDF', async () => 
   await app.goto('export?first=2001-01-01&last=2001-01-07');
   await app.button('Export CSV').waitFor();
   await app.setOffline(true);
-  const rows = parse(await download('Export CSV'), { bom: true });
+  const rows = parse(await download(app, 'Export CSV'), { bom: true });
   expect(rows.map(([name]) => name)).toEqual([
     'Name',
     'Renée Muñoz',
@@ -160,7 +142,7 @@ test('customers export offline, whatever the period, and as a PDF', async () => 
 
   await app.page.getByRole('radio', { name: 'PDF' }).click();
   const text = execFileSync('pdftotext', ['-layout', '-', '-'], {
-    input: await download('Export PDF'),
+    input: await download(app, 'Export PDF'),
     encoding: 'utf8',
   });
   expect(text).toMatch(/Renée Muñoz +0491 570 006/);
@@ -171,15 +153,15 @@ test('the accounting settings reach the Xero file', async () => {
     customerId: (await named('Renée Muñoz')).id,
     stage: 'invoiced',
   });
-  await choose('What to export', 'Invoices for Xero');
-  await choose('Period', 'All time');
+  await choose(app, 'What to export', 'Invoices for Xero');
+  await choose(app, 'Period', 'All time');
   await app.button('Change').click();
   await app.field('Sales account code').fill('4-100');
   await app.button('Save').click();
   await expect
     .poll(
       async () =>
-        parse(await download('Export CSV'), { bom: true, columns: true }),
+        parse(await download(app, 'Export CSV'), { bom: true, columns: true }),
       { timeout: 60_000 },
     )
     .toMatchObject([
@@ -190,7 +172,7 @@ test('the accounting settings reach the Xero file', async () => {
 
 test('a customer with invoices is archived, brought back and booked again', async () => {
   await app.goto(`customers/${(await named('Renée Muñoz')).id}`);
-  await fromMenu('Archive customer');
+  await fromMenu(app, 'Archive customer');
   await expect
     .poll(() => named('Renée Muñoz'))
     .toMatchObject({ archived: true });
@@ -209,7 +191,7 @@ test('a customer with invoices is archived, brought back and booked again', asyn
 
 test('a customer with none is deleted, after a question', async () => {
   await app.goto(`customers/${await addCustomer(owner)}`);
-  await fromMenu('Delete customer');
+  await fromMenu(app, 'Delete customer');
   await app.dialog.getByRole('button', { name: 'Delete customer' }).click();
   await app.text('3 customers').waitFor();
   await expect.poll(() => named('Test Family')).toBeUndefined();

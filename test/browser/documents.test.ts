@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { anEmail, ok, type Client } from '../support/api.ts';
 import { addJob } from '../support/apiBuilders.ts';
@@ -10,6 +9,7 @@ import {
 } from '../support/browser.ts';
 import { aJpeg, postPhoto } from '../support/photos.ts';
 import { pdfImageCount, pdfText } from '../support/poppler.ts';
+import { downloadFile } from '../support/screenSteps.ts';
 
 let rig: BrowserRig;
 let owner: Client;
@@ -23,17 +23,6 @@ afterAll(() => rig.stop());
 const pageSaying = (app: Visitor, hasText: string) =>
   app.page.locator('canvas', { hasText }).waitFor();
 
-async function download(app: Visitor) {
-  const [file] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.button('Download PDF').click(),
-  ]);
-  return {
-    name: file.suggestedFilename(),
-    pdf: readFileSync(await file.path()),
-  };
-}
-
 test('a quote is previewed and downloaded despite a corrupt logo, and follows the answer of a customer with no JavaScript', async () => {
   await owner.must('business.setLogo', {
     dataUri: 'data:image/png;base64,iVBORw0KGgoAAAAA',
@@ -45,7 +34,7 @@ test('a quote is previewed and downloaded despite a corrupt logo, and follows th
   });
   const app = await rig.visitAs(owner, { path: `preview/quote/${quoteId}` });
   await pageSaying(app, '$380.00');
-  const { name, pdf } = await download(app);
+  const { name, bytes: pdf } = await downloadFile(app, 'Download PDF');
   expect([name, pdfText(pdf)]).toEqual([
     'Quote Q-0001.pdf',
     expect.stringContaining('王芳'),
@@ -88,7 +77,7 @@ test('crew get their job sheet, no quote, and a calendar link that they can turn
   });
   const app = await rig.visitAs(crew, { path: `preview/jobSheet/${jobId}` });
   await pageSaying(app, 'Signed by Zoë');
-  const { pdf } = await download(app);
+  const { bytes: pdf } = await downloadFile(app, 'Download PDF');
   expect(pdfText(pdf)).toContain('Scratched lid');
   expect(pdfText(pdf)).not.toContain('$');
   expect(pdfImageCount(pdf)).toBe(1);

@@ -12,7 +12,13 @@ import {
   type BrowserRig,
   type Visitor,
 } from '../support/browser.ts';
-import { answer, cardIn, fromMenu, pickDay } from '../support/screenSteps.ts';
+import {
+  answer,
+  cardIn,
+  fromMenu,
+  pickDay,
+  reloadAfterTyping,
+} from '../support/screenSteps.ts';
 import { sydney } from '../support/sydney.ts';
 
 let rig: BrowserRig;
@@ -330,4 +336,21 @@ test('at a desk, a card is dragged one column on or back, and no further', async
   await drag('In progress', 'Confirmed');
   await job(jobId).toMatchObject({ stage: 'confirmed' });
   expect(app.page.url()).toContain('pipeline');
+});
+
+test('the last day moves with the first, and only once when the form is brought back', async () => {
+  const { jobId } = await openJob('Lena Long', {
+    start: sydney('03-15 08:00'),
+    end: sydney('03-17 16:00'),
+  });
+  await app.button('Change date').click();
+  await reloadAfterTyping(app, '2027-03-24', () =>
+    pickDay(app, 'Date', '22 March 2027'),
+  );
+  await app.button('Date: Mon 22 Mar').waitFor();
+  await app.button('Save date').click();
+  await job(jobId).toMatchObject({
+    start: sydney('03-22 08:00'),
+    end: sydney('03-24 16:00'),
+  });
 });

@@ -161,3 +161,18 @@ test('the key is masked until revealed and can be replaced, and the copied form 
   await app.text('Zoë Haddad').waitFor();
   await app.text('One harp.').waitFor();
 });
+
+test('Retry all counts a message once, though both of its channels failed', async () => {
+  const email = anEmail();
+  rig.server.mail.reject = address => (address === email ? 550 : undefined);
+  await addJob(owner, {
+    stage: 'confirmed',
+    customer: { email, phone: '0491 570 110' },
+  });
+  await queueSettled(rig.server, owner);
+  const app = await visit('messages?status=failed');
+  await app.button(/Email failed SMS failed/).waitFor();
+  await app.button('Retry all').click();
+  await app.text('Retry 2 messages?').waitFor();
+  expect(app.errors).toEqual([]);
+});

@@ -7,6 +7,7 @@ import {
   type BrowserRig,
   type Visitor,
 } from '../support/browser.ts';
+import { eventually } from '../support/eventually.ts';
 import { givePhotos, touch } from '../support/onSite.ts';
 import { aJpeg, postPhoto } from '../support/photos.ts';
 
@@ -29,8 +30,6 @@ afterEach(async () => {
   expect(app.errors.splice(0)).toEqual([]);
 });
 
-const eventually = <T>(read: () => Promise<T>) =>
-  expect.poll(read, { timeout: 20_000 });
 const photosOf = async (jobId: string) =>
   (await owner.sync()).photos.filter(photo => photo.jobId === jobId);
 const count = (item: string, clickCount = 1) =>

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { addJob } from '../support/apiBuilders.ts';
 import { startBrowserRig, type BrowserRig } from '../support/browser.ts';
+import { answer, reloadAfterTyping } from '../support/screenSteps.ts';
 
 let rig: BrowserRig;
 beforeAll(async () => {
@@ -30,7 +31,7 @@ test('unsent work is guarded, and a refused edit can be copied, applied again or
   await app.text('The lift is out.').waitFor();
   await app.button('Back').click();
   await app.button('Back').click();
-  await app.page.getByRole('tab', { name: 'More' }).click();
+  await app.tab('More').click();
   await app.button('Sign out').click();
   await app.text('has not saved 2 changes').waitFor();
   await app.button('Stay signed in').click();
@@ -62,7 +63,7 @@ test('unsent work is guarded, and a refused edit can be copied, applied again or
   await owner.must('job.update', { id: jobId, end: '2027-03-10T04:00:00Z' });
   await app.setOffline(false);
   await app.button('Discard').click();
-  await app.dialog.getByRole('button', { name: 'Discard' }).click();
+  await answer(app, 'Discard');
   await app.text('Everything is sent').waitFor();
   expect(await stage()).toBe('in_progress');
   expect(app.errors).toEqual([]);
@@ -74,12 +75,11 @@ test('a half-typed form survives a reload, and is not left without a question', 
   const link = (name: string) => app.page.getByRole('link', { name });
   const phone = app.field(/^Phone/);
   await app.button('New enquiry').click();
-  await phone.fill('0491 570');
-  await app.page.goBack();
-  await app.button('Keep editing').click();
-  // A draft is kept after a pause in typing, and nothing on screen shows when.
-  await app.page.waitForTimeout(2000);
-  await app.page.reload();
+  await reloadAfterTyping(app, '0491 570', async () => {
+    await phone.fill('0491 570');
+    await app.page.goBack();
+    await app.button('Keep editing').click();
+  });
   await expect.poll(() => phone.inputValue()).toBe('0491 570');
 
   await link('Messages').click();

@@ -1,6 +1,7 @@
 // What a person does on the screens, where it takes more than one tap.
 import { readFile } from 'node:fs/promises';
 import type { Visitor } from './browser.ts';
+import { waitFor } from './waitFor.ts';
 
 export async function fromMenu(
   app: Visitor,
@@ -26,12 +27,45 @@ export async function pickDay(app: Visitor, label: string, day: string) {
   await app.button(new RegExp(`day ${day}`)).click();
 }
 
-export async function download(app: Visitor, button: string) {
+export async function downloadFile(app: Visitor, button: string) {
   const [file] = await Promise.all([
     app.page.waitForEvent('download', { timeout: 90_000 }),
     app.button(button).click({ timeout: 90_000 }),
   ]);
-  return readFile(await file.path());
+  return {
+    name: file.suggestedFilename(),
+    bytes: await readFile(await file.path()),
+  };
+}
+
+export const download = async (app: Visitor, button: string) =>
+  (await downloadFile(app, button)).bytes;
+
+/** Nothing on screen shows when a draft is kept, so this listens for the database to commit one that holds the text. */
+const listenForDraft = (text: string) => `{
+  const post = Worker.prototype.postMessage;
+  let written = false;
+  Worker.prototype.postMessage = function (message, ...rest) {
+    const sent = JSON.stringify(message);
+    written ||= sent.includes('formDrafts') && sent.includes(${JSON.stringify(text)});
+    if (written && sent.includes('COMMIT'))
+      this.addEventListener('message', ({ data }) => (window.draftKept ||= data.id === message.id));
+    post.call(this, message, ...rest);
+  };
+}`;
+
+/** Reloads the page once the device has kept what `type` puts in a form, which includes the text. */
+export async function reloadAfterTyping(
+  app: Visitor,
+  text: string,
+  type: () => Promise<void>,
+) {
+  await app.page.evaluate(`${listenForDraft(text)}; undefined`);
+  await type();
+  await waitFor('the draft to be kept', () =>
+    app.page.evaluate('window.draftKept || undefined'),
+  );
+  await app.page.reload();
 }
 
 /** From a browser in Sydney, the currency, zone and 10% tax are already filled in. */

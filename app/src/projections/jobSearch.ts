@@ -1,9 +1,8 @@
 import { paperNumber } from '@vanbook/core/rules/paperNumbers';
-import { IN_LIST } from '../repositories/cachedRows';
 import type { Reader } from '../repositories/Reader';
 import { allOf } from './conditions';
 import { wordConditions } from './customerSearch';
-import { jobCards, type JobSummary } from './jobCards';
+import { jobCards, jobCardsFor, type JobSummary } from './jobCards';
 
 /** "Q-0042", "inv 42", "#42". */
 const NUMBER = /^(?:(q)(?:uote)?|(inv)(?:oice)?)?[\s#-]*(\d{1,9})$/i;
@@ -42,9 +41,10 @@ async function byCustomer(
     ORDER BY archived, sortName, found.id, createdAt DESC LIMIT ${limit}`,
     parameters,
   );
-  const ids = found.map(({ id }) => id);
-  const cards = await jobCards(reader, `id ${IN_LIST}`, [JSON.stringify(ids)]);
-  return cards.sort((a, b) => ids.indexOf(a.job.id) - ids.indexOf(b.job.id));
+  return jobCardsFor(
+    reader,
+    found.map(({ id }) => id),
+  );
 }
 
 /** The job with that quote or invoice number, then the jobs of matching customers, each one's newest first. */
