@@ -42,7 +42,7 @@ const AGES = [
 ];
 
 /** `condition` is on `invoices`, and may end in ORDER BY and LIMIT. */
-export async function invoiceCards(
+async function invoiceCards(
   { rows, sql }: Reader,
   condition: string,
   parameters: readonly SqlValue[] = [],

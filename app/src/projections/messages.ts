@@ -80,18 +80,18 @@ async function pageOf(
 /** Enough rows to tell whether there is an entry past the limit. */
 const rowsFor = (limit: number): number => limit * CHANNELS.length + 1;
 
-export const messageList = async (
+export async function messageList(
   reader: Reader,
   filter: MessageFilter,
   limit: number,
-): Promise<MessagePage> =>
-  pageOf(
-    reader,
-    await reader.rows('messages', `${FILTERS[filter]}, channel LIMIT ?`, [
-      rowsFor(limit),
-    ]),
-    limit,
+): Promise<MessageEntry[]> {
+  const rows = await reader.rows(
+    'messages',
+    `${FILTERS[filter]}, channel LIMIT ?`,
+    [rowsFor(limit)],
   );
+  return (await pageOf(reader, rows, limit)).entries;
+}
 
 /** A job's messages, its crew's notices among them, or without a job all of the customer's. Failures come first, then the newest. */
 export async function messageLog(

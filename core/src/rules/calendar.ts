@@ -4,6 +4,7 @@ import {
   addMonths,
   clockOf,
   dayOf,
+  daysBetween,
   endOfDay,
   formatInstant,
   later,
@@ -83,3 +84,8 @@ export function formatJobDates(
 /** Whether they have a day in common. */
 export const touches = (a: Period, b: Period): boolean =>
   a.first <= b.last && b.first <= a.last;
+
+export const daysOf = ({ first, last }: Period): string[] =>
+  Array.from({ length: daysBetween(first, last) + 1 }, (_, index) =>
+    addDays(first, index),
+  );

@@ -3,7 +3,8 @@ import { addDays, addMonths, formatDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../hooks/useNow';
-import { radius, space, target, themedStyles } from '../../theme';
+import { radius, target, themedStyles } from '../../theme';
+import { Weekdays } from '../calendar/Weekdays';
 import { IconButton, Row, Text, Touchable } from '../ui';
 
 // Always six weeks, so that the arrows stay under the finger from month to month.
@@ -81,20 +82,7 @@ export function MonthGrid({
           onPress={() => turn(1)}
         />
       </Row>
-      <Row aria-hidden gap="none" style={styles.weekdays}>
-        {days.slice(0, 7).map(day => (
-          <Text
-            key={day}
-            variant="caption"
-            colour="muted"
-            align="center"
-            maxFontSizeMultiplier={1.5}
-            style={styles.column}
-          >
-            {formatDay(day, 'ddd')}
-          </Text>
-        ))}
-      </Row>
+      <Weekdays day={month.first} />
       <Row wrap gap="none">
         {days.map(renderDay)}
       </Row>
@@ -103,7 +91,6 @@ export function MonthGrid({
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  weekdays: { paddingVertical: space.sm },
   column: { width: '14.28%' },
   day: {
     height: target.min,

@@ -1,6 +1,7 @@
-import { weekOf } from '@vanbook/core/rules/calendar';
+import { daysOf, weekOf } from '@vanbook/core/rules/calendar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Weekdays } from '../../components/calendar/Weekdays';
 import {
   Avatar,
   counted,
@@ -13,7 +14,6 @@ import {
 import { radius, space, target, themedStyles } from '../../theme';
 import { DayMark } from './DayMark';
 import {
-  daysOf,
   entriesOn,
   inSameMonth,
   isJob,
@@ -24,7 +24,6 @@ import { EntryCard, EntryLine } from './EntryBlocks';
 import { NewOnDay } from './NewOnDay';
 import type { Resource } from './resources';
 import { WeekBand } from './WeekBand';
-import { Weekdays } from './Weekdays';
 
 const NAME_WIDTH = 160;
 const LINES_IN_A_SQUARE = 4;

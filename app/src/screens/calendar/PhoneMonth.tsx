@@ -1,11 +1,11 @@
 import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Weekdays } from '../../components/calendar/Weekdays';
 import { Stack, Text } from '../../components/ui';
 import { space, themedStyles } from '../../theme';
 import { entriesOn, isJob, weeksOfMonth, type ViewProps } from './days';
 import { EntryRow } from './EntryBlocks';
-import { Weekdays } from './Weekdays';
 import { WeekStrip } from './WeekStrip';
 
 /** The month in dots and bars, above the chosen day's jobs in full. */

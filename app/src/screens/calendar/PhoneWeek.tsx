@@ -1,11 +1,11 @@
-import { weekOf } from '@vanbook/core/rules/calendar';
+import { daysOf, weekOf } from '@vanbook/core/rules/calendar';
 import { dayName } from '@vanbook/core/rules/dayWords';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { Stack, Text, Touchable } from '../../components/ui';
 import { radius, space, target, themedStyles } from '../../theme';
 import { DayMark } from './DayMark';
-import { daysOf, entriesOn, type ViewProps } from './days';
+import { entriesOn, type ViewProps } from './days';
 import { EntryRow } from './EntryBlocks';
 import { NewOnDay } from './NewOnDay';
 import { WeekStrip } from './WeekStrip';

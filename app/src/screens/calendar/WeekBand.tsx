@@ -1,10 +1,10 @@
-import type { Period } from '@vanbook/core/rules/calendar';
+import { daysOf, type Period } from '@vanbook/core/rules/calendar';
 import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { CalendarEntry } from '../../projections/calendar';
 import { themedStyles } from '../../theme';
-import { daysOf, entriesOn, spansDays } from './days';
+import { entriesOn, spansDays } from './days';
 import { EntryLine } from './EntryBlocks';
 import { barRows } from './lanes';
 

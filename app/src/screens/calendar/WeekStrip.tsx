@@ -1,4 +1,4 @@
-import type { Period } from '@vanbook/core/rules/calendar';
+import { daysOf, type Period } from '@vanbook/core/rules/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, Touchable } from '../../components/ui';
@@ -6,7 +6,6 @@ import type { CalendarEntry } from '../../projections/calendar';
 import { radius, useTheme } from '../../theme';
 import { DayMark } from './DayMark';
 import {
-  daysOf,
   entriesOn,
   inSameMonth,
   isJob,

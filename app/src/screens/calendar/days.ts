@@ -1,10 +1,11 @@
 import {
+  daysOf,
   monthOf,
   touches,
   weekOf,
   type Period,
 } from '@vanbook/core/rules/calendar';
-import { addDays, addMonths, daysBetween } from '@vanbook/core/rules/zones';
+import { addDays, addMonths } from '@vanbook/core/rules/zones';
 import type { CalendarEntry } from '../../projections/calendar';
 
 /** "team" is a week with a row for each member. */
@@ -38,11 +39,6 @@ export function turnPage(
     ? addMonths(monthOf(day).first, pages)
     : addDays(weekOf(day).first, pages * 7);
 }
-
-export const daysOf = ({ first, last }: Period): string[] =>
-  Array.from({ length: daysBetween(first, last) + 1 }, (_, index) =>
-    addDays(first, index),
-  );
 
 export const weeksOfMonth = (day: string): Period[] =>
   daysOf(periodShown('month', day))

@@ -1,8 +1,9 @@
-import { formatAddress, formatPhone } from '@vanbook/core/rules/contacts';
+import { formatAddress } from '@vanbook/core/rules/contacts';
 import { sum } from '@vanbook/core/rules/money';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { useMoney } from '../../components/billing/useMoney';
+import { PhoneRow } from '../../components/customers/PhoneRow';
 import { MessageLog } from '../../components/messages/MessageLog';
 import {
   Avatar,
@@ -73,32 +74,11 @@ const Reach = (action: Required<Action>): ReactElement => (
 );
 
 function Details({ customer }: Props): ReactElement {
-  const { country } = useBusiness();
   const { phone, email, addresses, notes } = customer;
   return (
     <>
       <Section title="Contact">
-        <InfoRow
-          icon="call-outline"
-          label="Phone"
-          value={formatPhone(phone, country)}
-          trailing={
-            phone && (
-              <>
-                <Reach
-                  icon="chatbubble-outline"
-                  label="Text"
-                  onPress={() => outside.text(phone)}
-                />
-                <Reach
-                  icon="call-outline"
-                  label="Call"
-                  onPress={() => outside.call(phone)}
-                />
-              </>
-            )
-          }
-        />
+        <PhoneRow phone={phone} />
         <InfoRow
           icon="mail-outline"
           label="Email"
@@ -106,7 +86,7 @@ function Details({ customer }: Props): ReactElement {
           trailing={
             email && (
               <Reach
-                icon="mail-outline"
+                icon="mail"
                 label="Email"
                 onPress={() => outside.email(email)}
               />
@@ -124,7 +104,7 @@ function Details({ customer }: Props): ReactElement {
             value={formatAddress(address)}
             trailing={
               <Reach
-                icon="navigate-outline"
+                icon="navigate"
                 label="Open in maps"
                 onPress={() => outside.openInMaps(formatAddress(address))}
               />

@@ -2,8 +2,9 @@ import { formatAccess } from '@vanbook/core/documents/inventory';
 import type { Address } from '@vanbook/core/records/customers';
 import type { Access } from '@vanbook/core/records/site';
 import { formatJobDates } from '@vanbook/core/rules/calendar';
-import { formatAddress, formatPhone } from '@vanbook/core/rules/contacts';
+import { formatAddress } from '@vanbook/core/rules/contacts';
 import type { ReactElement } from 'react';
+import { PhoneRow } from '../../components/customers/PhoneRow';
 import { tradeWords } from '../../components/jobs/tradeWords';
 import {
   Button,
@@ -16,7 +17,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import type { JobDetail } from '../../projections/jobDetail';
-import { call, email, openInMaps, text } from '../../services/outsideApps';
+import { email, openInMaps } from '../../services/outsideApps';
 
 interface FactsProps {
   detail: JobDetail;
@@ -28,7 +29,6 @@ export function JobCustomer({
   editable,
 }: FactsProps): ReactElement | null {
   const navigation = useAppNavigation();
-  const { country } = useBusiness();
   if (!customer) return null;
   const open = (): void =>
     navigation.navigate('Customer', { customerId: customer.id });
@@ -37,31 +37,7 @@ export function JobCustomer({
       title="Customer"
       action={editable && { label: 'Open customer', onPress: open }}
     >
-      <InfoRow
-        icon="call-outline"
-        label="Phone"
-        value={formatPhone(customer.phone, country)}
-        trailing={
-          !!customer.phone && (
-            <>
-              <IconButton
-                filled
-                colour="action"
-                icon="chatbubble"
-                label="Text"
-                onPress={() => text(customer.phone)}
-              />
-              <IconButton
-                filled
-                colour="action"
-                icon="call"
-                label="Call"
-                onPress={() => call(customer.phone)}
-              />
-            </>
-          )
-        }
-      />
+      <PhoneRow phone={customer.phone} />
       <InfoRow
         icon="mail-outline"
         label="Email"

@@ -23,6 +23,7 @@ import {
   type Action,
 } from '../../components/ui';
 import { useMe } from '../../hooks/useBusiness';
+import { usePagedProjection } from '../../hooks/usePagedProjection';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -87,13 +88,12 @@ export function MessagesScreen({
 }: ScreenProps<'Messages'>): ReactElement {
   const filter =
     FILTERS.find(({ value }) => value === route.params?.status) ?? FILTERS[0];
-  const [limit, setLimit] = useState(PAGE_SIZE);
   const [openId, setOpenId] = useState<string>();
-  const page = useProjection(messageList, filter.value, limit);
+  const entries = usePagedProjection(messageList, PAGE_SIZE, filter.value);
   const counts = useProjection(messageCounts);
   const isOwner = useMe().role === 'owner';
-  const open = page?.entries.find(({ lead }) => lead.groupId === openId);
-  const firstSkipped = page?.entries.find(
+  const open = entries.items?.find(({ lead }) => lead.groupId === openId);
+  const firstSkipped = entries.items?.find(
     ({ lead }) => lead.status === 'failed' && !hasFailed(lead),
   );
 
@@ -137,7 +137,6 @@ export function MessagesScreen({
               count={counts?.[value] || undefined}
               selected={value === filter.value}
               onPress={() => {
-                setLimit(PAGE_SIZE);
                 setOpenId(undefined);
                 navigation.setParams({ status: value });
               }}
@@ -148,7 +147,7 @@ export function MessagesScreen({
     >
       <PagedList
         key={filter.value}
-        items={page?.entries}
+        {...entries}
         keyOf={({ lead }) => lead.groupId}
         header={
           filter.value === 'failed' && counts?.failed ? (
@@ -156,7 +155,6 @@ export function MessagesScreen({
           ) : undefined
         }
         onRefresh={syncNow}
-        onEndReached={() => page?.more && setLimit(limit + PAGE_SIZE)}
         empty={
           <EmptyState
             icon={filter.icon}

@@ -1,9 +1,8 @@
-import { weekOf } from '@vanbook/core/rules/calendar';
+import { daysOf, weekOf } from '@vanbook/core/rules/calendar';
 import { formatDay } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row, Text } from '../../components/ui';
-import { daysOf } from './days';
+import { Row, Text } from '../ui';
 
 /** The heads of a month's columns. */
 export function Weekdays({ day }: { day: string }): ReactElement {
