@@ -31,7 +31,9 @@ test('signing up makes a business and its owner, and shows six empty columns', a
   await user.press(await screen.findByRole('radio', { name: /New Zealand/ }));
   await user.press(screen.getByRole('button', { name: 'Create business' }));
 
-  expect(await screen.findAllByText('No jobs here')).toHaveLength(6);
+  await app.waitFor(() =>
+    expect(screen.getAllByText('No jobs here').length).toBe(6),
+  );
   for (const stage of [
     'Enquiry',
     'Quoted',
