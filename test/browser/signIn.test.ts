@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { anEmail } from '../support/api.ts';
+import { addCustomer } from '../support/apiBuilders.ts';
 import { startBrowserRig, type BrowserRig } from '../support/browser.ts';
 
 let rig: BrowserRig;
@@ -93,6 +94,44 @@ test('one device signs another out, and Back leads home from a link', async () =
   await expect.poll(() => desk.page.url()).not.toContain('devices');
   expect([...lost.errors, ...desk.errors]).toEqual([]);
   await Promise.all([lost.close(), desk.close()]);
+});
+
+test('a link lights its own part of the side bar, and a wrong one says so', async () => {
+  const owner = await rig.server.signUp();
+  const app = await rig.visitAs(owner, {
+    size: 'desk',
+    path: `customers/${await addCustomer(owner)}`,
+  });
+  await app.page
+    .locator('[aria-current=page]', { hasText: 'Customers' })
+    .waitFor();
+  await app.goto('no-such-page');
+  await app.text('There is no page at that address.').waitFor();
+  expect(app.errors).toEqual([]);
+  await app.close();
+});
+
+test('a sign-out with no connection is finished when there is one', async () => {
+  const owner = await rig.server.signUp();
+  const sessions = async () =>
+    (await owner.get('/auth/devices')).body.devices.length;
+  const app = await rig.visitAs(owner, { path: 'more' });
+  await app.setOffline(true);
+  await app.button('Sign out').click();
+  await app.dialog.getByRole('button', { name: 'Sign out' }).click();
+  await app.field('Email').waitFor();
+  expect(await sessions()).toBe(2);
+
+  await app.setOffline(false);
+  await expect
+    .poll(() => app.context.cookies(), { timeout: 30_000 })
+    .toEqual([]);
+  expect(await sessions()).toBe(1);
+  await app.signIn(owner.email);
+  await app.page.getByTestId('signed-in').waitFor();
+  expect(await sessions()).toBe(2);
+  expect(app.errors).toEqual([]);
+  await app.close();
 });
 
 test('on plain HTTP away from localhost, it explains that HTTPS is needed', async () => {

@@ -41,7 +41,7 @@ const TIMEOUT_MS = 30_000;
 /** The Date header counts whole seconds and takes time to arrive, so a smaller difference means nothing. */
 const CLOCK_TOLERANCE_MS = 30_000;
 
-const isUnauthorized = (error: unknown): error is Refusal =>
+export const isUnauthorized = (error: unknown): error is Refusal =>
   error instanceof Refusal && error.status === 401;
 
 /** All calls to one server. An answer is checked against its schema; the server's "no" is thrown as a `Refusal`. */

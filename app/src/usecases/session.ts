@@ -23,6 +23,7 @@ import { dropPhoto, keptPhotoIds } from '../services/photoFiles';
 import { readPreference, writePreference } from '../services/preferences';
 import { useSession } from '../store/session';
 import { startDevice, stopDevice } from '../sync/currentDevice';
+import { afterSignOut, endSession, finishSignOut } from './endSession';
 import { listenForNotices } from './notices';
 
 interface Session {
@@ -31,7 +32,6 @@ interface Session {
 }
 
 const LAST_SERVER = 'last-server';
-const SIGN_OUT_TIMEOUT_MS = 3000;
 
 let database: LocalDatabase | undefined;
 let starting: Promise<void> | undefined;
@@ -128,6 +128,7 @@ async function restoreSession(): Promise<void> {
       phase: 'signedOut',
       server: lastServer ?? BUILT_IN_SERVER,
     });
+    void finishSignOut();
   }
 }
 
@@ -162,11 +163,13 @@ export async function signIn(
   code: string,
 ): Promise<void> {
   const data = { email, code, deviceName: deviceName(), cookie: USES_COOKIE };
-  const signedIn = await new ServerClient({ server }).ask(signedInSchema, {
-    method: 'POST',
-    url: '/auth/email/verify',
-    data,
-  });
+  const signedIn = await afterSignOut(() =>
+    new ServerClient({ server }).ask(signedInSchema, {
+      method: 'POST',
+      url: '/auth/email/verify',
+      data,
+    }),
+  );
   const account = { ...signedIn, server, email };
   await writeAccount(account);
   await writePreference(LAST_SERVER, server);
@@ -199,13 +202,7 @@ export const acceptInvitation = ({
 export async function signOut(): Promise<void> {
   const leaving = session;
   session = undefined;
-  const request = {
-    method: 'POST',
-    url: '/auth/sign-out',
-    data: {},
-    timeout: SIGN_OUT_TIMEOUT_MS,
-  };
-  await leaving?.client.call(z.unknown(), request).catch(() => {});
+  if (leaving) await endSession(leaving.client);
   await leave('everything');
   useSession.setState({ email: '' });
 }
