@@ -31,6 +31,14 @@ export const mayOpen = (
   role: Role,
 ): boolean => roles?.includes(role) ?? true;
 
+/** The side bar entry that a screen belongs to. A job's screens have none, since every part leads to them. */
+export function sectionOf(name: string | undefined): string | undefined {
+  const entry = SCREENS[name as ScreenName];
+  if (entry?.menu?.group === 'Account') return 'More';
+  const root = entry?.path.split('/')[0];
+  return entry?.within ?? ALL_SCREENS.find(({ path }) => path === root)?.name;
+}
+
 const destination = (
   { name, title, tabIcon }: NamedEntry,
   icon: TwinIcon,
