@@ -147,6 +147,47 @@ test('a draft with unsaved typing is deleted after one question', async () => {
   await eventually(() => quotesOf(jobId)).toEqual([]);
 });
 
+test('typing in a draft that a colleague deletes is saved as a new one', async () => {
+  const { jobId } = await addJob(owner);
+  const quoteId = await addQuote(owner, jobId);
+  await app.goto(`jobs/${jobId}/quote/${quoteId}`);
+  await lineField(1, 'Unit price').fill('100');
+  await owner.must('quote.delete', { id: quoteId });
+  await app.button('Save as a new draft').click();
+  await app.button('Send by email').waitFor();
+  await eventually(() => quotesOf(jobId)).toMatchObject([
+    { totalCents: 27_000 },
+  ]);
+
+  // The same, when the save was already waiting.
+  await app.setOffline(true);
+  await lineField(1, 'Unit price').fill('200');
+  await app.button('Save draft').click();
+  await app.button(/1 change waiting/).click();
+  await owner.must('quote.delete', { id: (await quotesOf(jobId))[0].id });
+  await app.setOffline(false);
+  await app.button('Apply again').click();
+  await eventually(() => quotesOf(jobId)).toMatchObject([
+    { totalCents: 49_000 },
+  ]);
+});
+
+test('choosing whose changes stand takes the refused save out of Not saved', async () => {
+  const { jobId } = await addJob(owner);
+  const id = await addQuote(owner, jobId);
+  await app.goto(`jobs/${jobId}/quote/${id}`);
+  await lineField(1, 'Unit price').fill('100');
+  await app.setOffline(true);
+  await app.button('Save draft').click();
+  await app.text('1 change waiting').waitFor();
+  await owner.must('quote.save', { id, jobId, items: usualItems().slice(1) });
+  await app.setOffline(false);
+  await app.text('1 change not saved').waitFor();
+  await app.button('Use theirs').click();
+  await app.text('1 change not saved').waitFor({ state: 'detached' });
+  expect(await lineField(1, 'Description').inputValue()).toBe('Tolls');
+});
+
 test('an invoice takes the hours worked, an edit, a corrected payment and a refund', async () => {
   const email = anEmail('customer');
   const items = usualItems().map(line => ({ ...line, hourly: line.taxable }));

@@ -2,7 +2,17 @@ import { refuse } from '@vanbook/core/engine/Refusal';
 import type { ArgsOf } from '@vanbook/core/operations/catalogue';
 import type { Invoice, Quote } from '@vanbook/core/records/billing';
 import { quoteStatusOn } from '@vanbook/core/rules/quotes';
-import { edit, editTogether } from './edit';
+import { edit, editTogether, newId } from './edit';
+
+/** The same contents as a quote of their own, for when the one that they were typed into has gone. */
+export const asNewQuote = (
+  save: ArgsOf<'quote.save'>,
+): ArgsOf<'quote.save'> => ({
+  ...save,
+  id: newId(),
+  revision: undefined,
+  items: save.items.map(line => ({ ...line, id: newId() })),
+});
 
 /** Holds back a quote that would arrive expired. */
 export async function emailQuote(

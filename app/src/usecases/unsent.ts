@@ -1,8 +1,13 @@
 import type { ArgsOf, OperationType } from '@vanbook/core/operations/catalogue';
-import { discardRefused, type OutboxEntry } from '../repositories/outbox';
+import {
+  discardRefused,
+  selectEntries,
+  type OutboxEntry,
+} from '../repositories/outbox';
 import { removeUpload, type PhotoUpload } from '../repositories/photoUploads';
 import { dropPhoto } from '../services/photoFiles';
 import { currentDevice } from '../sync/currentDevice';
+import { asNewQuote } from './billing';
 
 /** For pull to refresh and "Try now". A failure shows in the banner. */
 export async function syncNow(): Promise<void> {
@@ -14,6 +19,23 @@ export async function syncNow(): Promise<void> {
 export async function discardEdit({ id }: OutboxEntry): Promise<void> {
   const { database, owner } = currentDevice().replica;
   await database.transaction(sql => discardRefused(sql, owner, id));
+}
+
+/** Drops a record's refused edits of one type, made since a time, once their author has settled the matter. */
+export async function discardSettled(
+  type: OperationType,
+  id: string,
+  since: string,
+): Promise<void> {
+  const { database, owner } = currentDevice().replica;
+  const refused = await selectEntries(
+    database.query,
+    owner,
+    "verdict = 'refused' AND createdAt >= ?",
+    [since],
+  );
+  for (const entry of refused)
+    if (entry.type === type && entry.args.id === id) await discardEdit(entry);
 }
 
 /** Makes a refused edit again, on top of the record as it now is, and with the time of the first tap. */
@@ -28,7 +50,9 @@ export async function applyAgain(entry: OutboxEntry): Promise<void> {
         (await records.get('quotes', id)) ?? (await records.get('invoices', id))
       )?.revision;
     }
-    await run(entry.type, args as ArgsOf<OperationType>);
+    if (entry.type === 'quote.save' && entry.args.revision && !args.revision)
+      await run(entry.type, asNewQuote(args as ArgsOf<'quote.save'>));
+    else await run(entry.type, args as ArgsOf<OperationType>);
   }, entry.at);
   await discardEdit(entry);
 }

@@ -52,7 +52,7 @@ export function NoMailWarning(): ReactElement | null {
     <Callout
       tone="warning"
       title="Email is not set up"
-      message="No email will arrive until whoever runs your server sets it up. Until then, share the PDF yourself."
+      message="You can still send, to keep the job moving, but share the PDF yourself too. No email will arrive until whoever runs your server sets it up."
     />
   );
 }

@@ -7,6 +7,8 @@ import {
 } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { now } from '../../usecases/edit';
+import { discardSettled } from '../../usecases/unsent';
 import { useAppForm, type AppForm } from '../forms';
 import { Callout } from '../ui';
 import { useMoney } from './useMoney';
@@ -15,7 +17,7 @@ interface RevisedFormOptions<In, Out> {
   noun: 'quote' | 'invoice';
   schema: z.ZodType<Out, In>;
   /** The record as the device now holds it. Missing until it is first saved. */
-  record: { revision: number; totalCents: number } | undefined;
+  record: { id: string; revision: number; totalCents: number } | undefined;
   /** Its contents, as the form holds them. */
   contents: NoInfer<In>;
   draft: string;
@@ -57,6 +59,7 @@ export function useRevisedForm<
   const text = record && JSON.stringify(schema.safeParse(contents).data);
   const seen = useRef({ revision, text, savedHere: false });
   const [clashing, setClashing] = useState(false);
+  const [openedAt] = useState(now);
   const form = useAppForm<In, Out>({
     schema,
     draft,
@@ -90,6 +93,12 @@ export function useRevisedForm<
     form.reset(mine, { keepDefaultValues: true });
   }
 
+  /** The answer also settles a save from this form that the server refused. */
+  async function answer(choice: () => void): Promise<void> {
+    choice();
+    if (record) await discardSettled(`${noun}.save`, record.id, openedAt);
+  }
+
   const follow = useEffectEvent(() => {
     if (!record) return;
     if (text === seen.current.text) catchUp();
@@ -107,8 +116,8 @@ export function useRevisedForm<
         title={`Someone else changed this ${noun}`}
         message={`Theirs comes to ${money(record?.totalCents ?? 0)}. What you typed is still here.`}
         actions={[
-          { label: 'Keep mine', onPress: keepMine },
-          { label: 'Use theirs', onPress: takeTheirs },
+          { label: 'Keep mine', onPress: () => answer(keepMine) },
+          { label: 'Use theirs', onPress: () => answer(takeTheirs) },
         ]}
       />
     ),

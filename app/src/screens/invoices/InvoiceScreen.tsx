@@ -9,6 +9,7 @@ import {
   PreviewButton,
 } from '../../components/billing/PaperParts';
 import { useWhyNotSend } from '../../components/billing/SendNotices';
+import { saySent } from '../../components/billing/saySent';
 import {
   dueWords,
   invoiceName,
@@ -25,7 +26,6 @@ import {
   OverflowMenu,
   Row,
   Section,
-  toast,
   type MenuItem,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -59,7 +59,7 @@ function useSend(detail: InvoiceDetail): MenuItem {
     async onPress() {
       if (!invoice.sentAt && !(await ask())) return;
       await emailInvoice(invoice);
-      toast(`Invoice sent to ${customer?.email}`);
+      void saySent('Invoice', customer);
     },
   };
 }

@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DepositRow } from '../../components/billing/DepositRow';
 import { useWhyNotSend } from '../../components/billing/SendNotices';
+import { saySent } from '../../components/billing/saySent';
 import { useMoney } from '../../components/billing/useMoney';
 import {
   askToConfirm,
@@ -16,7 +17,6 @@ import {
   Section,
   Stack,
   Text,
-  toast,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { InvoiceDetail } from '../../projections/billing';
@@ -50,7 +50,7 @@ function PaymentRow({
 
   async function sendReceipt(): Promise<void> {
     await edit('payment.sendReceipt', { id });
-    toast(`Receipt sent to ${customer?.email}`);
+    void saySent('Receipt', customer);
   }
 
   async function reverse(): Promise<void> {

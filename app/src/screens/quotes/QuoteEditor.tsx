@@ -6,6 +6,7 @@ import {
   SendNotices,
   useWhyNotSend,
 } from '../../components/billing/SendNotices';
+import { saySent } from '../../components/billing/saySent';
 import { quoteName } from '../../components/billing/standing';
 import { RunningTotals } from '../../components/billing/Totals';
 import {
@@ -32,7 +33,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useToday } from '../../hooks/useNow';
 import type { QuoteDetail } from '../../projections/billing';
-import { emailQuote } from '../../usecases/billing';
+import { asNewQuote, emailQuote } from '../../usecases/billing';
 import { edit } from '../../usecases/edit';
 import { DepositFields } from './DepositFields';
 import { EditingNotice } from './QuoteNotices';
@@ -41,7 +42,7 @@ import { SavePackageSheet } from './QuoteSheets';
 
 interface QuoteEditorProps {
   detail: QuoteDetail;
-  onSaved: () => void;
+  onSaved: (quoteId: string) => void;
   /** The quote has been sent, or left as it was sent. */
   onDone: () => void;
 }
@@ -75,7 +76,7 @@ export function QuoteEditor({
         taxRatePct,
         revision,
       });
-      onSaved();
+      onSaved(id);
       return saved;
     },
     onSaved: () =>
@@ -85,6 +86,9 @@ export function QuoteEditor({
 
   // Leaving waits for the render that shows the outcome: the guard is down by then, and the quote no longer a draft.
   const isDraft = !quote || quote.status === 'draft';
+  const [existed, setExisted] = useState(false);
+  if (quote && !existed) setExisted(true);
+  const gone = existed && !quote && !outcome;
   // A draft that is only being read has no typing to lose when a colleague sends it.
   const [reading, setReading] = useState(isDraft);
   if (reading && (form.dirty || form.busy)) setReading(false);
@@ -97,13 +101,20 @@ export function QuoteEditor({
 
   async function send(values: QuoteValues): Promise<void> {
     await emailQuote({ ...values, id, revision: await save(values) }, today);
-    toast(`Quote sent to ${customer?.email}`);
+    void saySent('Quote', customer);
     setOutcome('sent');
   }
 
   async function preview(values: QuoteValues): Promise<void> {
     await save(values);
     navigation.navigate('Preview', { kind: 'quote', id });
+  }
+
+  async function saveAsNew(values: QuoteValues): Promise<void> {
+    const copy = asNewQuote({ ...values, id, jobId: job.id, taxRatePct });
+    await edit('quote.save', copy);
+    toast('Saved as a new draft');
+    onSaved(copy.id);
   }
 
   async function pack(): Promise<void> {
@@ -127,22 +138,36 @@ export function QuoteEditor({
   const buttons = (
     <>
       {!!form.failure && <Callout tone="danger" message={form.failure} />}
-      <Split>
-        <Button
-          large
-          variant={maySend ? 'secondary' : 'primary'}
-          label="Save draft"
-          onPress={form.submit}
+      {gone ? (
+        <Callout
+          tone="warning"
+          title={`Someone has ${maySend ? 'deleted' : 'sent or deleted'} this draft`}
+          message="What you see here can become a new one."
+          actions={[
+            {
+              label: 'Save as a new draft',
+              onPress: () => form.submitWith(saveAsNew),
+            },
+          ]}
         />
-        {maySend && (
+      ) : (
+        <Split>
           <Button
             large
-            label="Send by email"
-            disabledReason={whyNotSend}
-            onPress={() => form.submitWith(send)}
+            variant={maySend ? 'secondary' : 'primary'}
+            label="Save draft"
+            onPress={form.submit}
           />
-        )}
-      </Split>
+          {maySend && (
+            <Button
+              large
+              label="Send by email"
+              disabledReason={whyNotSend}
+              onPress={() => form.submitWith(send)}
+            />
+          )}
+        </Split>
+      )}
     </>
   );
 
@@ -153,7 +178,7 @@ export function QuoteEditor({
       subtitle={customer?.name}
       actions={
         <>
-          <PreviewButton onPress={() => form.submitWith(preview)} />
+          {!gone && <PreviewButton onPress={() => form.submitWith(preview)} />}
           <OverflowMenu
             items={[
               quote &&

@@ -12,7 +12,7 @@ import { SentQuote } from './SentQuote';
 interface OpenQuoteProps {
   detail: QuoteDetail;
   isNew: boolean;
-  onSaved: () => void;
+  onSaved: (quoteId: string) => void;
 }
 
 /** Once typed in, the editor stays until its own work is done, so that nothing another person does can lose the typing. */
@@ -54,7 +54,7 @@ export function QuoteScreen({
       key={detail.id}
       detail={detail}
       isNew={!quoteId}
-      onSaved={() => navigation.setParams({ quoteId: detail.id })}
+      onSaved={saved => navigation.setParams({ quoteId: saved })}
     />
   );
 }

@@ -12,6 +12,7 @@ import {
   SendNotices,
   useWhyNotSend,
 } from '../../components/billing/SendNotices';
+import { saySent } from '../../components/billing/saySent';
 import { quoteName, quoteStanding } from '../../components/billing/standing';
 import { useMoney } from '../../components/billing/useMoney';
 import {
@@ -23,7 +24,6 @@ import {
   Section,
   Split,
   Text,
-  toast,
   type MenuItem,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -82,7 +82,7 @@ export function SentQuote({
       await (status === 'accepted'
         ? edit('quote.send', seen)
         : emailQuote(quote, today));
-      toast(`Quote sent to ${customer?.email}`);
+      void saySent('Quote', customer);
     },
   };
   const decline: MenuItem = {
