@@ -7,7 +7,7 @@ import type {
 } from '@vanbook/core/records/billing';
 import type { Customer } from '@vanbook/core/records/customers';
 import type { Job } from '@vanbook/core/records/jobs';
-import { minutesWorked } from '@vanbook/core/rules/hours';
+import { minutesWorked, ranOvernight } from '@vanbook/core/rules/hours';
 import { oldestFirst } from '@vanbook/core/rules/ordering';
 import type { Reader } from '../repositories/Reader';
 
@@ -33,6 +33,7 @@ export interface InvoiceDetail extends JobPapers {
   payments: Payment[];
   /** Known once the job is completed. */
   minutes?: number;
+  overnight: boolean;
 }
 
 export async function jobPapers(
@@ -85,18 +86,16 @@ export async function invoiceDetail(
   const papers = invoice && (await jobPapers(reader, invoice.jobId));
   if (!papers) return null;
   const { job, quotes } = papers;
+  const breaks = await records.find('breaks', 'jobId', [job.id]);
   return {
     ...papers,
     invoice,
     lines,
     payments: oldestFirst(payments),
     quote: quotes.find(quote => quote.id === invoice.quoteId),
+    overnight: !!job.completedAt && ranOvernight(job, breaks, job.completedAt),
     minutes: job.completedAt
-      ? minutesWorked(
-          job,
-          await records.find('breaks', 'jobId', [job.id]),
-          job.completedAt,
-        )
+      ? minutesWorked(job, breaks, job.completedAt)
       : undefined,
   };
 }

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { billableHours, formatDuration, minutesWorked } from './hours.ts';
+import {
+  billableHours,
+  formatDuration,
+  minutesWorked,
+  ranOvernight,
+} from './hours.ts';
 import { addMinutes } from './zones.ts';
 
 const at = minute => addMinutes('2027-03-08T00:00:00Z', minute);
@@ -70,4 +75,16 @@ test('durations leave out what is zero', () => {
     '2 h',
     '5 h 10 min',
   ]);
+});
+
+test('a three-day move has run overnight until each of its nights is a break', () => {
+  const hour = count => at(count * 60);
+  const job = { startedAt: hour(8), completedAt: hour(63) };
+  const nights = [
+    { start: hour(17), end: hour(32) },
+    { start: hour(41), end: hour(56) },
+  ];
+  expect(ranOvernight(job, [], hour(99))).toBe(true);
+  expect(ranOvernight(job, nights.slice(1), hour(99))).toBe(true);
+  expect(ranOvernight(job, nights, hour(99))).toBe(false);
 });

@@ -1,28 +1,47 @@
 import type { Business } from '../records/business.ts';
 import type { Break, Job } from '../records/jobs.ts';
+import { sum } from './money.ts';
 import { earlier, later, minutesBetween } from './zones.ts';
 
-/** Whole minutes from Start to Complete, or to now, less breaks. Breaks that overlap count once. */
-export function minutesWorked(
-  job: Pick<Job, 'startedAt' | 'completedAt'>,
-  breaks: readonly Pick<Break, 'start' | 'end'>[],
-  now: string,
-): number {
-  if (!job.startedAt) return 0;
+type Clocked = Pick<Job, 'startedAt' | 'completedAt'>;
+type Breaks = readonly Pick<Break, 'start' | 'end'>[];
+
+const LONGEST_SHIFT_MINUTES = 16 * 60;
+
+/** The minutes of each run of work between breaks. */
+function stretchesWorked(job: Clocked, breaks: Breaks, now: string): number[] {
+  if (!job.startedAt) return [];
   const finish = job.completedAt ?? now;
   const stretch = (from: string, to: string): number =>
     Math.max(0, minutesBetween(from, earlier(to, finish)));
 
-  let minutes = 0;
+  const stretches: number[] = [];
   let resumed = job.startedAt;
   for (const pause of [...breaks].sort((a, b) =>
     a.start < b.start ? -1 : 1,
   )) {
-    minutes += stretch(resumed, pause.start);
+    stretches.push(stretch(resumed, pause.start));
     resumed = later(resumed, pause.end ?? finish);
   }
-  return Math.round(minutes + stretch(resumed, finish));
+  return [...stretches, stretch(resumed, finish)];
 }
+
+/** Whole minutes from Start to Complete, or to now, less breaks. Breaks that overlap count once. */
+export const minutesWorked = (
+  job: Clocked,
+  breaks: Breaks,
+  now: string,
+): number => Math.round(sum(stretchesWorked(job, breaks, now)));
+
+/** Nobody works that long without a break, so the clock was most likely left running. */
+export const ranOvernight = (
+  job: Clocked,
+  breaks: Breaks,
+  now: string,
+): boolean =>
+  stretchesWorked(job, breaks, now).some(
+    minutes => minutes > LONGEST_SHIFT_MINUTES,
+  );
 
 /** Hours as a line's quantity: rounded up to the business's step, and no fewer than its minimum. */
 export function billableHours(

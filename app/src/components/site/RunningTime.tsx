@@ -1,5 +1,6 @@
+import { periodOfSpan } from '@vanbook/core/rules/calendar';
 import { formatDuration, minutesWorked } from '@vanbook/core/rules/hours';
-import { clockOf } from '@vanbook/core/rules/zones';
+import { clockOf, dayOf } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
@@ -33,6 +34,9 @@ export function RunningTime({ jobId }: { jobId: string }): ReactElement | null {
   const hours = useProjection(jobHours, jobId);
   if (!hours?.running) return null;
   const { job, breaks, restingSince } = hours;
+  const { start, end } = job;
+  const lastDay = start && end && periodOfSpan({ start, end }, timezone).last;
+  const backTomorrow = lastDay ? lastDay > dayOf(now, timezone) : job.ongoing;
   return (
     <Row>
       <Stack fill gap="none">
@@ -48,6 +52,11 @@ export function RunningTime({ jobId }: { jobId: string }): ReactElement | null {
         <Text figures variant="strong">
           {formatDuration(minutesWorked(job, breaks, now))}
         </Text>
+        {backTomorrow && !restingSince && (
+          <Text variant="caption" colour="muted">
+            Take a break for the night too.
+          </Text>
+        )}
       </Stack>
       <BreakButton hours={hours} />
     </Row>

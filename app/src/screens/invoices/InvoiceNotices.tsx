@@ -5,6 +5,7 @@ import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { SendNotices } from '../../components/billing/SendNotices';
 import { useMoney } from '../../components/billing/useMoney';
+import { OvernightWarning } from '../../components/site/OvernightWarning';
 import { Callout, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -73,6 +74,15 @@ export function InvoiceNotices({
           tone="warning"
           title={`Overpaid by ${money(overpaidCents(invoice))}`}
           actions={[{ label: 'Record refund', onPress: onRefund }]}
+        />
+      )}
+      {!!hours && detail.overnight && (
+        <OvernightWarning
+          action={{
+            label: 'Check the hours',
+            onPress: () =>
+              navigation.navigate('Hours', { jobId: invoice.jobId }),
+          }}
         />
       )}
       {!!hours && (

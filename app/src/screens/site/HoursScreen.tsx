@@ -1,8 +1,13 @@
 import type { Break } from '@vanbook/core/records/jobs';
-import { formatDuration, minutesWorked } from '@vanbook/core/rules/hours';
+import {
+  formatDuration,
+  minutesWorked,
+  ranOvernight,
+} from '@vanbook/core/rules/hours';
 import { clockOf, formatInstant } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { JobGone } from '../../components/jobs/JobGone';
+import { OvernightWarning } from '../../components/site/OvernightWarning';
 import { BreakButton } from '../../components/site/RunningTime';
 import {
   Badge,
@@ -120,6 +125,8 @@ export function HoursScreen({ route }: ScreenProps<'Hours'>): ReactElement {
     ...pause,
     end: pause.end ?? completedAt,
   }));
+  const addBreak = (): void =>
+    setCorrecting(missedBreak(jobId, completedAt ?? now));
   const correctJob = (): void =>
     setCorrecting(jobTimes(jobId, startedAt, completedAt));
   return (
@@ -144,6 +151,11 @@ export function HoursScreen({ route }: ScreenProps<'Hours'>): ReactElement {
           {formatDuration(minutesWorked(job, breaks, now))}
         </Text>
       </Card>
+      {ranOvernight(job, breaks, now) && (
+        <OvernightWarning
+          action={{ label: 'Add a night', onPress: addBreak }}
+        />
+      )}
       <Section ruled title="Times">
         <MenuRow
           icon="play-outline"
@@ -165,7 +177,7 @@ export function HoursScreen({ route }: ScreenProps<'Hours'>): ReactElement {
         title="Breaks"
         action={{
           label: 'Add a break',
-          onPress: () => setCorrecting(missedBreak(jobId, completedAt ?? now)),
+          onPress: addBreak,
         }}
       >
         {!breaks.length && <Text colour="muted">No breaks taken.</Text>}
