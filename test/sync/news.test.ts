@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { newsFor } from '../../app/src/projections/news.ts';
 import type { Client } from '../support/api.ts';
-import { addJob, moveJob } from '../support/apiBuilders.ts';
+import { addJob, addQuote, moveJob } from '../support/apiBuilders.ts';
 import { openTeam } from '../support/openSession.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { newPhone } from './phones.ts';
@@ -56,6 +56,29 @@ test('the office hear of a new enquiry, a start and a completion, once each', as
   expect(await hear()).toEqual(notice('Job completed: Test Family'));
   await moveJob(owner, jobId, 'invoiced');
   expect(await hear()).toEqual([]);
+});
+
+test('the office hear of a quote that the crew drafted, and not of a colleague’s', async () => {
+  const [owner, office, crew] = await openTeam(server, ['office', 'crew']);
+  await owner.must('business.update', { crewCanQuote: true });
+  const { jobId } = await addJob(owner, { crew: [crew] });
+  const { hear } = await listener(office);
+  const author = await listener(crew);
+
+  await addQuote(owner, jobId);
+  expect(await hear()).toEqual([]);
+  await addQuote(crew, jobId);
+  expect(await hear()).toEqual(notice('.* drafted a quote: Test Family'));
+  expect(await author.hear()).toEqual([]);
+});
+
+test('the office hear of new damage, and of no other note', async () => {
+  const [owner, crew] = await openTeam(server, ['crew']);
+  const { jobId } = await addJob(owner, { stage: 'in_progress', crew: [crew] });
+  const { hear } = await listener(owner);
+  for (const damage of [null, 'existing', 'new'] as const)
+    await crew.create('note.add', { jobId, body: 'A scratch', damage });
+  expect(await hear()).toEqual(notice('New damage: Test Family'));
 });
 
 test('crew hear of being assigned, moved, cancelled and unassigned, and other crew hear nothing', async () => {

@@ -5,6 +5,7 @@ import {
   type Change,
 } from '@vanbook/core/engine/changes';
 import type { HistoryEntry } from '@vanbook/core/records/jobs';
+import type { Member } from '@vanbook/core/records/team';
 import { formatJobDates } from '@vanbook/core/rules/calendar';
 import type { Reader } from '../repositories/Reader';
 import type { PushMessage } from '../services/PushChannel';
@@ -12,8 +13,8 @@ import type { PushMessage } from '../services/PushChannel';
 interface Happening {
   jobId: string;
   title: string;
-  /** The kind of history entry that says who did it. */
-  kind: HistoryEntry['kind'];
+  /** The kind of history entry that says who did it, unless the row has an author. */
+  kind?: HistoryEntry['kind'];
   /** Of interest only to the job's own crew. */
   forItsCrew?: boolean;
 }
@@ -55,10 +56,26 @@ function ofAssignment(
   };
 }
 
-function ofQuote({ before, after }: Change<'quotes'>): Happening | undefined {
+function ofQuote(
+  { before, after }: Change<'quotes'>,
+  team: readonly Member[],
+): Happening | undefined {
+  const author = team.find(({ id }) => id === after?.authorId);
+  if (after && !before && author?.role === 'crew')
+    return { jobId: after.jobId, title: `${author.name} drafted a quote` };
   if (!after?.decidedOnline || before?.status === after.status)
     return undefined;
   return { jobId: after.jobId, kind: 'money', title: `Quote ${after.status}` };
+}
+
+function ofNote(
+  { before, after }: Change<'notes'>,
+  me: Member | undefined,
+): Happening | undefined {
+  if (before || after?.damage !== 'new') return undefined;
+  return me?.role === 'crew' || after.authorId === me?.id
+    ? undefined
+    : { jobId: after.jobId, title: 'New damage' };
 }
 
 /** What a member should hear of, among the changes that a sync brought. Their own edits, from any device, are left out. */
@@ -67,14 +84,17 @@ export async function newsFor(
   memberId: string,
   changes: readonly Change[],
 ): Promise<PushMessage[]> {
-  const me = await records.get('members', memberId);
+  const team = await records.all('members');
+  const me = team.find(({ id }) => id === memberId);
+  const others = team.filter(member => member !== me);
   const jobs = changesTo(changes, 'jobs');
   const happenings = [
     ...jobs.map(change => ofJob(change, me?.role === 'crew')),
     ...changesTo(changes, 'assignments').map(change =>
       ofAssignment(change, memberId),
     ),
-    ...changesTo(changes, 'quotes').map(ofQuote),
+    ...changesTo(changes, 'quotes').map(change => ofQuote(change, others)),
+    ...changesTo(changes, 'notes').map(change => ofNote(change, me)),
   ].filter(happening => happening !== undefined);
   const entries = changesTo(changes, 'history')
     .flatMap(({ before, after }) => (before ? [] : (after ?? [])))

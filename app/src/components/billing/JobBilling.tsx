@@ -29,7 +29,10 @@ export function JobBilling({ jobId }: { jobId: string }): ReactElement | null {
 
   const { job, quotes, invoices } = papers;
   const accepted = quotes.find(quote => quote.status === 'accepted');
-  const live = invoices.find(invoice => invoice.status !== 'void');
+  // A cancelled job's draft will never be sent, so nothing is owed on it.
+  const live = invoices.find(
+    ({ status }) => status !== 'void' && !(job.lost && status === 'draft'),
+  );
   return (
     <Section
       ruled={quotes.length > 0}

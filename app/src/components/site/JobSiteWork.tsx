@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
+import { jobNotes } from '../../projections/jobDetail';
 import { jobHours, latestSignOff, surveyItems } from '../../projections/site';
 import { counted, MenuRow, Section } from '../ui';
 import { loadProgress, loadSize } from './loadWords';
@@ -17,6 +18,7 @@ export function JobSiteWork({ jobId }: { jobId: string }): ReactElement | null {
   const hours = useProjection(jobHours, jobId);
   const items = useProjection(surveyItems, jobId);
   const signOff = useProjection(latestSignOff, jobId);
+  const damage = useProjection(jobNotes, jobId)?.filter(note => note.damage);
   if (!hours || !items) return null;
 
   const { job, breaks } = hours;
@@ -24,6 +26,7 @@ export function JobSiteWork({ jobId }: { jobId: string }): ReactElement | null {
   const surveyed = items.length > 0;
   const hasSurvey = surveyed || (usesSurveys && !job.lost && !job.completedAt);
   if (!hasSurvey && !booked) return null;
+  const signed = signOff ? `Signed by ${signOff.name}` : 'Not signed';
   const worked = formatDuration(minutesWorked(job, breaks, now));
   return (
     <Section ruled title="On site">
@@ -39,7 +42,11 @@ export function JobSiteWork({ jobId }: { jobId: string }): ReactElement | null {
         <MenuRow
           icon="create-outline"
           label="Damage and sign-off"
-          detail={signOff ? `Signed by ${signOff.name}` : 'Not signed'}
+          detail={
+            damage?.length
+              ? `${counted(damage.length, 'damage note')} · ${signed}`
+              : signed
+          }
           onPress={() => navigation.navigate('SignOff', { jobId })}
         />
       )}

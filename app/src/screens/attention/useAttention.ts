@@ -9,6 +9,7 @@ import { useProjection } from '../../hooks/useProjection';
 import { useServerStatus } from '../../hooks/useServerStatus';
 import type { AppNavigation } from '../../navigation/routes';
 import { concerns, type Concerns } from '../../projections/attention';
+import type { Projection } from '../../repositories/Reader';
 import { useConnection } from '../../store/connection';
 import { askBackupStatus } from '../../usecases/backups';
 
@@ -29,6 +30,11 @@ interface Attention extends Concerns {
 
 const askNothing = async (): Promise<BackupStatus | undefined> => undefined;
 
+const readNothing: Projection<
+  [string, string],
+  Concerns | undefined
+> = async () => undefined;
+
 const profileGaps = (
   business: Business,
   navigation: AppNavigation,
@@ -46,6 +52,12 @@ const profileGaps = (
       icon: 'receipt-outline',
       onPress: () => navigation.navigate('Billing'),
     },
+  !business.paymentInstructions && {
+    label: 'Say how to pay you',
+    detail: 'Customers need it for deposits and invoices.',
+    icon: 'cash-outline',
+    onPress: () => navigation.navigate('Billing'),
+  },
 ];
 
 /** For owners and office staff. Undefined until it is read, and while a first sync has brought only some of the records. */
@@ -53,10 +65,14 @@ export function useAttention(): Attention | undefined {
   const navigation = useAppNavigation();
   const business = useBusiness();
   const owner = useMe().role === 'owner';
-  const found = useProjection(concerns, useToday(), business.timezone);
+  const arriving = useConnection(state => state.historyProgress !== undefined);
+  const found = useProjection(
+    arriving ? readNothing : concerns,
+    useToday(),
+    business.timezone,
+  );
   const backups = useFetched(owner ? askBackupStatus : askNothing).answer;
   const server = useServerStatus();
-  const arriving = useConnection(state => state.historyProgress !== undefined);
   if (!found || arriving) return undefined;
 
   const toBackups = (): void => navigation.navigate('Backups');

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FormPage, useAppForm } from '../../components/forms';
 import { JobGone } from '../../components/jobs/JobGone';
 import { offerToUnassign } from '../../components/jobs/offerToUnassign';
-import { toast } from '../../components/ui';
+import { Text, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
@@ -34,7 +34,7 @@ function DatesForm({
         setJobDates(job.id, dates, { unassignClashes, confirm }),
       );
       navigation.goBack();
-      if (confirm) toast('Job confirmed');
+      toast(confirm ? 'Job confirmed' : 'Date saved');
     },
   });
   return (
@@ -44,6 +44,12 @@ function DatesForm({
       submitLabel={confirm ? 'Save and confirm' : 'Save date'}
     >
       <DateFields form={form} jobId={job.id} optional={optional} />
+      {job.stage === 'confirmed' && !job.lost && (
+        <Text variant="small" colour="muted">
+          The crew are told of a change, and the reminder moves with it. The
+          customer gets no new confirmation.
+        </Text>
+      )}
     </FormPage>
   );
 }

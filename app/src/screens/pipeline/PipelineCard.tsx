@@ -1,9 +1,14 @@
+import type { Quote } from '@vanbook/core/records/billing';
 import type { Stage } from '@vanbook/core/records/jobs';
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
+import { quoteStatusOn } from '@vanbook/core/rules/quotes';
 import { nextStage } from '@vanbook/core/rules/stages';
 import { dayOf } from '@vanbook/core/rules/zones';
 import { memo, type ReactElement } from 'react';
-import { invoiceStanding } from '../../components/billing/standing';
+import {
+  invoiceStanding,
+  quoteStanding,
+} from '../../components/billing/standing';
 import { JobCard } from '../../components/jobs/JobCard';
 import { useStageMove } from '../../components/jobs/useStageMove';
 import { Badge, Button, IconButton, toast } from '../../components/ui';
@@ -47,6 +52,18 @@ function Onward({
   );
 }
 
+/** Marks out the quoted jobs that are no longer simply waiting for the customer. */
+function QuoteAnswer({ quote }: { quote: Quote }): ReactElement | null {
+  const today = dayOf(now(), useBusiness().timezone);
+  return quoteStatusOn(quote, today) === 'sent' ? null : (
+    <Badge {...quoteStanding(quote, today)} />
+  );
+}
+
 export const PipelineCard = memo((props: PipelineCardProps): ReactElement => (
-  <JobCard {...props} badge={<Onward {...props} />} />
+  <JobCard {...props} badge={<Onward {...props} />}>
+    {props.summary.job.stage === 'quoted' && props.summary.quote && (
+      <QuoteAnswer quote={props.summary.quote} />
+    )}
+  </JobCard>
 ));
