@@ -1,3 +1,3 @@
 export type { Colour, Theme, Tone } from './palettes';
 export * from './tokens';
-export { themedStyles, useTheme } from './useTheme';
+export { styleEach, themedStyles, useTheme } from './useTheme';

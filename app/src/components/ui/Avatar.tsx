@@ -1,5 +1,5 @@
 import type { Member } from '@vanbook/core/records/team';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
 import { fonts, radius, space, themedStyles, useTheme } from '../../theme';
@@ -20,20 +20,22 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({ name, colour, size = 36 }: AvatarProps): ReactElement {
-  const { colours, tones } = useTheme();
-  return (
-    <PaperAvatar.Text
-      aria-hidden
-      label={initialsOf(name)}
-      size={size}
-      color={colour ? colours.onSolid : tones.neutral.text}
-      maxFontSizeMultiplier={1}
-      style={{ backgroundColor: colour ?? tones.neutral.soft }}
-      labelStyle={{ fontFamily: fonts.semibold, fontSize: size * 0.4 }}
-    />
-  );
-}
+export const Avatar = memo(
+  ({ name, colour, size = 36 }: AvatarProps): ReactElement => {
+    const { colours, tones } = useTheme();
+    return (
+      <PaperAvatar.Text
+        aria-hidden
+        label={initialsOf(name)}
+        size={size}
+        color={colour ? colours.onSolid : tones.neutral.text}
+        maxFontSizeMultiplier={1}
+        style={{ backgroundColor: colour ?? tones.neutral.soft }}
+        labelStyle={{ fontFamily: fonts.semibold, fontSize: size * 0.4 }}
+      />
+    );
+  },
+);
 
 interface AvatarsProps {
   members: readonly Pick<Member, 'name' | 'colour'>[];

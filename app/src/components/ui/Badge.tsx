@@ -1,10 +1,17 @@
 import type { Stage } from '@vanbook/core/records/jobs';
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
 import { lostLabel } from '@vanbook/core/rules/stages';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge as PaperBadge } from 'react-native-paper';
-import { fonts, radius, space, useTheme, type Tone } from '../../theme';
+import {
+  fonts,
+  radius,
+  space,
+  styleEach,
+  themedStyles,
+  type Tone,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -14,28 +21,26 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({
-  label,
-  tone = 'neutral',
-  icon,
-}: BadgeProps): ReactElement {
-  const { tones } = useTheme();
-  return (
-    <View style={styles.hug}>
-      <View style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
-        {icon && <Icon name={icon} size={14} tone={tone} />}
-        <Text
-          variant="caption"
-          weight="semibold"
-          tone={tone}
-          style={styles.label}
-        >
-          {label}
-        </Text>
+export const Badge = memo(
+  ({ label, tone = 'neutral', icon }: BadgeProps): ReactElement => {
+    const grounds = useGrounds();
+    return (
+      <View style={styles.hug}>
+        <View style={[styles.badge, grounds[tone]]}>
+          {icon && <Icon name={icon} size={14} tone={tone} />}
+          <Text
+            variant="caption"
+            weight="semibold"
+            tone={tone}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </View>
       </View>
-    </View>
-  );
-}
+    );
+  },
+);
 
 export function StageBadge({
   stage,
@@ -59,6 +64,10 @@ export function Count({ value }: { value: number }): ReactElement {
     </PaperBadge>
   );
 }
+
+const useGrounds = themedStyles(({ tones }) =>
+  styleEach(tones, ({ soft }) => ({ backgroundColor: soft })),
+);
 
 const styles = StyleSheet.create({
   hug: { flexDirection: 'row', maxWidth: '100%' },

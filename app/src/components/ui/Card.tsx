@@ -11,9 +11,9 @@ import {
   radius,
   shadows,
   space,
+  styleEach,
   target,
   themedStyles,
-  useTheme,
   type Tone,
 } from '../../theme';
 import { Button, type Action } from './Button';
@@ -48,18 +48,11 @@ export function Card({
   style,
   testID,
 }: CardProps): ReactElement {
-  const { tones } = useTheme();
+  const edges = useEdges();
   const styles = useStyles();
   const body = [styles.body, compact && styles.compactBody];
   return (
-    <View
-      testID={testID}
-      style={[
-        styles.card,
-        tone && [styles.edged, { borderLeftColor: tones[tone].solid }],
-        style,
-      ]}
-    >
+    <View testID={testID} style={[styles.card, tone && edges[tone], style]}>
       {onPress ? (
         <Touchable onPress={onPress} aria-label={spokenLabel} style={body}>
           {children}
@@ -135,6 +128,13 @@ export function Ruled({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+const useEdges = themedStyles(({ tones }) =>
+  styleEach(tones, ({ solid }) => ({
+    borderLeftWidth: 4,
+    borderLeftColor: solid,
+  })),
+);
+
 const useStyles = themedStyles(({ colours }) => ({
   card: {
     backgroundColor: colours.card,
@@ -144,7 +144,6 @@ const useStyles = themedStyles(({ colours }) => ({
     boxShadow: shadows.card,
     overflow: 'hidden',
   },
-  edged: { borderLeftWidth: 4 },
   body: { padding: space.md, gap: space.xs, flexGrow: 1 },
   compactBody: { padding: 10 },
   footer: {

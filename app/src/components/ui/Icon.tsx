@@ -2,7 +2,7 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme, type Colour, type Tone } from '../../theme';
 
 export type IconName = IoniconsIconName;
@@ -17,21 +17,23 @@ interface IconProps {
 }
 
 /** Decoration only: screen readers skip it, so its meaning must also be in words. */
-export function Icon({
-  name,
-  size = 20,
-  colour = 'muted',
-  tone,
-  tint,
-}: IconProps): ReactElement {
-  const { colours, tones } = useTheme();
-  return (
-    <Ionicons
-      aria-hidden
-      name={name}
-      size={size}
-      color={tint ?? (tone ? tones[tone].text : colours[colour])}
-      style={{ width: size, lineHeight: size }}
-    />
-  );
-}
+export const Icon = memo(
+  ({
+    name,
+    size = 20,
+    colour = 'muted',
+    tone,
+    tint,
+  }: IconProps): ReactElement => {
+    const { colours, tones } = useTheme();
+    return (
+      <Ionicons
+        aria-hidden
+        name={name}
+        size={size}
+        color={tint ?? (tone ? tones[tone].text : colours[colour])}
+        style={{ width: size, lineHeight: size }}
+      />
+    );
+  },
+);

@@ -4,15 +4,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
-import { space } from '../../theme';
+import { space, styleEach } from '../../theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that its neighbours leave, so that long text wraps. */
   fill?: boolean;
-  align?: FlexStyle['alignItems'];
+  align?: keyof typeof alignments;
 }
 
 export function Stack({
@@ -26,8 +26,8 @@ export function Stack({
     <View
       {...rest}
       style={[
-        gap !== 'none' && { gap: space[gap] },
-        align && { alignItems: align },
+        gap !== 'none' && gaps[gap],
+        align && alignments[align],
         fill && styles.fill,
         style,
       ]}
@@ -88,6 +88,14 @@ export function Columns({
   );
 }
 
+const gaps = StyleSheet.create(styleEach(space, gap => ({ gap })));
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },

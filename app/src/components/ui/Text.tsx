@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import {
   fonts,
+  styleEach,
+  themedStyles,
   typeScale,
-  useTheme,
   type Colour,
   type Tone,
 } from '../../theme';
@@ -30,15 +34,16 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const { colours, tones } = useTheme();
+  const inks = useInks();
+  const toneInks = useToneInks();
   return (
-    <PaperText
+    <NativeText
       {...rest}
       style={[
         variants[variant],
-        { color: tone ? tones[tone].text : colours[colour] },
-        weight && { fontFamily: fonts[weight] },
-        align && { textAlign: align },
+        tone ? toneInks[tone] : inks[colour],
+        weight && weights[weight],
+        styles[align ?? 'left'],
         figures && styles.figures,
         style,
       ]}
@@ -46,7 +51,22 @@ export function Text({
   );
 }
 
-const variants = StyleSheet.create(typeScale);
+const variants = StyleSheet.create(
+  // A line that begins with a Hebrew or Arabic name still runs from the left.
+  styleEach(typeScale, type => ({ ...type, writingDirection: 'ltr' })),
+);
+const weights = StyleSheet.create(
+  styleEach(fonts, fontFamily => ({ fontFamily })),
+);
+const useInks = themedStyles(({ colours }) =>
+  styleEach(colours, color => ({ color })),
+);
+const useToneInks = themedStyles(({ tones }) =>
+  styleEach(tones, ({ text }) => ({ color: text })),
+);
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   figures: { fontVariant: ['tabular-nums'] },
 });
