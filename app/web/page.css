@@ -45,6 +45,12 @@ body {
   background: url('../assets/logo.svg') center / 72px no-repeat;
 }
 
+/* A covered screen is not drawn, but keeps its layout and its place in a list. */
+[inert] {
+  content-visibility: hidden;
+  opacity: 0;
+}
+
 * {
   scrollbar-width: thin;
 }

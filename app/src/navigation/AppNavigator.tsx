@@ -26,6 +26,7 @@ import { onNotificationOpened } from '../services/notifications';
 import { preload } from '../hooks/useLoaded';
 import { useTheme } from '../theme';
 import { navigationTheme } from '../theme/libraryThemes';
+import { Coverable } from './Coverable';
 import { LINKS } from './links';
 import type { StackRoutes, TabRoutes } from './routes';
 import { ScreenFrame } from './ScreenFrame';
@@ -33,6 +34,7 @@ import {
   ALL_SCREENS,
   destinationsFor,
   mayOpen,
+  sectionOf,
   STACK_SCREENS,
   TAB_SCREENS,
 } from './screenMap';
@@ -54,26 +56,32 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
 function Tabs(): ReactElement {
   const [home] = useContext(Destinations);
   return (
-    <Tab.Navigator
-      initialRouteName={home?.name}
-      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'initialRoute'}
-      tabBar={renderTabBar}
-      screenOptions={{ headerShown: false }}
-    >
-      {TAB_SCREENS.map(({ name, title }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={Frame}
-          options={{ title }}
-        />
-      ))}
-    </Tab.Navigator>
+    <Coverable>
+      <Tab.Navigator
+        initialRouteName={home?.name}
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'initialRoute'}
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
+        {TAB_SCREENS.map(({ name, title }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={Frame}
+            options={{ title }}
+          />
+        ))}
+      </Tab.Navigator>
+    </Coverable>
   );
 }
 
+// In a browser a card takes away the size of the screen beneath it, whose list would then mount every row. Under a
+// transparent one that screen keeps its layout for the way back, and page.css hides it.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 const SCREEN_STACK = (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
+  <Stack.Navigator screenOptions={{ headerShown: false, presentation }}>
     <Stack.Screen name="Tabs" component={Tabs} />
     {STACK_SCREENS.map(({ name, title }) => (
       <Stack.Screen
@@ -170,7 +178,10 @@ export function AppNavigator(): ReactElement {
           {desk && (
             <SideBar
               current={
-                trail.filter(name => names.includes(name)).pop() ?? names[0]
+                trail
+                  .map(sectionOf)
+                  .filter(name => names.includes(name))
+                  .pop() ?? names[0]
               }
               onOpen={open}
             />

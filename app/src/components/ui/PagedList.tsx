@@ -1,16 +1,25 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
-import { useOnShow } from '../../hooks/useOnShow';
 import { useTheme } from '../../theme';
 import { useGutter } from './Page';
 import { ErrorState, Skeleton } from './States';
 import { usePress } from './usePress';
 
+/** How far past each edge rows are kept ready. */
+const DRAW_DISTANCE = 250;
+
 interface PagedListProps<T> {
   /** Undefined until the first page has loaded. */
   items: readonly T[] | undefined;
   keyOf: (item: T) => string;
+  /** While this is the same function, only the rows that have changed are drawn again. */
   renderItem: (item: T, index: number) => ReactElement | null;
   /** Tells unlike rows apart, such as headings and cards, so that each is recycled as its own kind. */
   kindOf?: (item: T) => string;
@@ -42,19 +51,22 @@ export function PagedList<T>({
   gap = 12,
   inset,
   topWhen,
-}: PagedListProps<T>): ReactElement | null {
+}: PagedListProps<T>): ReactElement {
   const { colours } = useTheme();
   const gutter = useGutter();
   const refresh = usePress(() => onRefresh?.());
   const list = useRef<FlashListRef<T>>(null);
-  const scrolledTo = useRef(0);
   useEffect(() => {
-    if (scrolledTo.current)
-      list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false });
   }, [topWhen]);
+  const renderRow = useCallback(
+    ({ item, index }: { item: T; index: number }) => (
+      <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+    ),
+    [renderItem, gap],
+  );
 
-  // A browser gives a covered screen no height, and the list would then mount every row.
-  if (!useOnShow() && Platform.OS === 'web') return null;
   if (error) return <ErrorState error={error} onRetry={onRefresh} />;
   return (
     <FlashList
@@ -62,9 +74,8 @@ export function PagedList<T>({
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
-      )}
+      renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null
       }
@@ -72,16 +83,6 @@ export function PagedList<T>({
       ListEmptyComponent={items ? empty : <Skeleton />}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      onScroll={event => {
-        scrolledTo.current = event.nativeEvent.contentOffset.y;
-      }}
-      onLoad={() => {
-        if (scrolledTo.current)
-          list.current?.scrollToOffset({
-            offset: scrolledTo.current,
-            animated: false,
-          });
-      }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -14,6 +14,7 @@ export { Icon, type IconName } from './Icon';
 export { Input, SearchField } from './Input';
 export { Columns, Row, Split, Stack } from './Layout';
 export { Logo } from './Logo';
+export { OutOfSight } from './OutOfSight';
 export { OverflowMenu, type MenuItem } from './OverflowMenu';
 export { Overlay } from './Overlay';
 export { DetailPage, ListPage, Page, useGutter } from './Page';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { CustomerCard } from '../../components/customers/CustomerCard';
 import { OptionSheet } from '../../components/forms';
 import {
@@ -19,7 +19,11 @@ import { useMe } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { customerCounts, customerList } from '../../projections/customers';
+import {
+  customerCounts,
+  customerList,
+  type CustomerSummary,
+} from '../../projections/customers';
 import {
   customerTags,
   searchCustomers,
@@ -75,8 +79,16 @@ export function CustomersScreen({
 
   const ask = (change: Partial<CustomerQuery>): void =>
     setAsked({ query: { ...query, ...change }, limit: PAGE_SIZE });
-  const open = (customerId: string): void =>
-    navigation.navigate('Customer', { customerId });
+  const open = useCallback(
+    (customerId: string) => navigation.navigate('Customer', { customerId }),
+    [navigation],
+  );
+  const renderCustomer = useCallback(
+    (customer: CustomerSummary) => (
+      <CustomerCard customer={customer} onPress={() => open(customer.id)} />
+    ),
+    [open],
+  );
   const add = {
     label: 'Add customer',
     onPress: () => navigation.navigate('CustomerEdit'),
@@ -168,9 +180,7 @@ export function CustomersScreen({
         keyOf={({ id }) => id}
         gap={8}
         topWhen={query}
-        renderItem={customer => (
-          <CustomerCard customer={customer} onPress={() => open(customer.id)} />
-        )}
+        renderItem={renderCustomer}
         onRefresh={syncNow}
         onEndReached={() => {
           if (customers?.length === limit)

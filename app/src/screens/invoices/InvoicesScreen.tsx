@@ -19,6 +19,7 @@ import {
   findInvoices,
   retiredInvoiceNumbers,
   type InvoiceFilter,
+  type InvoiceSummary,
 } from '../../projections/invoiceCards';
 import { syncNow } from '../../usecases/unsent';
 import { Outstanding } from './Outstanding';
@@ -70,6 +71,10 @@ function RetiredNumbers({ text }: { text: string }): ReactElement | null {
   );
 }
 
+const renderInvoice = (summary: InvoiceSummary): ReactElement => (
+  <InvoiceCard summary={summary} />
+);
+
 export function InvoicesScreen({
   route,
   navigation,
@@ -112,7 +117,7 @@ export function InvoicesScreen({
         items={cards}
         topWhen={view}
         keyOf={({ invoice }) => invoice.id}
-        renderItem={summary => <InvoiceCard summary={summary} />}
+        renderItem={renderInvoice}
         onEndReached={() =>
           cards?.length === limit && setPaging({ view, limit: limit * 2 })
         }

@@ -8,7 +8,7 @@ import { JobPhotos } from '../../components/photos/JobPhotos';
 import { JobSiteWork } from '../../components/site/JobSiteWork';
 import { RunningTime } from '../../components/site/RunningTime';
 import { TruckWarning } from '../../components/site/TruckWarning';
-import { Button, DetailPage } from '../../components/ui';
+import { Button, DetailPage, OutOfSight } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMe } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
@@ -52,12 +52,12 @@ function CrewView({ detail }: { detail: JobDetail }): ReactElement {
         )
       }
       side={
-        <>
+        <OutOfSight>
           <JobNotes jobId={job.id} />
           <JobPhotos jobId={job.id} />
           <JobCrew detail={detail} />
           <JobBilling jobId={job.id} />
-        </>
+        </OutOfSight>
       }
     >
       <JobInstructions detail={detail} />
@@ -101,18 +101,20 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
         )
       }
       side={
-        <>
+        <OutOfSight>
           {desk && arrangements}
           <MessageLog customerId={job.customerId} jobId={job.id} />
-        </>
+        </OutOfSight>
       }
     >
       <JobCustomer editable detail={detail} />
       <JobPlaces editable detail={detail} />
-      {!desk && arrangements}
-      <JobInstructions editable detail={detail} />
-      <JobNotes jobId={job.id} />
-      <JobPhotos jobId={job.id} />
+      <OutOfSight>
+        {!desk && arrangements}
+        <JobInstructions editable detail={detail} />
+        <JobNotes jobId={job.id} />
+        <JobPhotos jobId={job.id} />
+      </OutOfSight>
       {assigning && (
         <AssignCrewSheet
           jobId={job.id}

@@ -3,9 +3,14 @@ import { STAGE_LABELS } from '@vanbook/core/records/labels';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../components/ui';
+import type { JobSummary } from '../../projections/jobCards';
 import { radius, space, target, themedStyles, useTheme } from '../../theme';
 import { PipelineCard } from './PipelineCard';
 import { StageColumn, type BoardProps } from './StageColumn';
+
+const renderCard = (summary: JobSummary): ReactElement => (
+  <PipelineCard summary={summary} />
+);
 
 /** One column at a time, by a swipe or a tap on its tile. All six counts stay in sight. */
 export function PhoneBoard({
@@ -87,10 +92,10 @@ export function PhoneBoard({
           <StageColumn
             key={column.stage}
             column={column}
-            distant={Math.abs(index - shown) > 1}
+            distance={Math.abs(index - shown)}
             inset={space.md}
             style={[styles.tall, { width }]}
-            renderCard={summary => <PipelineCard summary={summary} />}
+            renderCard={renderCard}
             onEndReached={onEndReached}
           />
         ))}

@@ -1,7 +1,7 @@
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { PagedList, Text } from '../../components/ui';
+import { OutOfSight, PagedList, Text } from '../../components/ui';
 import type { JobSummary } from '../../projections/jobCards';
 import type { PipelineColumn } from '../../projections/pipeline';
 import { radius, space, themedStyles } from '../../theme';
@@ -15,8 +15,8 @@ export interface BoardProps {
 interface StageColumnProps extends Pick<BoardProps, 'onEndReached'> {
   column: PipelineColumn;
   heading?: ReactNode;
-  /** Its cards are not drawn while it is out of sight. */
-  distant?: boolean;
+  /** How many swipes away it is. Its cards are drawn from one swipe away. */
+  distance?: number;
   inset: number;
   style: StyleProp<ViewStyle>;
   renderCard: (summary: JobSummary) => ReactElement;
@@ -25,7 +25,7 @@ interface StageColumnProps extends Pick<BoardProps, 'onEndReached'> {
 export function StageColumn({
   column,
   heading,
-  distant,
+  distance = 0,
   inset,
   style,
   renderCard,
@@ -42,17 +42,19 @@ export function StageColumn({
   return (
     <View role="group" aria-label={STAGE_LABELS[column.stage]} style={style}>
       {heading}
-      {!(distant && column.count) && (
-        <PagedList
-          items={column.cards}
-          keyOf={({ job }) => job.id}
-          renderItem={renderCard}
-          empty={empty}
-          gap={space.sm}
-          inset={inset}
-          onRefresh={syncNow}
-          onEndReached={() => onEndReached(column)}
-        />
+      {!(distance > 1 && column.count) && (
+        <OutOfSight when={distance > 0}>
+          <PagedList
+            items={column.cards}
+            keyOf={({ job }) => job.id}
+            renderItem={renderCard}
+            empty={empty}
+            gap={space.sm}
+            inset={inset}
+            onRefresh={syncNow}
+            onEndReached={() => onEndReached(column)}
+          />
+        </OutOfSight>
       )}
     </View>
   );

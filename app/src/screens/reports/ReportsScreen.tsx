@@ -1,7 +1,14 @@
 import type { Period } from '@vanbook/core/rules/calendar';
 import { formatPeriod } from '@vanbook/core/rules/reports';
 import type { ReactElement } from 'react';
-import { Button, Page, Skeleton, Split, Stack } from '../../components/ui';
+import {
+  Button,
+  OutOfSight,
+  Page,
+  Skeleton,
+  Split,
+  Stack,
+} from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
 import { useToday } from '../../hooks/useNow';
@@ -33,11 +40,15 @@ function Figures({ period }: { period: Period }): ReactElement {
       <Halves>
         <Stack>
           <RevenueCard report={report} />
-          <StagesCard report={report} />
+          <OutOfSight>
+            <StagesCard report={report} />
+          </OutOfSight>
         </Stack>
         <Stack>
-          <ConversionCard report={report} />
-          <MembersCard report={report} />
+          <OutOfSight>
+            <ConversionCard report={report} />
+            <MembersCard report={report} />
+          </OutOfSight>
         </Stack>
       </Halves>
     </>

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { useOnShow } from '../hooks/useOnShow';
+
+/** A browser keeps a covered screen in the page, where the keyboard could otherwise still reach it. */
+export function Coverable({ style, ...rest }: ViewProps): ReactElement {
+  const covered = !useOnShow() && Platform.OS === 'web' && { inert: true };
+  return <View {...rest} {...covered} style={[styles.fill, style]} />;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
