@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 import 'reflect-metadata';
+// Makes checking a batch of edits several times quicker. It must come before any schema.
+import 'zod/compile';
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import { runCommand } from './cli/commands.ts';

@@ -31,7 +31,7 @@ export const answerWith =
   async (_send, config) => ({
     status,
     statusText: '',
-    data,
+    data: typeof data === 'string' ? data : JSON.stringify(data),
     headers: { 'content-type': type, ...headers },
     config,
   });

@@ -7,11 +7,15 @@ type ChangeListener = (tables: ReadonlySet<string>) => void;
 const WRITTEN_TABLE =
   /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) "?(\w+)/;
 
+const LONGEST_GIVING_WAY_MS = 2000;
+
 /** The device's database. Queries wait for a transaction to end, so a screen never sees half of one. */
 export class LocalDatabase {
   private readonly mutex = new Mutex();
   private readonly listeners = new Set<ChangeListener>();
   private readonly sqlite: Sqlite;
+  private readonly pragmas = new Map<string, string>();
+  private queriesAsked = 0;
 
   private constructor(sqlite: Sqlite) {
     this.sqlite = sqlite;
@@ -25,6 +29,7 @@ export class LocalDatabase {
       for (const pragma of [
         'locking_mode = EXCLUSIVE',
         'journal_mode = WAL',
+        'journal_size_limit = 8388608',
         'cache_size = -16384',
         'temp_store = MEMORY',
       ]) {
@@ -38,13 +43,29 @@ export class LocalDatabase {
     return database;
   }
 
-  readonly query: Sql = (sql, parameters) =>
-    this.mutex.runExclusive(() => this.sqlite.execute(sql, parameters));
+  readonly query: Sql = (sql, parameters) => {
+    this.queriesAsked++;
+    return this.mutex.runExclusive(() => this.sqlite.execute(sql, parameters));
+  };
 
-  /** `durable` waits for the disk. What came from the server need not, since it can be pulled again. */
+  /** Waits until queries stop coming. Without it, each of a screen's queries would wait behind another of a run of long writes. */
+  async giveWay(): Promise<void> {
+    const deadline = Date.now() + LONGEST_GIVING_WAY_MS;
+    let answered: number;
+    do {
+      answered = this.queriesAsked;
+      await this.mutex.waitForUnlock();
+      await new Promise(resolve => setTimeout(() => resolve(undefined), 0));
+    } while (answered < this.queriesAsked && Date.now() < deadline);
+  }
+
+  /**
+   * `durable` waits for the disk. What came from the server need not, since it can be pulled again. `bulk` says that
+   * more large writes follow: the log may then grow, so that a page which each of them touches is copied back once.
+   */
   async transaction<T>(
     work: (sql: Sql) => Promise<T>,
-    { durable = false } = {},
+    { durable = false, bulk = false } = {},
   ): Promise<T> {
     const { execute } = this.sqlite;
     const written = new Set<string>();
@@ -54,7 +75,8 @@ export class LocalDatabase {
       return execute(sql, parameters);
     };
     const result = await this.mutex.runExclusive(async () => {
-      await execute(`PRAGMA synchronous = ${durable ? 'FULL' : 'NORMAL'}`);
+      await this.set('synchronous', durable ? 'FULL' : 'NORMAL');
+      await this.set('wal_autocheckpoint', bulk ? '16000' : '1000');
       await execute('BEGIN');
       try {
         const answer = await work(noting);
@@ -79,5 +101,11 @@ export class LocalDatabase {
 
   close(): Promise<void> {
     return this.mutex.runExclusive(() => this.sqlite.close());
+  }
+
+  private async set(pragma: string, value: string): Promise<void> {
+    if (this.pragmas.get(pragma) === value) return;
+    await this.sqlite.execute(`PRAGMA ${pragma} = ${value}`);
+    this.pragmas.set(pragma, value);
   }
 }

@@ -1,11 +1,8 @@
 import { openEndedSince, type RecordSource } from '@vanbook/core/engine/source';
-import type { IdsByTable } from '@vanbook/core/protocol/sync';
-import { COLUMNS, decodeRows } from '@vanbook/core/records/columns';
-import { TABLES, type Row, type Table } from '@vanbook/core/records/tables';
+import { COLUMN_NAMES, decodeRows } from '@vanbook/core/records/columns';
+import { byTable, type Row, type Table } from '@vanbook/core/records/tables';
 import type { Span } from '@vanbook/core/rules/calendar';
-import type { RowsByTable } from '@vanbook/core/rules/crewScope';
 import type { Sql, SqlValue } from '../database/Sqlite';
-import { DERIVED } from './searchText';
 
 /** Follows a column's name. Its parameter is a JSON array. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
@@ -19,6 +16,12 @@ export const jobsAroundCondition = (span: Span): [string, SqlValue[]] => [
   [span.start, span.end, openEndedSince(span), span.end, span.end],
 ];
 
+/** One text for each row leaves SQLite twice as quickly as a value for each column. */
+const AS_JSON = byTable(
+  table =>
+    `json_object(${COLUMN_NAMES[table].map(name => `'${name}', "${name}"`)})`,
+);
+
 /** `condition` may end in ORDER BY and LIMIT. */
 export async function selectRows<T extends Table>(
   sql: Sql,
@@ -26,13 +29,13 @@ export async function selectRows<T extends Table>(
   condition: string,
   parameters?: readonly SqlValue[],
 ): Promise<Row<T>[]> {
-  const columns = COLUMNS[table].map(({ name }) => `"${name}"`);
+  const found = await sql<{ json: string }>(
+    `SELECT ${AS_JSON[table]} AS json FROM ${table} WHERE ${condition}`,
+    parameters,
+  );
   return decodeRows(
     table,
-    await sql<object>(
-      `SELECT ${columns} FROM ${table} WHERE ${condition}`,
-      parameters,
-    ),
+    found.map(({ json }) => JSON.parse(json)),
   );
 }
 
@@ -46,66 +49,3 @@ export const cachedRows = (sql: Sql): RecordSource => ({
   all: table => selectRows(sql, table, 'TRUE'),
   jobsAround: span => selectRows(sql, 'jobs', ...jobsAroundCondition(span)),
 });
-
-/** One statement for all the rows, since each statement is a trip to another thread. */
-async function storeRows(
-  sql: Sql,
-  table: Table,
-  rows: readonly Row[],
-): Promise<void> {
-  const fields = COLUMNS[table].map(({ name }) => name);
-  const derived = (DERIVED[table] ?? {}) as Record<
-    string,
-    (row: Row) => string
-  >;
-  const derivations = Object.values(derived);
-  const values = rows.map(row => {
-    const cells = fields.map(name => (row as Record<string, unknown>)[name]);
-    for (const derive of derivations) cells.push(derive(row));
-    return cells;
-  });
-  const columns = [...fields, ...Object.keys(derived)];
-  await sql(
-    `INSERT OR REPLACE INTO ${table} (${columns.map(name => `"${name}"`)})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM jsonb_each(?)`,
-    [JSON.stringify(values)],
-  );
-}
-
-export interface RowChanges {
-  changes: RowsByTable;
-  removed: IdsByTable;
-}
-
-export async function applyRows(
-  sql: Sql,
-  { changes, removed }: RowChanges,
-): Promise<void> {
-  for (const table of TABLES) {
-    const ids = removed[table];
-    if (ids?.length)
-      await sql(`DELETE FROM ${table} WHERE id ${IN_LIST}`, [
-        JSON.stringify(ids),
-      ]);
-    const rows = changes[table];
-    if (rows?.length) await storeRows(sql, table, rows);
-  }
-}
-
-/** Stores each row as given, and deletes those that have no `after`. */
-export function writeRows(
-  sql: Sql,
-  writes: readonly { table: Table; id: string; after?: Row }[],
-): Promise<void> {
-  const changes: Partial<Record<Table, Row[]>> = {};
-  const removed: IdsByTable = {};
-  for (const { table, id, after } of writes) {
-    if (after) (changes[table] ??= []).push(after);
-    else (removed[table] ??= []).push(id);
-  }
-  return applyRows(sql, { changes: changes as RowsByTable, removed });
-}
-
-export async function clearRows(sql: Sql): Promise<void> {
-  for (const table of [...TABLES, 'suburbs']) await sql(`DELETE FROM ${table}`);
-}

@@ -2,7 +2,7 @@
 import type { Change } from '@vanbook/core/engine/changes';
 import type { Table } from '@vanbook/core/records/tables';
 import type { Sql } from '../database/Sqlite';
-import { writeRows } from './cachedRows';
+import { writeRows } from './rowWrites';
 
 /** Saves the rows that local edits wrote. `versionedBy` gives, by row id, the edit that last raised its version. */
 export async function saveLocalChanges(

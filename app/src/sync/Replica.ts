@@ -12,7 +12,7 @@ import type { Membership } from '@vanbook/core/protocol/auth';
 import { v7 as uuid } from 'uuid';
 import type { LocalDatabase } from '../database/LocalDatabase';
 import type { Sql } from '../database/Sqlite';
-import { cachedRows, clearRows } from '../repositories/cachedRows';
+import { cachedRows } from '../repositories/cachedRows';
 import {
   dropIncluded,
   enqueue,
@@ -22,6 +22,7 @@ import {
   type OutboxEntry,
 } from '../repositories/outbox';
 import { readerOf, type Reader } from '../repositories/Reader';
+import { clearRows } from '../repositories/rowWrites';
 import {
   editBehindVersion,
   saveLocalChanges,
@@ -36,6 +37,13 @@ function jobIdOf(changes: readonly Change[]): string | null {
     if ('jobId' in row) return row.jobId;
   }
   return null;
+}
+
+async function hasLocalEdits(sql: Sql): Promise<boolean> {
+  const found = await sql(
+    'SELECT 1 FROM outbox UNION ALL SELECT 1 FROM serverCopies LIMIT 1',
+  );
+  return found.length > 0;
 }
 
 async function dropCache(sql: Sql): Promise<void> {
@@ -146,6 +154,7 @@ export class Replica {
     seq: number,
     underneath?: () => Promise<void>,
   ): Promise<void> {
+    if (!(await hasLocalEdits(sql))) return underneath?.();
     await undoLocalChanges(sql);
     await dropIncluded(sql, this.owner, seq);
     await underneath?.();
@@ -156,6 +165,7 @@ export class Replica {
       "seq > ? AND verdict IS NOT 'refused'",
       [seq],
     );
+    if (!edits.length) return;
     const records = new Records(remembering(cachedRows(sql)));
     const refused = edits.some(edit => edit.after)
       ? await selectEntries(sql, this.owner, "verdict = 'refused'")

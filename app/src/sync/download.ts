@@ -1,63 +1,44 @@
 import type { Change } from '@vanbook/core/engine/changes';
-import { syncPageSchema, type SyncPage } from '@vanbook/core/protocol/sync';
-import type { Row } from '@vanbook/core/records/tables';
+import {
+  packedPageSchema,
+  readPackedPage,
+  type PackedPage,
+} from '@vanbook/core/protocol/packedRows';
+import { TABLES, type Row } from '@vanbook/core/records/tables';
 import type { ServerClient } from '../api/ServerClient';
 import type { Sql } from '../database/Sqlite';
+import { cachedRows } from '../repositories/cachedRows';
+import { requeueAccepted } from '../repositories/outbox';
 import {
   applyRows,
-  cachedRows,
+  writeRows,
   type RowChanges,
-} from '../repositories/cachedRows';
-import { requeueAccepted } from '../repositories/outbox';
+} from '../repositories/rowWrites';
 import { readState, writeState, type Cursor } from '../repositories/state';
 import type { Replica } from './Replica';
 import { gatherReset } from './reset';
 
-/** Hears how other people's edits changed the jobs, assignments, quotes and history that the device shows. */
+/** Hears how the server's rows changed, by anyone's edits, once the device has all its history. */
 export type NewsListener = (changes: Change[]) => void;
 
 type Place = Pick<Cursor, 'epoch' | 'version'>;
 
-const NEWS_TABLES = ['jobs', 'assignments', 'quotes', 'history'] as const;
-
-/** Reads the rows that a page names. What it gives back reads them again, and pairs the two. */
-async function watchRows(
-  sql: Sql,
-  { changes, removed }: RowChanges,
-): Promise<() => Promise<Change[]>> {
-  const named = [
-    ...NEWS_TABLES.map(table => ({
-      table,
-      ids: [
-        ...(changes[table] ?? []).map(row => row.id),
-        ...(removed[table] ?? []),
-      ],
-    })),
-    // Crew who are taken off a job lose its customer too, and the notice still names them.
-    { table: 'customers' as const, ids: removed.customers ?? [] },
-  ];
-  const look = async (): Promise<Map<string, Row>> => {
-    const shown = new Map<string, Row>();
-    for (const { table, ids } of named) {
-      for (const row of await cachedRows(sql).find(table, 'id', ids))
-        shown.set(table + row.id, row);
-    }
-    return shown;
-  };
-  const before = await look();
-  return async () => {
-    const after = await look();
-    return named
-      .flatMap(({ table, ids }) =>
-        ids.map(id => ({
-          table,
-          id,
-          before: before.get(table + id),
-          after: after.get(table + id),
-        })),
-      )
-      .filter(change => change.before ?? change.after);
-  };
+/** Pairs each row that a page names with the one that is stored. */
+async function changesIn(sql: Sql, page: RowChanges): Promise<Change[]> {
+  const changes: Change[] = [];
+  for (const table of TABLES) {
+    if (!page.changes[table] && !page.removed[table]) continue;
+    const incoming = new Map<string, Row | undefined>();
+    for (const id of page.removed[table] ?? []) incoming.set(id, undefined);
+    for (const row of page.changes[table] ?? []) incoming.set(row.id, row);
+    const found = await cachedRows(sql).find(table, 'id', [...incoming.keys()]);
+    const stored = new Map(found.map(row => [row.id, row]));
+    incoming.forEach((after, id) => {
+      const before = stored.get(id);
+      if (before || after) changes.push({ table, id, before, after });
+    });
+  }
+  return changes;
 }
 
 /**
@@ -67,40 +48,45 @@ async function watchRows(
 export async function storePage(
   replica: Replica,
   since: string,
-  page: SyncPage,
+  page: PackedPage,
   onNews?: NewsListener,
 ): Promise<boolean> {
   let news: Change[] = [];
-  const covered = await replica.database.transaction(async sql => {
-    const cursor = await readState(sql, 'cursor');
-    const gathering = await readState(sql, 'gathering');
-    const place = gathering ?? cursor;
-    if (page.reset) {
-      // The page's `seq` cannot vouch for them: a later edit may have reached a restored server first.
-      await requeueAccepted(sql, replica.owner);
-    } else {
-      if (place?.epoch !== page.epoch) return false;
-      if (place.version !== since) {
-        // Pulls and events overtake each other. Only plain revisions compare: a cursor in the backlog is not a number.
-        const have = Number(place.version);
-        if (!(Number(since) <= have)) return false;
-        if (Number(page.version) < have) return true;
+  const covered = await replica.database.transaction(
+    async sql => {
+      const cursor = await readState(sql, 'cursor');
+      const gathering = await readState(sql, 'gathering');
+      const place = gathering ?? cursor;
+      if (page.reset) {
+        // The page's `seq` cannot vouch for them: a later edit may have reached a restored server first.
+        await requeueAccepted(sql, replica.owner);
+      } else {
+        if (place?.epoch !== page.epoch) return false;
+        if (place.version !== since) {
+          // Pulls and events overtake each other. Only plain revisions compare: a cursor in the backlog is not a number.
+          const have = Number(place.version);
+          if (!(Number(since) <= have)) return false;
+          if (Number(page.version) < have) return true;
+        }
       }
-    }
-    if (cursor && (page.reset || gathering)) {
-      await gatherReset(sql, replica, cursor, page);
-      return true;
-    }
+      if (cursor && (page.reset || gathering)) {
+        await gatherReset(sql, replica, cursor, page);
+        return true;
+      }
 
-    const { epoch, version, progress } = page;
-    const seq = Math.max(page.seq ?? 0, cursor?.seq ?? 0);
-    const settled = cursor && cursor.progress === undefined;
-    const compare = onNews && settled ? await watchRows(sql, page) : undefined;
-    await replica.rebase(sql, seq, () => applyRows(sql, page));
-    await writeState(sql, 'cursor', { epoch, version, seq, progress });
-    news = (await compare?.()) ?? [];
-    return true;
-  });
+      const { epoch, version, progress } = page;
+      const seq = Math.max(page.seq ?? 0, cursor?.seq ?? 0);
+      const settled = cursor && cursor.progress === undefined;
+      await replica.rebase(sql, seq, async () => {
+        if (!settled) return applyRows(sql, page);
+        news = await changesIn(sql, page);
+        await writeRows(sql, news);
+      });
+      await writeState(sql, 'cursor', { epoch, version, seq, progress });
+      return true;
+    },
+    { bulk: page.more },
+  );
   if (news.length) onNews?.(news);
   return covered;
 }
@@ -114,7 +100,7 @@ export async function pull(
 ): Promise<void> {
   const fetchFrom = async (
     place: Place | undefined,
-  ): Promise<{ since: string; page: SyncPage }> => {
+  ): Promise<{ since: string; page: PackedPage }> => {
     const params = {
       since: place?.version ?? '0',
       epoch: place?.epoch,
@@ -123,7 +109,12 @@ export async function pull(
     };
     return {
       since: params.since,
-      page: await client.call(syncPageSchema, { url: '/sync', params, signal }),
+      page: await client.call(packedPageSchema, {
+        url: '/sync',
+        params,
+        signal,
+        transformResponse: readPackedPage,
+      }),
     };
   };
   const { query } = replica.database;

@@ -1,11 +1,13 @@
 // A reset is gathered aside and swapped in when it is whole, so that lost signal never leaves half a schedule.
-import { restoreMarkOf, type SyncPage } from '@vanbook/core/protocol/sync';
+import { unpackRows, type PackedPage } from '@vanbook/core/protocol/packedRows';
+import { restoreMarkOf } from '@vanbook/core/protocol/sync';
+import { TABLES, type Row, type Table } from '@vanbook/core/records/tables';
 import type { Sql } from '../database/Sqlite';
 import {
   applyRows,
   clearRows,
   type RowChanges,
-} from '../repositories/cachedRows';
+} from '../repositories/rowWrites';
 import { rescueMissingRows } from '../repositories/rescuedRows';
 import { writeState, type Cursor } from '../repositories/state';
 import type { Replica } from './Replica';
@@ -25,16 +27,24 @@ async function forEachGathered(
   }
 }
 
+function rowsIn<T extends Table>(page: RowChanges, table: T): Row<T>[] {
+  const packed = page.packed?.[table];
+  return [
+    ...(page.changes[table] ?? []),
+    ...(packed ? unpackRows(table, packed) : []),
+  ];
+}
+
 /** Crew keep nothing: rows leave their view for many reasons. */
 async function rescue(sql: Sql, { memberId, owner }: Replica): Promise<void> {
   const onServer = new Set<string>();
   let isCrew = false;
-  await forEachGathered(sql, ({ changes }) => {
-    isCrew ||= !!changes.members?.some(
+  await forEachGathered(sql, page => {
+    isCrew ||= rowsIn(page, 'members').some(
       ({ id, role }) => id === memberId && role === 'crew',
     );
-    for (const [table, rows] of Object.entries(changes)) {
-      for (const { id } of rows) onServer.add(table + id);
+    for (const table of TABLES) {
+      for (const { id } of rowsIn(page, table)) onServer.add(table + id);
     }
   });
   if (!isCrew)
@@ -47,12 +57,12 @@ export async function gatherReset(
   sql: Sql,
   replica: Replica,
   cursor: Cursor,
-  page: SyncPage,
+  page: PackedPage,
 ): Promise<void> {
-  const { epoch, version, changes, removed, seq = 0 } = page;
+  const { epoch, version, changes, removed, packed, seq = 0 } = page;
   if (page.reset) await sql('DELETE FROM gatheredPages');
   await sql('INSERT INTO gatheredPages (page) VALUES (?)', [
-    JSON.stringify({ changes, removed }),
+    JSON.stringify({ changes, removed, packed }),
   ]);
   await writeState(
     sql,

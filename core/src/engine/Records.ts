@@ -29,9 +29,13 @@ export class Records implements RecordSource {
         wanted.has(valueOf(row, field)),
       );
     }
-    const ids = [...wanted];
-    const rows = ids.flatMap(id => written.get(id)?.after ?? []) as Row<T>[];
-    const unwritten = ids.filter(id => !written.has(id));
+    const rows: Row<T>[] = [];
+    const unwritten: string[] = [];
+    for (const id of wanted) {
+      const change = written.get(id);
+      if (!change) unwritten.push(id);
+      else if (change.after) rows.push(change.after as Row<T>);
+    }
     return unwritten.length
       ? [...rows, ...(await this.source.find(table, field, unwritten))]
       : rows;
@@ -98,7 +102,9 @@ export class Records implements RecordSource {
 
   /** One for each row written, from how the source holds it to how it now is. */
   changes(): Change[] {
-    return [...this.written.values()].flatMap(rows => [...rows.values()]);
+    const changes: Change[] = [];
+    this.written.forEach(rows => rows.forEach(change => changes.push(change)));
+    return changes;
   }
 
   private overlay<T extends Table>(
@@ -116,12 +122,11 @@ export class Records implements RecordSource {
   }
 }
 
-export const withFields = <R extends object>(
-  row: R,
-  fields: Partial<R>,
-): R => ({
-  ...row,
-  ...Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value !== undefined),
-  ),
-});
+export function withFields<R extends object>(row: R, fields: Partial<R>): R {
+  const changed = { ...row };
+  for (const name of Object.keys(fields) as (keyof R)[]) {
+    const value = fields[name];
+    if (value !== undefined) changed[name] = value as R[keyof R];
+  }
+  return changed;
+}

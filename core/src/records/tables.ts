@@ -45,6 +45,12 @@ export type Row<T extends Table = Table> = Rows[T];
 
 export const TABLES = Object.keys(SCHEMAS) as Table[];
 
+export const byTable = <V>(make: (table: Table) => V): Record<Table, V> =>
+  Object.fromEntries(TABLES.map(table => [table, make(table)])) as Record<
+    Table,
+    V
+  >;
+
 /** The fields besides `id` by which operations find rows. The server and the device both index them. */
 export const LOOKUPS = {
   unavailabilities: ['memberId'],

@@ -156,9 +156,11 @@ export function maySee(
   return audience === 'everyone' || audience.some(id => id === viewer.id);
 }
 
-const HIDDEN_FROM_CREW: {
+type Blanks = {
   [T in Table]?: (row: Row<T>, viewer: Viewer) => Partial<Row<T>>;
-} = {
+};
+
+const HIDDEN_FROM_CREW: Blanks = {
   businesses: business => ({
     intakeKey: '',
     paymentInstructions: '',
@@ -177,18 +179,25 @@ const HIDDEN_FROM_CREW: {
   jobs: () => ({ lostReason: '', formerMemberIds: [] }),
 };
 
+const HIDDEN: Record<Role, Blanks> = {
+  owner: {},
+  office: { businesses: () => ({ intakeKey: '' }) },
+  crew: HIDDEN_FROM_CREW,
+};
+
 /** A row that the viewer may see, with the columns that they may not left blank. */
 export function columnsFor<T extends Table>(
   viewer: Viewer,
   table: T,
   row: Row<T>,
 ): Row<T> {
-  if (viewer.role === 'office' && table === 'businesses') {
-    return { ...row, intakeKey: '' };
-  }
-  const hide = viewer.role === 'crew' ? HIDDEN_FROM_CREW[table] : undefined;
+  const hide = HIDDEN[viewer.role][table];
   return hide ? { ...row, ...hide(row, viewer) } : row;
 }
+
+/** Every row and column of the table is the viewer's to see, so `visibleRows` would change nothing. */
+export const seesAllOf = (viewer: Viewer, table: Table): boolean =>
+  maySee(viewer, table, NOBODY) && !HIDDEN[viewer.role][table];
 
 export async function visibleRows<T extends Table>(
   source: RecordSource,

@@ -1,11 +1,18 @@
+import { changedColumns } from '@vanbook/core/engine/changes';
 import { openEndedSince, type RecordSource } from '@vanbook/core/engine/source';
-import { COLUMNS, decodeRows } from '@vanbook/core/records/columns';
+import type { PackedRows } from '@vanbook/core/protocol/packedRows';
+import {
+  COLUMN_NAMES,
+  COLUMNS,
+  decodeRows,
+} from '@vanbook/core/records/columns';
 import type { Job } from '@vanbook/core/records/jobs';
-import type {
-  Lookup,
-  Row,
-  SetupTable,
-  Table,
+import {
+  byTable,
+  type Lookup,
+  type Row,
+  type SetupTable,
+  type Table,
 } from '@vanbook/core/records/tables';
 import type { Span } from '@vanbook/core/rules/calendar';
 import type { EntityManager } from 'typeorm';
@@ -21,10 +28,11 @@ export interface Stamped {
 
 type Fields = Record<string, unknown>;
 
-const namesOf = (table: Table): string[] =>
-  COLUMNS[table].map(column => column.name);
+const NAMED_VALUES = byTable(table =>
+  COLUMN_NAMES[table].map(name => `'${name}', "${name}"`).join(),
+);
 
-/** One business's synced rows, within one transaction. It uses raw rows, which are several times faster than entities. */
+/** One business's synced rows, within one transaction. It reads them as JSON, which is many times faster than entities. */
 export class BusinessRows implements RecordSource {
   constructor(
     private readonly database: Database,
@@ -38,15 +46,32 @@ export class BusinessRows implements RecordSource {
     condition: string,
     parameters: unknown[] = [],
   ): Promise<Row<T>[]> {
+    const found = await this.select<{ json: string }>(
+      `${this.database.dialect.jsonObject(NAMED_VALUES[table])} AS "json"`,
+      table,
+      condition,
+      parameters,
+    );
     return decodeRows(
       table,
-      await this.select<object>(
-        quoted(namesOf(table)),
-        table,
-        condition,
-        parameters,
-      ),
+      found.map(({ json }) => JSON.parse(json)),
     );
+  }
+
+  /** Nothing if no row meets the condition. */
+  async packed(
+    table: Table,
+    condition: string,
+    parameters: unknown[],
+  ): Promise<PackedRows | undefined> {
+    const columns = COLUMN_NAMES[table];
+    const [found] = await this.select<{ rows: string }>(
+      `${this.database.dialect.packed(columns)} AS "rows"`,
+      table,
+      `${condition} HAVING count(*) > 0`,
+      parameters,
+    );
+    return found && { columns, rows: found.rows };
   }
 
   /** From any table that has a `businessId`. */
@@ -109,12 +134,6 @@ export class BusinessRows implements RecordSource {
   /** Sets only the columns that changed in some row, which spares the indexes on the others. */
   async save(table: Table, stamped: readonly Stamped[]): Promise<void> {
     const columns = COLUMNS[table].filter(({ name }) => name !== 'businessId');
-    const changed = namesOf(table).filter(name =>
-      stamped.some(
-        ({ before, after }) =>
-          before && (before as Fields)[name] !== (after as Fields)[name],
-      ),
-    );
     const write = (rows: readonly Stamped[], set: string[]): Promise<void> =>
       this.database.dialect.insert(this.manager, {
         table,
@@ -134,7 +153,7 @@ export class BusinessRows implements RecordSource {
 
     const updated = stamped.filter(row => row.before);
     const added = stamped.filter(row => !row.before);
-    if (updated.length) await write(updated, changed);
-    if (added.length) await write(added, namesOf(table));
+    if (updated.length) await write(updated, changedColumns(table, updated));
+    if (added.length) await write(added, COLUMN_NAMES[table]);
   }
 }

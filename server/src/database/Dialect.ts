@@ -26,6 +26,10 @@ export interface Dialect {
   placeholders(sql: string): string;
   /** A test of membership to follow a column's name, and its one parameter. */
   anyOf(values: readonly string[]): [sql: string, parameter: unknown];
+  /** The JSON text of an object, from its names and values in turn. */
+  jsonObject(namedValues: string): string;
+  /** An aggregate: one line of JSON, with a list of these columns for each row. */
+  packed(columns: readonly string[]): string;
   insert(manager: EntityManager, write: BulkWrite): Promise<void>;
   /** A query's rows, a page at a time, within a transaction. It takes the driver's own placeholders. */
   scan(

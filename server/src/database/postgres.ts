@@ -21,6 +21,9 @@ export const postgresDialect = (url: string): Dialect => ({
     return sql.replace(/\?/g, () => `$${++position}`);
   },
   anyOf: values => ['= ANY(?)', values],
+  jsonObject: namedValues => `json_build_object(${namedValues})::text`,
+  packed: columns =>
+    `'[' || string_agg(json_build_array(${quoted(columns)})::text, ',') || ']'`,
   async insert(manager, { table, columns, rows, suffix = '' }) {
     const objects = rows.map(row =>
       Object.fromEntries(columns.map((name, index) => [name, row[index]])),

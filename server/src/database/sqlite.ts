@@ -70,18 +70,14 @@ export function sqliteDialect(dataDir: string, key: string): Dialect {
       'IN (SELECT value FROM json_each(?))',
       JSON.stringify(values),
     ],
+    jsonObject: namedValues => `json_object(${namedValues})`,
+    packed: columns => `json_group_array(json_array(${quoted(columns)}))`,
     async insert(manager, { table, columns, rows, suffix = '' }) {
-      const connection: Sqlite.Database = await manager.queryRunner?.connect();
-      const statement = connection.prepare(
-        `INSERT INTO "${table}" (${quoted(columns)}) VALUES (${columns.map(() => '?')}) ${suffix}`,
+      await manager.query(
+        `INSERT INTO "${table}" (${quoted(columns)})
+         SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM jsonb_each(?) WHERE TRUE ${suffix}`,
+        [JSON.stringify(rows)],
       );
-      for (const row of rows) {
-        statement.run(
-          row.map(value =>
-            typeof value === 'boolean' ? Number(value) : value,
-          ),
-        );
-      }
     },
     async *scan(manager, sql, parameters) {
       const connection: Sqlite.Database = await manager.queryRunner?.connect();

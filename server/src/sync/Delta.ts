@@ -16,6 +16,9 @@ export interface Delta {
   tombstones: Tombstone[];
 }
 
+/** A condition: after one revision, up to another. */
+export const REVISIONS = '"rev" > ? AND "rev" <= ?';
+
 export const epochOf = (counter: Counter, memberId: string): string =>
   `${counter.epoch}.${counter.memberEpochs[memberId] ?? memberId.slice(-12)}`;
 
@@ -26,16 +29,15 @@ export async function readDelta(
   since: number,
   until: number,
 ): Promise<Delta> {
-  const range = '"rev" > ? AND "rev" <= ?';
   const moved = (table: Table | 'tombstones'): boolean =>
     (counter.tableRevs[table] ?? 0) > since;
   const rows: Partial<Record<Table, Row[]>> = {};
   for (const table of TABLES.filter(moved))
-    rows[table] = await stored.where(table, range, [since, until]);
+    rows[table] = await stored.where(table, REVISIONS, [since, until]);
   return {
     rows: [rows as RowsByTable],
     tombstones: moved('tombstones')
-      ? await stored.select('*', 'tombstones', range, [since, until])
+      ? await stored.select('*', 'tombstones', REVISIONS, [since, until])
       : [],
   };
 }
@@ -64,7 +66,7 @@ const concerns = (
     ? audience === 'crew' || audience === viewer.id
     : audience === 'office' && maySee(viewer, tableName, []);
 
-/** The part of a delta that one member may have. Every row that leaves by `/sync` or an event passes through here. */
+/** The part of a delta that one member may have. Every row that leaves by `/sync` or an event passes through here, unless they see all of its table. */
 export async function viewOf(
   source: RecordSource,
   viewer: Viewer,

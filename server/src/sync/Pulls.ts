@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { notFound } from '@vanbook/core/engine/Refusal';
-import type { SyncPage } from '@vanbook/core/protocol/sync';
+import type { PackedPage } from '@vanbook/core/protocol/packedRows';
 import { id } from '@vanbook/core/records/fields';
 import { z } from 'zod';
 import type { MemberCaller } from '../auth/Caller.ts';
@@ -12,9 +12,9 @@ import { Ledger } from './Ledger.ts';
 
 const REVISIONS_PER_PAGE = 4000;
 
-/** A revision, then the backlog's position while there is one. */
+/** A revision, which is 0 if blank, then the backlog's position while there is one. */
 const CURSOR =
-  /^(\d{1,15})(?:\.(\d{1,15})\.(\d{1,15}|[\da-f]{8}-[\da-f-]{27}))?$/;
+  /^(\d{0,15})(?:\.(\d{1,15})\.(\d{1,15}|[\da-f]{8}-[\da-f-]{27}))?$/;
 
 export const pullQuerySchema = z.object({
   since: z
@@ -26,6 +26,7 @@ export const pullQuerySchema = z.object({
     .default('0'),
   epoch: z.string().optional(),
   deviceId: id.optional(),
+  packed: z.stringbool().optional(),
 });
 
 function readCursor(cursor: string): {
@@ -54,14 +55,14 @@ export class Pulls {
   page(
     { businessId, memberId }: MemberCaller,
     query: z.infer<typeof pullQuerySchema>,
-  ): Promise<SyncPage> {
+  ): Promise<PackedPage> {
     return this.ledger.read(
       businessId,
       async (records, { manager, rows: stored }) => {
         const counter = await this.counters.read(manager, businessId);
         if (!counter) throw notFound('businesses');
         const member = await records.require('members', memberId);
-        const reader = { records, stored, member };
+        const reader = { records, stored, member, wantsPacked: query.packed };
         const epoch = epochOf(counter, memberId);
         const { rev, backlog } = readCursor(query.since);
         const foreignMark =
@@ -87,6 +88,7 @@ export class Pulls {
           more: !current || !!slice?.next,
           reset,
           ...(await viewOf(records, member, delta)),
+          packed: slice?.packed,
           seq:
             current && query.deviceId
               ? (await readPositions(stored))(memberId, query.deviceId)

@@ -1,5 +1,6 @@
 // A device that starts from nothing gets current work in its first page, then the rest of the stored rows in slices.
 import type { RecordSource } from '@vanbook/core/engine/source';
+import type { PackedPage } from '@vanbook/core/protocol/packedRows';
 import {
   SETUP_TABLES,
   TABLES,
@@ -7,13 +8,14 @@ import {
   type Table,
 } from '@vanbook/core/records/tables';
 import type { Member } from '@vanbook/core/records/team';
+import { seesAllOf } from '@vanbook/core/rules/access';
 import {
   rowsAroundJobs,
   type RowsByTable,
 } from '@vanbook/core/rules/crewScope';
 import { addMinutes } from '@vanbook/core/rules/zones';
 import type { BusinessRows } from '../database/BusinessRows.ts';
-import type { Delta } from './Delta.ts';
+import { REVISIONS, type Delta } from './Delta.ts';
 
 /** Where the next slice begins. */
 export interface BacklogPosition {
@@ -25,6 +27,7 @@ export interface BacklogPosition {
 
 export interface Slice {
   rows: RowsByTable;
+  packed?: PackedPage['packed'];
   next?: BacklogPosition;
   progress?: number;
 }
@@ -33,6 +36,7 @@ export interface Reader {
   records: RecordSource;
   stored: BusinessRows;
   member: Member;
+  wantsPacked?: boolean;
 }
 
 const DAY_MINUTES = 24 * 60;
@@ -95,21 +99,25 @@ async function currentOfficeWork(
 
 /** Newest first, so that last month arrives before last year. */
 async function officeSlice(
-  { stored }: Reader,
+  { stored, member, wantsPacked }: Reader,
   { head, mark }: BacklogPosition,
 ): Promise<Slice> {
   const floor = Math.max(0, Number(mark) - REVISIONS_PER_SLICE);
   const rows: Partial<Record<Table, Row[]>> = {};
+  const range = [floor, Number(mark)];
+  let packed: Slice['packed'];
   for (const table of TABLES) {
-    rows[table] = await stored.where(table, '"rev" > ? AND "rev" <= ?', [
-      floor,
-      Number(mark),
-    ]);
+    if (wantsPacked && seesAllOf(member, table)) {
+      const found = await stored.packed(table, REVISIONS, range);
+      if (found) packed = { ...packed, [table]: found };
+    } else {
+      rows[table] = await stored.where(table, REVISIONS, range);
+    }
   }
   const rest = floor
     ? { next: { head, mark: String(floor) }, progress: 1 - floor / head }
     : {};
-  return { rows: rows as RowsByTable, ...rest };
+  return { rows: rows as RowsByTable, packed, ...rest };
 }
 
 async function assignedJobIds({ stored, member }: Reader): Promise<string[]> {
