@@ -1,25 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { build as rolldown } from 'rolldown';
 import { build as vite } from 'vite';
+import { buildServer } from './buildServer.js';
 import { filesIn, stamped } from './buildStamp.js';
-
-const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
-
-/** Core is bundled in. Every other package is a dependency of the one that ships. */
-const buildServer = () =>
-  rolldown({
-    input: [
-      'server/src/main.ts',
-      ...filesIn('server/src').filter(path => /worker\.ts$/i.test(path)),
-    ],
-    platform: 'node',
-    tsconfig: 'server/tsconfig.json',
-    external: id =>
-      Object.keys(dependencies).some(name => `${id}/`.startsWith(`${name}/`)),
-    output: { dir: 'dist/server', cleanDir: true, keepNames: true },
-  });
 
 async function precompress(path) {
   const bytes = await readFile(path);
@@ -44,6 +28,6 @@ async function buildWebApp() {
 
 console.error('Building Vanbook.');
 await stamped(async () => {
-  await buildServer();
+  await buildServer('dist/server');
   await buildWebApp();
 });
