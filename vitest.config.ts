@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const project = (name: string, include: string[], seconds: number) => ({
@@ -15,6 +16,8 @@ export default defineConfig({
   test: {
     // The server's worker threads load TypeScript outside Vitest.
     execArgv: ['--import', '@oxc-node/core/register'],
+    // Tests spend much of their time waiting on servers, so two cores can carry two files.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     expect: { poll: { timeout: 10_000, interval: 25 } },
     projects: [
       project('unit', ['{core,server,app}/src/**/*.test.ts'], 30),
