@@ -1,12 +1,23 @@
 import { createRoot } from 'react-dom/client';
 import { KitProvider } from '../src/components/ui/KitProvider';
+import { preload } from '../src/hooks/useLoaded';
+import { SCREENS } from '../src/navigation/screenList';
 import { useSession } from '../src/store/session';
+import { startApp } from '../src/usecases/session';
 import { BrowserGate } from './BrowserGate';
 import { keepAppOffline } from './offlineCopy';
 import { PageColours } from './PageColours';
 import { claimDatabase } from './databaseLock';
 
 const claim = window.isSecureContext ? claimDatabase() : undefined;
+
+// The database opens, and the home screens' code arrives, while the page is first drawn. The screens report a failure.
+void Promise.allSettled([
+  claim?.then(held => (held ? startApp() : undefined)),
+  ...[SCREENS.Pipeline, SCREENS.MySchedule].map(
+    home => home && preload(home.load),
+  ),
+]);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <KitProvider>

@@ -120,12 +120,13 @@ export function AppNavigator(): ReactElement {
   useEffect(() => {
     if (Platform.OS !== 'web') return;
     const timer = setTimeout(async () => {
+      const start = performance.now();
       const loaders = ALL_SCREENS.filter(screen => mayOpen(screen, role)).map(
         screen => screen.load,
       );
       for (const load of [loadSlidingPanel, ...loaders])
         await Promise.allSettled([preload(load)]);
-      performance.mark('screens-loaded');
+      performance.measure('screens-loaded', { start });
     }, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [role]);
