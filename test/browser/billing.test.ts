@@ -6,6 +6,8 @@ import {
   type BrowserRig,
   type Visitor,
 } from '../support/browser.ts';
+import { eventually } from '../support/eventually.ts';
+import { amountDue, fromMenu, typeLine } from '../support/screenSteps.ts';
 
 const TODAY = '2027-03-10';
 
@@ -20,16 +22,9 @@ beforeAll(async () => {
 afterAll(() => rig.stop());
 afterEach(() => expect(app.errors.splice(0)).toEqual([]));
 
-const group = (name: string) =>
-  app.page.getByRole('group', { name, exact: true });
-const radio = (name: string | RegExp) =>
-  app.page.getByRole('radio', { name, exact: true });
 const lineField = (line: number, name: string) =>
-  group(`Line ${line}`).getByRole('textbox', { name });
-const amountDue = (amount: string) =>
-  group('Amount due').getByText(amount, { exact: true }).waitFor();
-const eventually = <T>(read: () => Promise<T>) =>
-  expect.poll(read, { timeout: 20_000 });
+  app.group(`Line ${line}`).getByRole('textbox', { name });
+
 const quotesOf = async (jobId: string) =>
   (await owner.sync()).quotes.filter(quote => quote.jobId === jobId);
 const pay = (invoiceId: string, amountCents: number) =>
@@ -40,32 +35,16 @@ const pay = (invoiceId: string, amountCents: number) =>
     method: 'cash',
   });
 
-async function choose(item: string, menu = 'More actions') {
-  await app.button(menu).click();
-  await app.page.getByRole('menuitem', { name: item }).click();
-}
-
-async function typeLine(
-  line: number,
-  description: string,
-  qty: string,
-  price: string,
-) {
-  await lineField(line, 'Description').fill(description);
-  await lineField(line, 'Qty').fill(qty);
-  await lineField(line, 'Unit price').fill(price);
-}
-
 test('a typed quote keeps its lines while an email is added, and becomes a three-tap package', async () => {
   const { jobId } = await addJob(owner, { customer: { email: '' } });
   await app.goto(`jobs/${jobId}/quote`);
-  await typeLine(1, 'Movers', '2,05', '$129.50');
-  await group('Line 1').getByText('$265.48').waitFor();
+  await typeLine(app, 1, 'Movers', '2,05', '$129.50');
+  await app.group('Line 1').getByText('$265.48').waitFor();
   await app.button('Add line').click();
-  await typeLine(2, 'Piano', '1', '90');
+  await typeLine(app, 2, 'Piano', '1', '90');
   await app.button('Add line').click();
-  await typeLine(3, 'Discount', '1', '-900');
-  await choose('Remove line', 'Line 2 actions');
+  await typeLine(app, 3, 'Discount', '1', '-900');
+  await fromMenu(app, 'Remove line', 'Line 2 actions');
   await app.button('Save draft').click();
   await app.text('The total cannot be below zero.').waitFor();
   await lineField(2, 'Unit price').fill('-15.48');
@@ -129,7 +108,7 @@ test('an edited quote becomes a draft, and another person’s change loses no ty
   await app.button('Yes, accepted').click();
   await app.button('Confirm job').waitFor();
   await app.button('Convert to invoice').dblclick();
-  await amountDue('$270.00');
+  await amountDue(app, '$270.00');
   expect(
     (await owner.sync()).invoices.filter(invoice => invoice.jobId === jobId),
   ).toMatchObject([{ sentAt: null }]);
@@ -141,7 +120,7 @@ test('a draft with unsaved typing is deleted after one question', async () => {
   await app.goto(`jobs/${jobId}`);
   await app.button('Open quote').click();
   await lineField(1, 'Qty').fill('9');
-  await choose('Delete draft');
+  await fromMenu(app, 'Delete draft');
   await app.button('Delete draft').click();
   await app.button('Create quote').waitFor();
   await eventually(() => quotesOf(jobId)).toEqual([]);
@@ -202,11 +181,11 @@ test('an invoice takes the hours worked, an edit, a corrected payment and a refu
 
   await app.goto(`invoices/${invoiceId}`);
   await app.button('Apply hours worked').click();
-  await amountDue('$916.25');
+  await amountDue(app, '$916.25');
   await app.button('Edit invoice').click();
   await lineField(2, 'Unit price').fill('33.75');
   await app.button('Save invoice').click();
-  await amountDue('$900.00');
+  await amountDue(app, '$900.00');
   await app.button('Send by email').click();
   await app.button('Send invoice').click();
   await eventually(() => owner.row('jobs', jobId)).toMatchObject({
@@ -218,9 +197,9 @@ test('an invoice takes the hours worked, an edit, a corrected payment and a refu
   await app.field('Amount').fill('92');
   await app.page.getByRole('checkbox', { name: 'Email a receipt' }).click();
   await app.button('Save payment').click();
-  await amountDue('$808.00');
+  await amountDue(app, '$808.00');
   await rig.server.mail.next(email, /Receipt/);
-  await choose('Correct payment', 'Actions for $92.00');
+  await fromMenu(app, 'Correct payment', 'Actions for $92.00');
   await app.field('Amount').fill('920');
   await app.button('Save correction').click();
   await app.text('Overpaid by $20.00').waitFor();
@@ -245,23 +224,23 @@ test('voiding and cancelling ask what becomes of the money', async () => {
   });
   await pay(invoiceId, 10_000);
   await app.goto(`invoices/${invoiceId}`);
-  await amountDue('$280.00');
-  await choose('Void');
+  await amountDue(app, '$280.00');
+  await fromMenu(app, 'Void');
   await app.button('Void invoice').click();
   await app.text('Choose what happens to the money.').waitFor();
-  await radio('Keep it').click();
+  await app.radio('Keep it').click();
   await app.button('Void invoice').click();
   await app.button('Reissue').click();
-  await radio(/Move it/).click();
-  await amountDue('$280.00');
+  await app.radio(/Move it/).click();
+  await amountDue(app, '$280.00');
   await app.button(/Replaces INV/).click();
   await app.button(/Reissued as/).waitFor();
 
   await app.goto(`jobs/${jobId}`);
-  await choose('Cancel job');
-  await radio('Move it').click();
+  await fromMenu(app, 'Cancel job');
+  await app.radio('Move it').click();
   await app.button(/^Move it to:/).click();
-  await radio(/Storage run/).click();
+  await app.radio(/Storage run/).click();
   await app.button('Cancel job').click();
   await eventually(() => owner.row('invoices', other.invoiceId)).toMatchObject({
     paidCents: 10_000,
@@ -317,11 +296,11 @@ test('the list ages what is owed, and finds an invoice by name', async () => {
     /31–60 days late\s+\$330\.00/,
   );
   await app.page.keyboard.press('Escape');
-  await radio('Paid').click();
+  await app.radio('Paid').click();
   await app.page.getByRole('searchbox').fill('marsh zoe');
   await app.button('Search all invoices').click();
   await app.button(/Zoë Marsh/).click();
-  await amountDue('$330.00');
+  await amountDue(app, '$330.00');
 
   await app.setOffline(true);
   await app.button('More actions').click();
@@ -331,4 +310,20 @@ test('the list ages what is owed, and finds an invoice by name', async () => {
       disabled: true,
     })
     .waitFor();
+});
+
+test('a receipt that cannot go does not leave its payment to be saved again', async () => {
+  const { customerId, invoiceId } = await addJob(owner, { stage: 'completed' });
+  await app.goto(`invoices/${invoiceId}`);
+  await app.button('Record payment').click();
+  await app.field('Amount').fill('100');
+  await app.checkbox('Email a receipt').click();
+  await owner.must('customer.update', { id: customerId, email: '' });
+  await app.dialog.getByText('They have no email address.').waitFor();
+  await app.button('Save payment').click();
+  await app.dialog.waitFor({ state: 'detached' });
+  await app.page.getByRole('alert').getByText(/email/i).waitFor();
+  expect(await owner.row('invoices', invoiceId)).toMatchObject({
+    paidCents: 10000,
+  });
 });

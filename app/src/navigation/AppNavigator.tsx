@@ -20,7 +20,7 @@ import {
 import { Platform, StyleSheet, View } from 'react-native';
 import { Destinations, type Destination } from '../components/ui/destinations';
 import { loadSlidingPanel } from '../components/ui/Sheet';
-import { useBusiness, useMe } from '../hooks/useBusiness';
+import { useMe } from '../hooks/useBusiness';
 import { useDesk } from '../hooks/useDesk';
 import { onNotificationOpened } from '../services/notifications';
 import { preload } from '../hooks/useLoaded';
@@ -104,13 +104,9 @@ export function AppNavigator(): ReactElement {
   const theme = useTheme();
   const desk = useDesk();
   const { role } = useMe();
-  const business = useBusiness();
   const container = useNavigationContainerRef<StackRoutes>();
   const [trail, setTrail] = useState<(string | undefined)[]>([]);
-  const destinations = useMemo(
-    () => destinationsFor(role, business),
-    [role, business],
-  );
+  const destinations = useMemo(() => destinationsFor(role), [role]);
   const names: (string | undefined)[] = destinations
     .filter(({ group }) => group !== 'Account')
     .map(({ name }) => name);

@@ -1,4 +1,3 @@
-import type { Business } from '@vanbook/core/records/business';
 import type { Role } from '@vanbook/core/records/team';
 import type { ComponentType } from 'react';
 import type { DestinationGroup } from '../components/ui/destinations';
@@ -23,7 +22,6 @@ export type ScreenEntry<N extends ScreenName = ScreenName> = {
   menu?: {
     icon: TwinIcon;
     group: DestinationGroup;
-    when?: (business: Business, role: Role) => boolean;
   };
 } & (N extends keyof TabRoutes
   ? { tabIcon: TwinIcon }

@@ -1,4 +1,3 @@
-import type { Business } from '@vanbook/core/records/business';
 import type { Role } from '@vanbook/core/records/team';
 import type { Destination } from '../components/ui/destinations';
 import type { ScreenName, TabRoutes } from './routes';
@@ -52,7 +51,7 @@ const destination = (
   inTabs: !!tabIcon,
 });
 
-export function destinationsFor(role: Role, business: Business): Destination[] {
+export function destinationsFor(role: Role): Destination[] {
   const tabs = TABS[role].flatMap(name =>
     TAB_SCREENS.filter(screen => screen.name === name),
   );
@@ -63,11 +62,10 @@ export function destinationsFor(role: Role, business: Business): Destination[] {
     ...tabs.flatMap(screen =>
       screen.tabIcon ? destination(screen, screen.tabIcon, 'Tabs') : [],
     ),
-    ...others.flatMap(screen => {
-      const { menu } = screen;
-      return menu && (menu.when?.(business, role) ?? true)
-        ? destination(screen, menu.icon, menu.group)
-        : [];
-    }),
+    ...others.flatMap(screen =>
+      screen.menu
+        ? destination(screen, screen.menu.icon, screen.menu.group)
+        : [],
+    ),
   ];
 }

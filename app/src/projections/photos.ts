@@ -46,3 +46,13 @@ export async function jobPhotos(
     notSaved: uploads.filter(upload => upload.refusal).length,
   };
 }
+
+/** Those of the ids that are neither in the cache nor waiting in anyone's queue. */
+export const strayPhotos = (
+  { sql }: Pick<Reader, 'sql'>,
+  ids: readonly string[],
+): Promise<{ id: string }[]> =>
+  sql(
+    'SELECT value AS id FROM json_each(?) WHERE value NOT IN (SELECT id FROM photos) AND value NOT IN (SELECT id FROM photoUploads)',
+    [JSON.stringify(ids)],
+  );

@@ -42,11 +42,3 @@ export async function emailInvoice({
       await run('job.setStage', { id: jobId, stage: 'invoiced', version });
   });
 }
-
-export async function takePayment(
-  payment: ArgsOf<'payment.record'>,
-  emailReceipt: boolean,
-): Promise<void> {
-  await edit('payment.record', payment);
-  if (emailReceipt) await edit('payment.sendReceipt', { id: payment.id });
-}

@@ -1,5 +1,6 @@
 import { refuse } from '@vanbook/core/engine/Refusal';
 import type { Break } from '@vanbook/core/records/jobs';
+import { missesTheWork } from '@vanbook/core/rules/hours';
 import { later } from '@vanbook/core/rules/zones';
 import { edit, editTogether, newId, now } from './edit';
 
@@ -15,18 +16,14 @@ export const resumeWork = (jobId: string): Promise<void> =>
     }
   });
 
-/** A typed break that misses the job altogether would take nothing off its hours, so it is a slip. */
+/**
+ * A typed break that misses the work is a slip. The operation itself takes one, since it does no harm, and crew with no
+ * signal may tap Break after a colleague has completed the job.
+ */
 export const saveTypedBreak = (pause: Break): Promise<void> =>
   editTogether(async (run, records) => {
-    const { startedAt, completedAt } = await records.require(
-      'jobs',
-      pause.jobId,
-    );
-    const finish = completedAt ?? now();
-    if (
-      pause.start > finish ||
-      (startedAt && (pause.end ?? finish) < startedAt)
-    )
+    const job = await records.require('jobs', pause.jobId);
+    if (missesTheWork(pause, job, now()))
       throw refuse(
         'outside_the_job',
         'That break is outside the time worked. Check its day and times.',

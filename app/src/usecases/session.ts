@@ -6,11 +6,11 @@ import {
   type Membership,
 } from '@vanbook/core/protocol/auth';
 import type { NewBusiness } from '@vanbook/core/rules/newBusiness';
-import { z } from 'zod';
 import { ServerClient } from '../api/ServerClient';
 import { BUILT_IN_SERVER } from '../config/server';
 import { LocalDatabase } from '../database/LocalDatabase';
 import { openSqlite } from '../database/openSqlite';
+import { strayPhotos } from '../projections/photos';
 import {
   deleteAccount,
   readAccount,
@@ -38,12 +38,8 @@ let starting: Promise<void> | undefined;
 let stopNotices: (() => void) | undefined;
 let session: Session | undefined;
 
-/** Drops the files of photos that are neither in the cache nor waiting in anyone's queue. */
 async function dropStrayPhotos({ query }: LocalDatabase): Promise<void> {
-  const stray = await query<{ id: string }>(
-    'SELECT value AS id FROM json_each(?) WHERE value NOT IN (SELECT id FROM photos) AND value NOT IN (SELECT id FROM photoUploads)',
-    [JSON.stringify(await keptPhotoIds())],
-  );
+  const stray = await strayPhotos({ sql: query }, await keptPhotoIds());
   for (const { id } of stray) await dropPhoto(id);
 }
 

@@ -1,5 +1,7 @@
+import type { Invoice, LineItem } from '../records/billing.ts';
 import type { Business } from '../records/business.ts';
 import type { Break, Job } from '../records/jobs.ts';
+import { isEditable } from './invoices.ts';
 import { sum } from './money.ts';
 import { earlier, later, minutesBetween } from './zones.ts';
 
@@ -61,4 +63,33 @@ export function formatDuration(minutes: number): string {
   const hours = Math.floor(minutes / 60);
   if (!hours) return `${minutes} min`;
   return minutes % 60 ? `${hours} h ${minutes % 60} min` : `${hours} h`;
+}
+
+/** Such a break takes nothing off the hours. */
+export function missesTheWork(
+  pause: Breaks[number],
+  job: Clocked,
+  now: string,
+): boolean {
+  const finish = job.completedAt ?? now;
+  return (
+    pause.start > finish ||
+    (!!job.startedAt && (pause.end ?? finish) < job.startedAt)
+  );
+}
+
+/** The hours to bill, while an hourly line that can still be changed says otherwise. */
+export function hoursToApply(
+  {
+    invoice,
+    lines,
+    minutes,
+  }: { invoice: Invoice; lines: readonly LineItem[]; minutes?: number },
+  business: Business,
+): string | undefined {
+  if (!minutes || !isEditable(invoice)) return undefined;
+  const hours = billableHours(minutes, business);
+  return lines.some(line => line.hourly && line.qty !== hours)
+    ? hours
+    : undefined;
 }

@@ -9,7 +9,7 @@ import {
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { useGutter } from './Page';
-import { ErrorState, Skeleton } from './States';
+import { Skeleton } from './States';
 import { usePress } from './usePress';
 
 /** How far past each edge rows are kept ready. */
@@ -24,7 +24,6 @@ interface PagedListProps<T> {
   /** Tells unlike rows apart, such as headings and cards, so that each is recycled as its own kind. */
   kindOf?: (item: T) => string;
   empty: ReactElement;
-  error?: unknown;
   onEndReached?: () => void;
   onRefresh?: () => Promise<unknown>;
   /** Scrolls away with the rows. */
@@ -43,7 +42,6 @@ export function PagedList<T>({
   renderItem,
   kindOf,
   empty,
-  error,
   onEndReached,
   onRefresh,
   header,
@@ -67,7 +65,6 @@ export function PagedList<T>({
     [renderItem, gap],
   );
 
-  if (error) return <ErrorState error={error} onRetry={onRefresh} />;
   return (
     <FlashList
       ref={list}

@@ -4,13 +4,13 @@ import { counted, type IconName } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useFetched } from '../../hooks/useFetched';
+import { useHasHistory } from '../../hooks/useHasHistory';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import { useServerStatus } from '../../hooks/useServerStatus';
 import type { AppNavigation } from '../../navigation/routes';
 import { concerns, type Concerns } from '../../projections/attention';
 import type { Projection } from '../../repositories/Reader';
-import { useConnection } from '../../store/connection';
 import { askBackupStatus } from '../../usecases/backups';
 
 /** Something amiss with the business as a whole. */
@@ -65,15 +65,15 @@ export function useAttention(): Attention | undefined {
   const navigation = useAppNavigation();
   const business = useBusiness();
   const owner = useMe().role === 'owner';
-  const arriving = useConnection(state => state.historyProgress !== undefined);
+  const hasHistory = useHasHistory();
   const found = useProjection(
-    arriving ? readNothing : concerns,
+    hasHistory ? concerns : readNothing,
     useToday(),
     business.timezone,
   );
   const backups = useFetched(owner ? askBackupStatus : askNothing).answer;
   const server = useServerStatus();
-  if (!found || arriving) return undefined;
+  if (!found || !hasHistory) return undefined;
 
   const toBackups = (): void => navigation.navigate('Backups');
   const possible: (Warning | false)[] = [

@@ -1,6 +1,5 @@
-import type { Business } from '@vanbook/core/records/business';
-import { billableHours, formatDuration } from '@vanbook/core/rules/hours';
-import { isEditable, overpaidCents } from '@vanbook/core/rules/invoices';
+import { formatDuration, hoursToApply } from '@vanbook/core/rules/hours';
+import { overpaidCents } from '@vanbook/core/rules/invoices';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { SendNotices } from '../../components/billing/SendNotices';
@@ -11,18 +10,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import type { InvoiceDetail } from '../../projections/billing';
 import { edit } from '../../usecases/edit';
-
-/** The hours to bill, while an hourly line that can still be changed says otherwise. */
-export function hoursToApply(
-  { invoice, lines, minutes }: InvoiceDetail,
-  business: Business,
-): string | undefined {
-  if (!minutes || !isEditable(invoice)) return undefined;
-  const hours = billableHours(minutes, business);
-  return lines.some(line => line.hourly && line.qty !== hours)
-    ? hours
-    : undefined;
-}
 
 export function InvoiceNotices({
   detail,

@@ -1,10 +1,10 @@
+import { hoursToApply } from '@vanbook/core/rules/hours';
 import { dueCents, isEditable } from '@vanbook/core/rules/invoices';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LinesSection } from '../../components/billing/LinesSection';
 import {
   JobLink,
-  PaperGone,
   PaperHeader,
   PreviewButton,
 } from '../../components/billing/PaperParts';
@@ -17,6 +17,7 @@ import {
   quoteName,
 } from '../../components/billing/standing';
 import { useMoney } from '../../components/billing/useMoney';
+import { NotHere } from '../../components/states/NotHere';
 import {
   AmountRow,
   askToConfirm,
@@ -35,7 +36,7 @@ import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import { invoiceDetail, type InvoiceDetail } from '../../projections/billing';
 import { emailInvoice } from '../../usecases/billing';
-import { hoursToApply, InvoiceNotices } from './InvoiceNotices';
+import { InvoiceNotices } from './InvoiceNotices';
 import { Payments } from './Payments';
 import { RecordPaymentSheet, RefundSheet } from './PaymentSheets';
 import { ReissueButton, VoidSheet } from './Voiding';
@@ -107,12 +108,12 @@ function OpenInvoice({ detail }: { detail: InvoiceDetail }): ReactElement {
 
   const live = invoice.status !== 'void';
   const due = dueCents(invoice);
-  const unsent = isEditable(invoice);
-  const sendIsNext = unsent && (!!job.completedAt || !due);
+  const editable = isEditable(invoice);
+  const sendIsNext = editable && (!!job.completedAt || !due);
   const footer = live
-    ? (unsent || due > 0) && (
+    ? (editable || due > 0) && (
         <Row wrap align="flex-start">
-          {unsent && (
+          {editable && (
             <Button
               large
               variant={sendIsNext ? 'primary' : 'secondary'}
@@ -150,7 +151,7 @@ function OpenInvoice({ detail }: { detail: InvoiceDetail }): ReactElement {
           {live && (
             <OverflowMenu
               items={[
-                !unsent && { ...send, icon: 'mail-outline' },
+                !editable && { ...send, icon: 'mail-outline' },
                 !due && { ...pay, icon: 'cash-outline' },
                 invoice.paidCents > 0 && {
                   icon: 'arrow-undo-outline',
@@ -193,7 +194,7 @@ function OpenInvoice({ detail }: { detail: InvoiceDetail }): ReactElement {
         priced={invoice}
         lines={lines}
         action={
-          unsent && {
+          editable && {
             label: 'Edit invoice',
             onPress: () =>
               navigation.navigate('InvoiceEdit', { invoiceId: invoice.id }),
@@ -218,7 +219,7 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
   return detail ? (
     <OpenInvoice detail={detail} />
   ) : (
-    <PaperGone noun="invoice" found={detail} />
+    <NotHere noun="invoice" found={detail} />
   );
 }
 

@@ -13,6 +13,7 @@ import {
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useToday } from '../../hooks/useNow';
+import { usePagedProjection } from '../../hooks/usePagedProjection';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -83,14 +84,11 @@ export function InvoicesScreen({
     FILTERS.find(({ value }) => value === route.params?.filter)?.value ??
     'unpaid';
   const [text, setText] = useState('');
-  const [paging, setPaging] = useState({ view: '', limit: PAGE_SIZE });
-  const view = `${filter} ${text}`;
-  const limit = paging.view === view ? paging.limit : PAGE_SIZE;
-  const cards = useProjection(
-    findInvoices,
-    { filter, text, today: useToday() },
-    limit,
-  );
+  const cards = usePagedProjection(findInvoices, PAGE_SIZE, {
+    filter,
+    text,
+    today: useToday(),
+  });
   const show = (chosen: InvoiceFilter): void =>
     navigation.setParams({ filter: chosen });
 
@@ -114,19 +112,15 @@ export function InvoicesScreen({
       }
     >
       <PagedList
-        items={cards}
-        topWhen={view}
+        {...cards}
         keyOf={({ invoice }) => invoice.id}
         renderItem={renderInvoice}
-        onEndReached={() =>
-          cards?.length === limit && setPaging({ view, limit: limit * 2 })
-        }
         onRefresh={syncNow}
         header={!text && filter !== 'paid' && <Outstanding onFilter={show} />}
         footer={
           filter === 'all' &&
-          cards &&
-          cards.length < limit && <RetiredNumbers text={text} />
+          cards.items &&
+          !cards.onEndReached && <RetiredNumbers text={text} />
         }
         empty={
           text ? (

@@ -2,8 +2,8 @@ import { refuse } from '@vanbook/core/engine/Refusal';
 import { hasReached } from '@vanbook/core/rules/stages';
 import type { ReactElement } from 'react';
 import { FormPage, useAppForm } from '../../components/forms';
-import { JobGone } from '../../components/jobs/JobGone';
 import { offerToUnassign } from '../../components/jobs/offerToUnassign';
+import { NotHere } from '../../components/states/NotHere';
 import { Text, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -61,6 +61,6 @@ export function JobDatesScreen({
   return summary ? (
     <DatesForm {...summary} confirm={route.params.next === 'confirm'} />
   ) : (
-    <JobGone found={summary} />
+    <NotHere noun="job" found={summary} />
   );
 }

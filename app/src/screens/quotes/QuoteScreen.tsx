@@ -1,5 +1,6 @@
+import { mayQuote } from '@vanbook/core/rules/crewRights';
 import { useState, type ReactElement } from 'react';
-import { PaperGone } from '../../components/billing/PaperParts';
+import { NotHere } from '../../components/states/NotHere';
 import { NoPermission, Page } from '../../components/ui';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
@@ -28,7 +29,7 @@ function OpenQuote({ detail, isNew, onSaved }: OpenQuoteProps): ReactElement {
         onDone={() => setEditing(false)}
       />
     );
-  if (!quote) return <PaperGone noun="quote" found={null} />;
+  if (!quote) return <NotHere noun="quote" found={null} />;
   return (
     <SentQuote detail={detail} quote={quote} onEdit={() => setEditing(true)} />
   );
@@ -41,14 +42,13 @@ export function QuoteScreen({
   const { jobId, quoteId } = route.params;
   const [freshId] = useState(newId);
   const detail = useProjection(quoteDetail, jobId, quoteId ?? freshId);
-  const { crewCanQuote } = useBusiness();
-  if (useMe().role === 'crew' && !crewCanQuote)
+  if (!mayQuote(useMe(), useBusiness()))
     return (
       <Page>
         <NoPermission />
       </Page>
     );
-  if (!detail) return <PaperGone noun="quote" found={detail} />;
+  if (!detail) return <NotHere noun="quote" found={detail} />;
   return (
     <OpenQuote
       key={detail.id}

@@ -6,9 +6,9 @@ import {
 } from '@vanbook/core/rules/hours';
 import { clockOf, formatInstant } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
-import { JobGone } from '../../components/jobs/JobGone';
 import { OvernightWarning } from '../../components/site/OvernightWarning';
 import { BreakButton } from '../../components/site/RunningTime';
+import { NotHere } from '../../components/states/NotHere';
 import {
   Badge,
   Card,
@@ -105,7 +105,7 @@ export function HoursScreen({ route }: ScreenProps<'Hours'>): ReactElement {
   const hours = useProjection(jobHours, jobId);
   const customer = useProjection(jobSummary, jobId)?.customer;
   const [correcting, setCorrecting] = useState<TimesToCorrect>();
-  if (!hours) return <JobGone found={hours} />;
+  if (!hours) return <NotHere noun="job" found={hours} />;
 
   const { job, running, restingSince } = hours;
   const { startedAt, completedAt } = job;
