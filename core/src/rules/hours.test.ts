@@ -4,6 +4,7 @@ import {
   billableHours,
   formatDuration,
   minutesWorked,
+  missesTheWork,
   ranOvernight,
 } from './hours.ts';
 import { addMinutes } from './zones.ts';
@@ -88,3 +89,18 @@ test('a three-day move has run overnight until each of its nights is a break', (
   expect(ranOvernight(job, nights.slice(1), hour(99))).toBe(true);
   expect(ranOvernight(job, nights, hour(99))).toBe(false);
 });
+
+test.each([
+  [-30, -10, true],
+  [-30, 10, false],
+  [50, null, false],
+  [70, 80, true],
+])(
+  'a break from minute %i to %s of an hour’s job misses the work: %s',
+  (start, end, misses) => {
+    const job = { startedAt: at(0), completedAt: at(60) };
+    expect(
+      missesTheWork({ start: at(start), end: end && at(end) }, job, at(999)),
+    ).toBe(misses);
+  },
+);
