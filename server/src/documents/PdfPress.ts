@@ -7,6 +7,7 @@ import {
 } from '@vanbook/core/documents/printable';
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
+import { logFailure } from '../config/log.ts';
 
 /** In the shape of a mail attachment. */
 export interface PdfFile {
@@ -47,7 +48,7 @@ export class PdfPress implements OnApplicationShutdown {
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: IDLE_MS,
-  });
+  }).on('error', error => logFailure('A PDF thread', error));
 
   async print(printable: Printable): Promise<PdfFile> {
     const { logo } = printable.letterhead;

@@ -16,12 +16,18 @@ const send = (
     .header('content-security-policy', policy)
     .send(page);
 
+/** For one customer's eyes. */
 export const sendPage = (
   reply: FastifyReply,
   status: number,
   page: string,
 ): FastifyReply =>
-  send(reply, status, page, `${POLICY}; frame-ancestors 'none'`);
+  send(
+    reply.header('x-robots-tag', 'noindex'),
+    status,
+    page,
+    `${POLICY}; frame-ancestors 'none'`,
+  );
 
 /** For a page that the firm may show in a frame on its own site. */
 export const sendFrameablePage = (

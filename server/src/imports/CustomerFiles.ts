@@ -3,6 +3,7 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import { Semaphore } from 'async-mutex';
 import { Piscina } from 'piscina';
+import { logFailure } from '../config/log.ts';
 import type { FileToRead, readCustomerFile, ReadFile } from './importWorker.ts';
 
 // Beside this file in the source, and beside the bundle once built.
@@ -27,9 +28,13 @@ export class CustomerFiles implements OnApplicationShutdown {
     name: 'readCustomerFile',
     minThreads: 0,
     maxThreads: THREADS,
-    idleTimeout: 60_000,
-    resourceLimits: { maxOldGenerationSizeMb: 1024 },
-  });
+    // Its memory is free again before the rows are saved.
+    idleTimeout: 1000,
+    resourceLimits: {
+      maxOldGenerationSizeMb: 1024,
+      maxYoungGenerationSizeMb: 12,
+    },
+  }).on('error', error => logFailure('An import thread', error));
 
   async read(file: FileToRead): Promise<ReadFile> {
     const read = await this.turns

@@ -67,9 +67,13 @@ export class MailboxReader implements OnApplicationBootstrap, OnModuleDestroy {
       await this.read(url);
       this.problem = null;
     } catch (error) {
-      this.problem = explainMailboxFailure(error);
       this.client?.close();
-      if (this.polling) throw error;
+      const problem = explainMailboxFailure(error);
+      // A lasting failure is logged once, and one that stopping the server caused not at all.
+      if (!this.polling || problem === this.problem) return;
+      this.problem = problem;
+      log.warn(`The mailbox cannot be read. ${problem}`);
+      throw error;
     }
   }
 
