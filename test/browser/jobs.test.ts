@@ -354,3 +354,19 @@ test('the last day moves with the first, and only once when the form is brought 
     end: sydney('03-24 16:00'),
   });
 });
+
+test.each(['void', 'sent'])(
+  'cancelling a job can leave its unpaid invoice %s',
+  async status => {
+    const { jobId, invoiceId } = await addJob(owner, { stage: 'confirmed' });
+    await owner.must('invoice.send', { id: invoiceId });
+    await app.goto(`jobs/${jobId}`);
+    await fromMenu(app, 'Cancel job');
+    await app.checkbox(/Void invoice/).setChecked(status === 'void');
+    await answer(app, 'Cancel job');
+    await expect
+      .poll(() => owner.row('jobs', jobId))
+      .toMatchObject({ lost: true });
+    expect((await owner.row('invoices', invoiceId)).status).toBe(status);
+  },
+);
