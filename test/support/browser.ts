@@ -27,6 +27,8 @@ export interface VisitOptions {
   size?: keyof typeof SIZES;
   scheme?: 'light' | 'dark';
   timezone?: string;
+  /** Pixels to a point. */
+  density?: number;
   /** After /app/. */
   path?: string;
   /** Lets the service worker install, for a test that reloads offline. */
@@ -81,12 +83,14 @@ export class Visitor {
       size = 'phone',
       scheme = 'light',
       timezone = 'America/Los_Angeles',
+      density,
       path = '',
       serviceWorker,
     }: VisitOptions = {},
   ) {
     const context = await browser.newContext({
       viewport: SIZES[size],
+      deviceScaleFactor: density,
       hasTouch: size !== 'desk',
       colorScheme: scheme,
       timezoneId: timezone,

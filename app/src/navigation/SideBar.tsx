@@ -1,14 +1,25 @@
 import { ROLE_LABELS } from '@vanbook/core/records/labels';
 import { useContext, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Icon, Logo, Stack, Text, Touchable } from '../components/ui';
+import {
+  Avatar,
+  Icon,
+  Logo,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../components/ui';
 import { Destinations, type Destination } from '../components/ui/destinations';
 import { useBusiness, useMe } from '../hooks/useBusiness';
 import { radius, space, target, themedStyles } from '../theme';
 
 // The account's own screens are behind the person's name, at the foot.
 const GROUPS = ['Tabs', 'Work', 'Business'] as const;
+
+/** In a lower window, as on a laptop, the links close up so that all of them show. */
+const ROOMY_HEIGHT = 800;
 
 interface SideBarProps {
   current: string | undefined;
@@ -19,6 +30,8 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const me = useMe();
+  const linkHeight =
+    useWindowDimensions().height < ROOMY_HEIGHT ? target.dense + 2 : target.min;
   const business = useBusiness();
   const destinations = useContext(Destinations).filter(
     ({ name }) => name !== 'More',
@@ -33,7 +46,11 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
         role="link"
         aria-current={active && 'page'}
         onPress={() => onOpen(destination)}
-        style={[styles.link, active && styles.active]}
+        style={[
+          styles.link,
+          { minHeight: linkHeight },
+          active && styles.active,
+        ]}
       >
         <Icon
           name={active ? destination.activeIcon : destination.icon}
@@ -102,13 +119,15 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
             <Text variant="label" numberOfLines={1}>
               {me.name}
             </Text>
-            <Text variant="caption" colour="muted">
-              {ROLE_LABELS[me.role]}
-            </Text>
+            <Row spread>
+              <Text variant="caption" colour="muted">
+                {ROLE_LABELS[me.role]}
+              </Text>
+              <View role="img" aria-label="More">
+                <Icon name="ellipsis-horizontal" size={16} />
+              </View>
+            </Row>
           </Stack>
-          <View role="img" aria-label="More">
-            <Icon name="ellipsis-horizontal" size={16} />
-          </View>
         </Touchable>
       </View>
     </View>
@@ -126,7 +145,7 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 84,
+    minHeight: 76,
     paddingHorizontal: space.md,
   },
   links: { gap: 12, paddingHorizontal: space.sm, paddingBottom: space.sm },
@@ -135,11 +154,14 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: target.min,
     paddingHorizontal: 12,
     borderRadius: radius.md,
   },
   active: { backgroundColor: tones.success.soft },
   foot: { padding: space.sm, borderTopWidth: 1, borderColor: colours.border },
-  person: { minHeight: target.main, paddingHorizontal: space.sm },
+  person: {
+    minHeight: target.main,
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  },
 }));

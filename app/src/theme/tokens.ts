@@ -1,18 +1,25 @@
 import { Platform, type TextStyle } from 'react-native';
+import { hasMouse } from './pointer';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const radius = { sm: 4, md: 8, lg: 12, xl: 16, round: 999 } as const;
 
-/** The least size of anything that can be tapped, and the height of a screen's main button. */
-export const target = { min: 44, main: 52 } as const;
+export const target = {
+  /** The least size of anything that a finger taps. */
+  min: 44,
+  /** A screen's main button. */
+  main: 52,
+  /** A row among many at a desk, which only a mouse can hit when it is thinner. */
+  dense: hasMouse ? 30 : 44,
+} as const;
 
 export const widths = {
   card: 400,
   dialog: 480,
   form: 680,
   list: 880,
-  detail: 1160,
+  detail: 1360,
   full: '100%',
 } as const;
 

@@ -4,7 +4,7 @@ import {
   spanOfPeriod,
   type Span,
 } from './calendar.ts';
-import { clockOf, daysBetween, formatDay } from './zones.ts';
+import { clockOf, dayOf, daysBetween, formatDay } from './zones.ts';
 
 const NEAR_DAYS = ['Yesterday', 'Today', 'Tomorrow'];
 
@@ -27,6 +27,18 @@ export function relativeDay(day: string, today: string): string {
 /** For `formatDay` and its like. It leaves out the present year. */
 export const shortDayPattern = (day: string, today: string): string =>
   day.slice(0, 4) === today.slice(0, 4) ? 'ddd D MMM' : 'ddd D MMM YYYY';
+
+/** "Yesterday, 08:00", "Fri 26 Feb, 11:10". */
+export function formatMoment(
+  instant: string,
+  today: string,
+  zone: string,
+): string {
+  const day = dayOf(instant, zone);
+  const name =
+    nearDayName(day, today) ?? formatDay(day, shortDayPattern(day, today));
+  return `${name}, ${clockOf(instant, zone)}`;
+}
 
 /** Whole days go without their times. */
 export function formatTimeOff({ start, end }: Span, zone: string): string {

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDesk } from '../../hooks/useDesk';
 import { space } from '../../theme';
+import { JobHeading } from '../jobs/JobHeading';
 import {
   Badge,
   Button,
@@ -14,7 +15,6 @@ import {
   IconButton,
   MenuRow,
   Page,
-  Row,
   Skeleton,
   Stack,
   StageBadge,
@@ -43,15 +43,11 @@ export function PaperHeader({
   const money = useMoney();
   return (
     <Card tone={standing.tone}>
-      <Row spread align="flex-start">
-        <Stack fill gap="xs">
-          <Text variant="overline" colour="muted">
-            {job.title}
-          </Text>
-          <Text variant="heading">{customer?.name}</Text>
-        </Stack>
-        <Badge {...standing} />
-      </Row>
+      <JobHeading
+        title={job.title}
+        customerName={customer?.name}
+        badge={<Badge {...standing} />}
+      />
       <Stack role="group" aria-label={label} gap="none" style={styles.figure}>
         <Text variant="caption" colour="muted">
           {label}

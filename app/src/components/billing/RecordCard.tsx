@@ -1,4 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDesk } from '../../hooks/useDesk';
 import type { Tone } from '../../theme';
 import { Card, Row, Stack, Text } from '../ui';
 
@@ -25,34 +27,59 @@ export function RecordCard({
   badge,
   onPress,
 }: RecordCardProps): ReactElement {
-  return (
-    <Card tone={tone} onPress={onPress}>
-      <Text variant="overline" colour="muted" numberOfLines={1}>
-        {overline}
+  const kind = (
+    <Text variant="overline" colour="muted" numberOfLines={1}>
+      {overline}
+    </Text>
+  );
+  const whose = (
+    <Text variant="strong" numberOfLines={2}>
+      {name}
+    </Text>
+  );
+  const figure = (
+    <Text figures variant="strong">
+      {value}
+    </Text>
+  );
+  const details = (
+    <Stack fill gap="none">
+      <Text variant="small" colour="secondary">
+        {detail}
       </Text>
-      <Row align="flex-start">
-        <Stack fill>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-        </Stack>
-        <Text figures variant="strong">
-          {value}
+      {!!aside && (
+        <Text variant="small" colour="muted">
+          {aside}
         </Text>
+      )}
+    </Stack>
+  );
+  return useDesk() ? (
+    <Card inline tone={tone} onPress={onPress}>
+      <Stack gap="xs" style={styles.first}>
+        {kind}
+        {whose}
+      </Stack>
+      {details}
+      <Row style={styles.last}>{badge}</Row>
+      <Row style={styles.last}>{figure}</Row>
+    </Card>
+  ) : (
+    <Card tone={tone} onPress={onPress}>
+      {kind}
+      <Row align="flex-start">
+        <Stack fill>{whose}</Stack>
+        {figure}
       </Row>
       <Row>
-        <Stack fill gap="none">
-          <Text variant="small" colour="secondary">
-            {detail}
-          </Text>
-          {!!aside && (
-            <Text variant="small" colour="muted">
-              {aside}
-            </Text>
-          )}
-        </Stack>
+        {details}
         {badge}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  first: { flex: 1.5, minWidth: 0 },
+  last: { minWidth: 112, justifyContent: 'flex-end' },
+});

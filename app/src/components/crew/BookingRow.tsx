@@ -34,9 +34,10 @@ function detailOf(
   { timezone, volumeUnit }: Business,
 ): string {
   if (clash?.job)
-    return `${bookedFor ?? clash.job.title}\n${formatJobDates(clash.job, timezone, 'ddd D')}`;
+    return `${bookedFor ?? clash.job.title}\n${formatJobDates(clash.job, timezone, 'D MMM')}`;
   if (clash?.unavailability) return clash.unavailability.reason || 'Time off';
-  if ('role' in row) return ROLE_LABELS[row.role];
+  if ('role' in row)
+    return `${ROLE_LABELS[row.role]}${row.authUserId ? '' : ' · Not joined yet'}`;
   const litres = capacityLitres([row]);
   return litres ? formatVolume(litres, volumeUnit) : '';
 }

@@ -72,19 +72,15 @@ export function SubmitButton({
   );
 }
 
-/** Its `footer` stands above the button, as a running total does. */
+/** Its `footer` stands with the button, as a running total does. */
 export function FormPage(props: PageProps & SubmitProps): ReactElement {
   useLeaveGuard(props.form);
   return (
     <Page
       width="form"
       {...props}
-      footer={
-        <>
-          {props.footer}
-          <SubmitButton {...props} />
-        </>
-      }
+      summary={props.footer}
+      footer={<SubmitButton {...props} />}
     />
   );
 }

@@ -1,15 +1,12 @@
 import type { Address } from '@vanbook/core/records/customers';
-import { formatJobDates } from '@vanbook/core/rules/calendar';
-import { shortDayPattern } from '@vanbook/core/rules/dayWords';
 import { jobValueCents } from '@vanbook/core/rules/invoices';
-import { dayOf } from '@vanbook/core/rules/zones';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useJobDates } from '../../hooks/useDates';
+import { useDesk } from '../../hooks/useDesk';
 import type { JobSummary } from '../../projections/jobCards';
 import { useConnection } from '../../store/connection';
-import { now } from '../../usecases/edit';
 import { useMoney } from '../billing/useMoney';
 import {
   Avatars,
@@ -17,6 +14,7 @@ import {
   Card,
   Icon,
   Row,
+  Stack,
   StageBadge,
   Text,
   type IconName,
@@ -27,6 +25,8 @@ interface JobCardProps {
   summary: JobSummary;
   /** For a narrow column. */
   compact?: boolean;
+  /** It has a page's whole width, so at a desk its parts stand in columns. */
+  wide?: boolean;
   /** In the footer, in place of the crew. */
   actions?: ReactNode;
   /** In the footer, in place of the stage. */
@@ -70,13 +70,15 @@ function Fact({
 export function JobCard({
   summary,
   compact,
+  wide,
   actions,
   badge,
   children,
 }: JobCardProps): ReactElement {
   const { job, customer, from, to, crew, absent, quote, invoice } = summary;
   const navigation = useAppNavigation();
-  const { timezone } = useBusiness();
+  const inline = useDesk() && wide;
+  const datesOf = useJobDates();
   const money = useMoney();
   const waiting = useConnection(state => state.waitingJobIds.includes(job.id));
   const cents = jobValueCents(quote, invoice);
@@ -85,63 +87,89 @@ export function JobCard({
       {money(cents)}
     </Text>
   );
-  const dates =
-    job.start &&
-    formatJobDates(
-      job,
-      timezone,
-      shortDayPattern(dayOf(job.start, timezone), dayOf(now(), timezone)),
-    );
   const route = [placeOf(from), placeOf(to)].filter(Boolean).join(' to ');
   const uncrewed = !crew.length && !job.lost && job.stage === 'confirmed';
+
+  const title = (
+    <Text
+      variant={compact ? 'caption' : 'overline'}
+      colour="muted"
+      numberOfLines={1}
+    >
+      {job.title}
+    </Text>
+  );
+  const name = (
+    <Text
+      variant={compact ? 'label' : 'strong'}
+      numberOfLines={2}
+      style={styles.shrink}
+    >
+      {customer?.name}
+    </Text>
+  );
+  const facts = (
+    <>
+      <Fact icon="calendar-outline" text={datesOf(job)} compact={compact} />
+      {!!route && (
+        <Fact icon="location-outline" text={route} compact={compact} />
+      )}
+    </>
+  );
+  const flags = (absent.length > 0 || waiting) && (
+    <Row wrap gap="xs">
+      {absent.length > 0 && <Badge tone="danger" label="Needs cover" />}
+      {waiting && <WaitingBadge />}
+    </Row>
+  );
+  const people = uncrewed ? (
+    <Badge tone="warning" label="No crew" />
+  ) : (
+    crew.length > 0 && (
+      <Avatars members={crew} {...(compact && { size: 24, most: 3 })} />
+    )
+  );
 
   return (
     <Card
       compact={compact}
+      inline={inline}
       tone={job.lost ? 'danger' : job.stage}
       onPress={() => navigation.navigate('Job', { jobId: job.id })}
-      actions={
-        actions ??
-        (uncrewed ? (
-          <Badge tone="warning" label="No crew" />
-        ) : (
-          crew.length > 0 && <Avatars members={crew} most={compact ? 3 : 4} />
-        ))
-      }
+      actions={actions ?? (people || (compact && value))}
       badge={badge ?? <StageBadge stage={job.stage} lost={job.lost} />}
     >
-      <Text
-        variant={compact ? 'caption' : 'overline'}
-        colour="muted"
-        numberOfLines={1}
-      >
-        {job.title}
-      </Text>
-      <Row spread align="baseline">
-        <Text
-          variant={compact ? 'label' : 'strong'}
-          numberOfLines={2}
-          style={styles.shrink}
-        >
-          {customer?.name}
-        </Text>
-        {!compact && value}
-      </Row>
-      <Fact
-        icon="calendar-outline"
-        text={dates || 'No date yet'}
-        compact={compact}
-      />
-      {!!route && (
-        <Fact icon="location-outline" text={route} compact={compact} />
-      )}
-      {compact && value}
-      {children}
-      {(absent.length > 0 || waiting) && (
-        <Row wrap gap="xs">
-          {absent.length > 0 && <Badge tone="danger" label="Needs cover" />}
-          {waiting && <WaitingBadge />}
-        </Row>
+      {inline ? (
+        <>
+          <Stack fill gap="xs">
+            {title}
+            {name}
+            {value}
+          </Stack>
+          <Stack fill gap="xs">
+            {facts}
+          </Stack>
+          <Stack fill gap="xs">
+            {children}
+            {flags}
+          </Stack>
+        </>
+      ) : (
+        <>
+          {title}
+          {compact ? (
+            name
+          ) : (
+            <Row spread align="baseline">
+              {name}
+              {value}
+            </Row>
+          )}
+          {facts}
+          {compact && people && value}
+          {children}
+          {flags}
+        </>
       )}
     </Card>
   );

@@ -1,7 +1,6 @@
 import type { Message } from '@vanbook/core/records/messages';
-import { nearDayName, shortDayPattern } from '@vanbook/core/rules/dayWords';
+import { formatMoment } from '@vanbook/core/rules/dayWords';
 import { NO_CONTACT } from '@vanbook/core/rules/messageFacts';
-import { clockOf, dayOf, formatDay } from '@vanbook/core/rules/zones';
 import type { Tone } from '../../theme';
 import type { IconName } from '../ui';
 
@@ -60,11 +59,7 @@ export function timeOf(
   today: string,
   zone: string,
 ): string {
-  const instant = sentAt ?? sendAt;
-  const day = dayOf(instant, zone);
-  const name =
-    nearDayName(day, today) ?? formatDay(day, shortDayPattern(day, today));
-  return `${name}, ${clockOf(instant, zone)}`;
+  return formatMoment(sentAt ?? sendAt, today, zone);
 }
 
 /** Its first paragraph after any greeting, on one line. */

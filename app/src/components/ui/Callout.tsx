@@ -32,7 +32,7 @@ export function Callout({
   actions = [],
   children,
 }: CalloutProps): ReactElement {
-  const { tones } = useTheme();
+  const { colours, tones } = useTheme();
   const offered = actions.filter(action => !!action);
   useAnnouncement(tone === 'danger' && (message ?? title));
   return (
@@ -53,7 +53,12 @@ export function Callout({
         {offered.length > 0 && (
           <Row wrap style={styles.actions}>
             {offered.map(action => (
-              <Button key={action.label} variant="secondary" {...action} />
+              <Button
+                key={action.label}
+                variant="secondary"
+                {...action}
+                style={[styles.action, { backgroundColor: colours.page }]}
+              />
             ))}
           </Row>
         )}
@@ -65,4 +70,5 @@ export function Callout({
 const styles = StyleSheet.create({
   callout: { padding: 12, borderRadius: radius.lg },
   actions: { marginTop: space.xs },
+  action: { borderRadius: radius.md },
 });

@@ -33,6 +33,8 @@ interface CardProps {
   badge?: ReactNode;
   /** Less padding, for a narrow column. */
   compact?: boolean;
+  /** One row of a wide list: the footer stands at the right of the body. */
+  inline?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -45,14 +47,22 @@ export function Card({
   actions,
   badge,
   compact,
+  inline,
   style,
   testID,
 }: CardProps): ReactElement {
   const edges = useEdges();
   const styles = useStyles();
-  const body = [styles.body, compact && styles.compactBody];
+  const body = [
+    styles.body,
+    compact && styles.compactBody,
+    inline && styles.inlineBody,
+  ];
   return (
-    <View testID={testID} style={[styles.card, tone && edges[tone], style]}>
+    <View
+      testID={testID}
+      style={[styles.card, tone && edges[tone], inline && styles.inline, style]}
+    >
       {onPress ? (
         <Touchable onPress={onPress} aria-label={spokenLabel} style={body}>
           {children}
@@ -61,9 +71,15 @@ export function Card({
         <View style={body}>{children}</View>
       )}
       {!!(actions || badge) && (
-        <View style={[styles.footer, compact && styles.compactFooter]}>
+        <View
+          style={[
+            styles.footer,
+            compact && styles.compactFooter,
+            inline && styles.inlineFooter,
+          ]}
+        >
           <View style={styles.end}>{actions}</View>
-          <View style={styles.end}>{badge}</View>
+          <View style={[styles.end, styles.last]}>{badge}</View>
         </View>
       )}
     </View>
@@ -146,6 +162,14 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   body: { padding: space.md, gap: space.xs, flexGrow: 1 },
   compactBody: { padding: 10 },
+  inline: { flexDirection: 'row' },
+  inlineBody: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 12,
+  },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -159,7 +183,14 @@ const useStyles = themedStyles(({ colours }) => ({
     borderTopWidth: 1,
     borderColor: colours.border,
   },
-  compactFooter: { marginHorizontal: 10, paddingVertical: 0 },
+  compactFooter: {
+    marginHorizontal: space.xs,
+    paddingLeft: space.xs,
+    paddingVertical: 0,
+    columnGap: 0,
+  },
+  inlineFooter: { width: 232, borderTopWidth: 0 },
+  last: { marginLeft: 'auto' },
   end: {
     flexDirection: 'row',
     flexWrap: 'wrap',

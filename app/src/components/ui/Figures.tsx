@@ -17,9 +17,8 @@ interface FigureTileProps {
 }
 
 /** The largest type in which a figure fits half of a small phone. */
-function sizeFor(value: string): 'display' | 'title' | 'heading' | 'strong' {
-  if (value.length <= 5) return 'display';
-  if (value.length <= 8) return 'title';
+function sizeFor(value: string): 'title' | 'heading' | 'strong' {
+  if (value.length <= 9) return 'title';
   return value.length <= 10 ? 'heading' : 'strong';
 }
 
@@ -110,6 +109,6 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', borderTopWidth: 4 },
   deskTile: { flexBasis: 190 },
   label: { flexShrink: 1 },
-  value: { lineHeight: 40 },
+  value: { lineHeight: 32 },
   bar: { height: 6, borderRadius: radius.round },
 });

@@ -75,15 +75,18 @@ export function Split({ children }: { children: ReactNode }): ReactElement {
 export function Columns({
   children,
   side,
+  even,
 }: {
   children: ReactNode;
   side: ReactNode;
+  /** Both as wide, where the side is otherwise the narrower. */
+  even?: boolean;
 }): ReactElement {
   const desk = useDesk();
   return (
     <Stack style={desk && styles.row}>
       <Stack style={desk && styles.main}>{children}</Stack>
-      <Stack style={desk && styles.side}>{side}</Stack>
+      <Stack style={desk && (even ? styles.main : styles.side)}>{side}</Stack>
     </Stack>
   );
 }

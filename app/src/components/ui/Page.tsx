@@ -39,6 +39,8 @@ export interface PageProps {
   toolbar?: ReactNode;
   /** Pinned at the bottom: the one next action. */
   footer?: ReactNode;
+  /** Above the footer, or beside it at a desk: a running total. */
+  summary?: ReactNode;
   width?: 'form' | 'list' | 'detail' | 'full';
   /** False gives the children the whole area, unpadded, to scroll for themselves. */
   scroll?: boolean;
@@ -52,6 +54,7 @@ export function Page({
   add,
   toolbar,
   footer,
+  summary,
   width = 'list',
   scroll = true,
   children,
@@ -59,14 +62,21 @@ export function Page({
   const styles = useStyles();
   const desk = useDesk();
   const { goBack, commonActions, ...placement } = useContext(PagePlacement);
-  const column = [styles.column, { maxWidth: widths[width] }];
+  const column = [
+    styles.column,
+    desk && styles.deskColumn,
+    { maxWidth: widths[width] },
+  ];
   const padded = [column, { paddingHorizontal: useGutter() }];
+  // From one tab to the next, the title and the bell stay where they are.
+  const topLevel =
+    !goBack && (desk ? width !== 'full' && styles.wide : styles.fromTop);
 
   return (
     <View style={styles.fill}>
       <Row
         gap="xs"
-        style={[padded, styles.titleBar, desk && styles.deskTitleBar]}
+        style={[padded, styles.titleBar, desk && styles.deskTitleBar, topLevel]}
       >
         {goBack && (
           <View style={styles.back}>
@@ -78,7 +88,11 @@ export function Page({
             />
           </View>
         )}
-        <Stack fill gap="none">
+        <Stack
+          fill
+          gap="none"
+          style={desk ? styles.deskTitles : !goBack && styles.tabTitles}
+        >
           <Text
             role="heading"
             aria-level={1}
@@ -128,14 +142,15 @@ export function Page({
       </View>
       {!!footer && (
         <View style={styles.footer}>
-          <View style={padded}>
-            <Stack
-              gap="sm"
-              style={desk && width !== 'form' && styles.deskFooter}
-            >
+          <Stack
+            gap={desk ? 'lg' : 'sm'}
+            style={[padded, desk && styles.deskFooter]}
+          >
+            {summary}
+            <Stack gap="sm" style={desk && styles.deskButtons}>
               {footer}
             </Stack>
-          </View>
+          </Stack>
         </View>
       )}
     </View>
@@ -144,7 +159,7 @@ export function Page({
 
 /** A page whose child is a `PagedList`. */
 export function ListPage(props: PageProps): ReactElement {
-  return <Page scroll={false} {...props} />;
+  return <Page width="detail" scroll={false} {...props} />;
 }
 
 interface DetailPageProps extends PageProps {
@@ -171,8 +186,18 @@ export function DetailPage({
 const useStyles = themedStyles(({ colours }) => ({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
+  deskColumn: { alignSelf: 'flex-start' },
+  wide: { maxWidth: widths.detail },
+  fromTop: { alignItems: 'flex-start' },
   titleBar: { minHeight: 60, paddingVertical: space.sm },
-  deskTitleBar: { minHeight: 84, paddingVertical: space.md },
+  deskTitleBar: { minHeight: 76, paddingVertical: space.md },
+  tabTitles: { paddingTop: 7 },
+  deskTitles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 12,
+  },
   back: { marginLeft: -10 },
   actions: { marginRight: -space.sm },
   toolbar: { gap: space.sm, paddingBottom: 12 },
@@ -200,5 +225,10 @@ const useStyles = themedStyles(({ colours }) => ({
     borderTopWidth: 1,
     borderColor: colours.border,
   },
-  deskFooter: { width: widths.dialog, alignSelf: 'flex-end' },
+  deskFooter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  deskButtons: { width: widths.card },
 }));

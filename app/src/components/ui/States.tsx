@@ -106,10 +106,8 @@ export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
 
 const useStyles = themedStyles(({ colours }) => ({
   state: {
-    flexGrow: 1,
     alignSelf: 'center',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: space.sm,
     width: '100%',
     maxWidth: widths.card,

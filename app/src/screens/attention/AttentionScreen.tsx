@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
 import {
+  Columns,
   counted,
   EmptyState,
   Icon,
@@ -20,25 +21,19 @@ function Warnings({
 }: {
   title: string;
   warnings: readonly Warning[];
-}): ReactNode {
+}): ReactElement {
   return (
-    warnings.length > 0 && (
-      <Section ruled title={title}>
-        {warnings.map(({ icon, urgent, ...row }) => (
-          <MenuRow
-            key={icon}
-            leading={
-              <Icon
-                name={icon}
-                size={22}
-                tone={urgent ? 'danger' : 'warning'}
-              />
-            }
-            {...row}
-          />
-        ))}
-      </Section>
-    )
+    <Section ruled title={title}>
+      {warnings.map(({ icon, urgent, ...row }) => (
+        <MenuRow
+          key={icon}
+          leading={
+            <Icon name={icon} size={22} tone={urgent ? 'danger' : 'warning'} />
+          }
+          {...row}
+        />
+      ))}
+    </Section>
   );
 }
 
@@ -55,8 +50,36 @@ export function AttentionScreen(): ReactElement {
       </Page>
     );
   const { count, warnings, jobs, overdueInvoices } = attention;
+  const urgent = warnings.filter(warning => warning.urgent);
+  const setUp = warnings.filter(warning => !warning.urgent);
+  const sections = [
+    urgent.length > 0 && (
+      <Warnings key="urgent" title="Went wrong" warnings={urgent} />
+    ),
+    ...Object.entries(jobs).map(
+      ([concern, ids]) =>
+        ids.length > 0 && (
+          <JobConcerns
+            key={concern}
+            concern={concern as JobConcern}
+            ids={ids}
+            onAssign={setAssigning}
+          />
+        ),
+    ),
+    overdueInvoices > 0 && (
+      <OverdueInvoices key="overdue" count={overdueInvoices} />
+    ),
+    setUp.length > 0 && (
+      <Warnings key="setUp" title="Finish setting up" warnings={setUp} />
+    ),
+  ].filter(Boolean);
+  const half = Math.ceil(sections.length / 2);
   return (
-    <Page subtitle={count ? `${counted(count, 'thing')} to see to` : undefined}>
+    <Page
+      width="detail"
+      subtitle={count ? `${counted(count, 'thing')} to see to` : undefined}
+    >
       {!count && (
         <EmptyState
           icon="checkmark-done-outline"
@@ -64,26 +87,9 @@ export function AttentionScreen(): ReactElement {
           message="Waiting enquiries, jobs without crew, overdue invoices and the like will show here."
         />
       )}
-      <Warnings
-        title="Went wrong"
-        warnings={warnings.filter(({ urgent }) => urgent)}
-      />
-      {Object.entries(jobs).map(
-        ([concern, ids]) =>
-          ids.length > 0 && (
-            <JobConcerns
-              key={concern}
-              concern={concern as JobConcern}
-              ids={ids}
-              onAssign={setAssigning}
-            />
-          ),
-      )}
-      {overdueInvoices > 0 && <OverdueInvoices count={overdueInvoices} />}
-      <Warnings
-        title="Finish setting up"
-        warnings={warnings.filter(({ urgent }) => !urgent)}
-      />
+      <Columns even side={sections.slice(half)}>
+        {sections.slice(0, half)}
+      </Columns>
       {!!assigning && (
         <AssignCrewSheet
           jobId={assigning}

@@ -1,4 +1,3 @@
-import { formatJobDates } from '@vanbook/core/rules/calendar';
 import { relativeDay } from '@vanbook/core/rules/dayWords';
 import { dueCents } from '@vanbook/core/rules/invoices';
 import { dayOf, daysBetween } from '@vanbook/core/rules/zones';
@@ -16,6 +15,7 @@ import {
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useJobDates } from '../../hooks/useDates';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import { concernedJobs, type JobConcern } from '../../projections/attention';
@@ -31,6 +31,7 @@ const TITLES: Record<JobConcern, string> = {
   unconfirmed: 'Accepted, not confirmed',
   stale: 'Enquiries waiting',
   expiring: 'Quotes running out',
+  unfinished: 'Past, not completed',
   uninvoiced: 'Completed, not invoiced',
 };
 
@@ -50,6 +51,7 @@ export function JobConcerns({
   const today = useToday();
   const money = useMoney();
   const move = useStageMove();
+  const datesOf = useJobDates();
   const [limit, setLimit] = useState(FIRST_ROWS);
   const cards = useProjection(concernedJobs, concern, ids.slice(0, limit));
   const when = (instant: string): string =>
@@ -61,7 +63,7 @@ export function JobConcerns({
     quote,
     invoice,
   }: JobSummary): [detail: string, fix: Action] {
-    const dates = formatJobDates(job, timezone, 'ddd D MMM') || 'No date yet';
+    const dates = datesOf(job);
     const assign = { label: 'Assign', onPress: () => onAssign(job.id) };
     const toQuote = (): void =>
       navigation.navigate('Quote', { jobId: job.id, quoteId: quote?.id });
@@ -89,6 +91,14 @@ export function JobConcerns({
             ? `${quoteName(quote)} for ${money(quote.totalCents)} ${quote.validUntil < today ? 'ran' : 'runs'} out ${relativeDay(quote.validUntil, today)}`
             : '',
           { label: 'Review', onPress: toQuote },
+        ];
+      case 'unfinished':
+        return [
+          `${dates}\n${job.startedAt ? 'Still in progress' : 'Never started'}`,
+          {
+            label: 'Open',
+            onPress: () => navigation.navigate('Job', { jobId: job.id }),
+          },
         ];
       case 'uninvoiced':
         return [

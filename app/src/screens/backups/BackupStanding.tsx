@@ -1,4 +1,3 @@
-import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import {
   Callout,
@@ -9,13 +8,12 @@ import {
   Skeleton,
   Text,
 } from '../../components/ui';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useMoment } from '../../hooks/useDates';
 import { useFetched } from '../../hooks/useFetched';
 import { useNow } from '../../hooks/useNow';
 import { askBackupStatus } from '../../usecases/backups';
 
 export function BackupStanding(): ReactElement {
-  const { timezone } = useBusiness();
   const now = useNow();
   const { answer, error, reload } = useFetched(askBackupStatus);
   if (!answer)
@@ -26,7 +24,7 @@ export function BackupStanding(): ReactElement {
     );
 
   const { lastGoodAt, lostPhotos, nextAt, failure } = answer;
-  const when = (instant: string): string => formatInstant(instant, timezone);
+  const when = useMoment();
   return (
     <>
       {failure && (

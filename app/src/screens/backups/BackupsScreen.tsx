@@ -20,7 +20,7 @@ function OwnCopy(): ReactElement {
       <Button
         label="Download everything"
         icon="download-outline"
-        disabledReason={online ? undefined : 'Downloading needs a connection'}
+        disabledReason={online ? undefined : 'Needs a connection'}
         onPress={downloadEverything}
       />
     </Section>

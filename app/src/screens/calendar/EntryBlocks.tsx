@@ -53,7 +53,13 @@ function Flags({ entry }: EntryProps): ReactNode {
   return flagsOf(entry).map(({ label, icon, tone }) => (
     <Row key={label} gap="xs">
       <Icon name={icon} size={13} tone={tone} />
-      <Text variant="caption" weight="semibold" tone={tone}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        tone={tone}
+        numberOfLines={1}
+        style={styles.shrink}
+      >
         {label}
       </Text>
     </Row>
@@ -150,10 +156,10 @@ export function EntryLine({ entry }: EntryProps): ReactElement {
         numberOfLines={1}
         style={styles.fill}
       >
-        {!bar && !!entry.stage && `${clockOf(entry.start, timezone)} `}
         <Text variant="caption" weight="semibold">
           {entry.name}
         </Text>
+        {!bar && !!entry.stage && ` ${clockOf(entry.start, timezone)}`}
         {bar &&
           ` · ${dotted(hoursOf(entry, undefined, timezone), entry.title, vehicleNames(entry))}`}
       </Text>
@@ -167,6 +173,7 @@ export function EntryLine({ entry }: EntryProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   keep: { flexShrink: 0 },
+  shrink: { flexShrink: 1 },
   block: { borderWidth: 1, borderRadius: radius.md, overflow: 'hidden' },
   flags: { columnGap: space.sm },
   row: {
@@ -187,7 +194,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: 28,
+    minHeight: target.dense,
     paddingHorizontal: space.xs,
     borderRadius: 6,
   },

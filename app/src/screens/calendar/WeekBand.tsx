@@ -3,7 +3,7 @@ import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { CalendarEntry } from '../../projections/calendar';
-import { themedStyles } from '../../theme';
+import { radius, themedStyles } from '../../theme';
 import { entriesOn, spansDays } from './days';
 import { EntryLine } from './EntryBlocks';
 import { barRows } from './lanes';
@@ -58,7 +58,9 @@ export function WeekBand({
         <View key={index} style={styles.row}>
           {bars.map(({ entry, box }) => (
             <View key={entry.id} style={[styles.inset, box]}>
-              <EntryLine entry={entry} />
+              <View style={styles.backing}>
+                <EntryLine entry={entry} />
+              </View>
             </View>
           ))}
         </View>
@@ -92,4 +94,6 @@ const useStyles = themedStyles(({ colours }) => ({
   inset: { paddingHorizontal: 3 },
   ruled: { borderLeftWidth: 1, borderColor: colours.border },
   today: { backgroundColor: colours.card },
+  // A bar's tint is see-through, and the rules between days would cross it.
+  backing: { backgroundColor: colours.page, borderRadius: radius.md },
 }));

@@ -1,8 +1,9 @@
-import { formatAddress } from '@vanbook/core/rules/contacts';
 import { sum } from '@vanbook/core/rules/money';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { useMoney } from '../../components/billing/useMoney';
+import { AddressRow } from '../../components/customers/AddressRow';
+import { EmailRow } from '../../components/customers/EmailRow';
 import { PhoneRow } from '../../components/customers/PhoneRow';
 import { MessageLog } from '../../components/messages/MessageLog';
 import {
@@ -12,8 +13,6 @@ import {
   Callout,
   Card,
   DetailPage,
-  IconButton,
-  InfoRow,
   OverflowMenu,
   Row,
   Section,
@@ -21,7 +20,6 @@ import {
   Stack,
   Text,
   toast,
-  type Action,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -29,7 +27,6 @@ import { useDesk } from '../../hooks/useDesk';
 import { useHasHistory } from '../../hooks/useHasHistory';
 import type { ScreenProps } from '../../navigation/routes';
 import type { CustomerRecord } from '../../projections/customers';
-import * as outside from '../../services/outsideApps';
 import { edit, newId } from '../../usecases/edit';
 import { CustomerLoader } from './CustomerLoader';
 import { CustomerDebts, CustomerJobs } from './CustomerWork';
@@ -69,46 +66,19 @@ function Heading({ customer }: Props): ReactElement {
   );
 }
 
-const Reach = (action: Required<Action>): ReactElement => (
-  <IconButton filled colour="action" {...action} />
-);
-
 function Details({ customer }: Props): ReactElement {
   const { phone, email, addresses, notes } = customer;
   return (
     <>
       <Section title="Contact">
         <PhoneRow phone={phone} />
-        <InfoRow
-          icon="mail-outline"
-          label="Email"
-          value={email}
-          trailing={
-            email && (
-              <Reach
-                icon="mail"
-                label="Email"
-                onPress={() => outside.email(email)}
-              />
-            )
-          }
-        />
-        {addresses.length === 0 && (
-          <InfoRow icon="location-outline" label="Address" />
-        )}
+        <EmailRow email={email} />
+        {addresses.length === 0 && <AddressRow label="Address" />}
         {addresses.map(address => (
-          <InfoRow
+          <AddressRow
             key={address.id}
-            icon="location-outline"
             label={address.label || 'Address'}
-            value={formatAddress(address)}
-            trailing={
-              <Reach
-                icon="navigate"
-                label="Open in maps"
-                onPress={() => outside.openInMaps(formatAddress(address))}
-              />
-            }
+            address={address}
           />
         ))}
       </Section>

@@ -1,4 +1,3 @@
-import { formatJobDates } from '@vanbook/core/rules/calendar';
 import {
   dueCents,
   isOverdue,
@@ -18,7 +17,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useJobDates } from '../../hooks/useDates';
 import { useHasHistory } from '../../hooks/useHasHistory';
 import { useToday } from '../../hooks/useNow';
 import type { CustomerRecord } from '../../projections/customers';
@@ -75,7 +74,7 @@ export function CustomerDebts({ customer }: Props): ReactElement | null {
 
 export function CustomerJobs({ customer: { jobs } }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const { timezone } = useBusiness();
+  const datesOf = useJobDates();
   const money = useMoney();
   const [shown, setShown] = useState(JOBS_AT_FIRST);
   return (
@@ -85,7 +84,7 @@ export function CustomerJobs({ customer: { jobs } }: Props): ReactElement {
         <MenuRow
           key={job.id}
           label={job.title}
-          detail={formatJobDates(job, timezone, 'D MMM YYYY') || 'No date yet'}
+          detail={datesOf(job)}
           onPress={() => navigation.push('Job', { jobId: job.id })}
           trailing={
             <Stack gap="xs" align="flex-end">

@@ -116,7 +116,7 @@ export function CustomersScreen({
 
   if (complete && counts?.total === 0) {
     return (
-      <Page>
+      <Page width="detail">
         <EmptyState
           icon="people-outline"
           title="Add your first customer"
@@ -130,7 +130,6 @@ export function CustomersScreen({
   }
   return (
     <ListPage
-      width="detail"
       subtitle={
         complete && counts
           ? counted(counts.total - counts.archived, 'customer')

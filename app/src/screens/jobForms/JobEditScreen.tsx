@@ -10,6 +10,7 @@ import {
   useAppForm,
 } from '../../components/forms';
 import { NotHere } from '../../components/states/NotHere';
+import { Columns } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -40,22 +41,31 @@ function JobForm({ job, customer, from, to }: JobSummary): ReactElement {
     },
   });
   return (
-    <FormPage form={form} subtitle={customer?.name} submitLabel="Save">
-      <TextField form={form} name="title" label="Job" />
-      <MultilineField
-        form={form}
-        name="instructions"
-        label="Instructions"
-        optional
-        hint="The first thing that the crew see."
-      />
-      <PlaceFields form={form} customerId={job.customerId} />
-      <ChipsField
-        form={form}
-        name="source"
-        label="Came in by"
-        options={optionsOf(SOURCE_LABELS)}
-      />
+    <FormPage
+      width="detail"
+      form={form}
+      subtitle={customer?.name}
+      submitLabel="Save"
+    >
+      <Columns
+        even
+        side={<PlaceFields form={form} customerId={job.customerId} />}
+      >
+        <TextField form={form} name="title" label="Job" />
+        <MultilineField
+          form={form}
+          name="instructions"
+          label="Instructions"
+          optional
+          hint="The first thing that the crew see."
+        />
+        <ChipsField
+          form={form}
+          name="source"
+          label="Came in by"
+          options={optionsOf(SOURCE_LABELS)}
+        />
+      </Columns>
     </FormPage>
   );
 }

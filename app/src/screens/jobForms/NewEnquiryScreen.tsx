@@ -1,3 +1,4 @@
+import { usualTitle } from '@vanbook/core/rules/enquiries';
 import { SOURCE_LABELS } from '@vanbook/core/records/labels';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,7 +12,7 @@ import {
   useAppForm,
 } from '../../components/forms';
 import { tradeWords } from '../../components/jobs/tradeWords';
-import { toast } from '../../components/ui';
+import { Columns, toast } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -50,7 +51,7 @@ export function NewEnquiryScreen({
     async onSubmit(values) {
       const dates = readTypedDates(values, timezone);
       const jobId = await takeEnquiry(
-        { ...values, dates, title: values.title || words.job },
+        { ...values, dates, title: values.title || usualTitle(business) },
         country,
       );
       navigation.replace('Job', { jobId });
@@ -68,24 +69,32 @@ export function NewEnquiryScreen({
   );
 
   return (
-    <FormPage form={form} submitLabel="Save enquiry">
-      <CallerFields form={form} known={known} />
-      <TextField
-        form={form}
-        name="title"
-        label="Job"
-        optional
-        placeholder={words.moves ? 'Two-bedroom flat' : 'What needs doing'}
-      />
-      <DateFields form={form} optional />
-      <PlaceFields form={form} customerId={known?.id} />
-      <MultilineField form={form} name="note" label="Note" optional />
-      <ChipsField
-        form={form}
-        name="source"
-        label="Came in by"
-        options={optionsOf(SOURCE_LABELS)}
-      />
+    <FormPage width="detail" form={form} submitLabel="Save enquiry">
+      <Columns
+        even
+        side={
+          <>
+            <PlaceFields form={form} customerId={known?.id} />
+            <MultilineField form={form} name="note" label="Note" optional />
+            <ChipsField
+              form={form}
+              name="source"
+              label="Came in by"
+              options={optionsOf(SOURCE_LABELS)}
+            />
+          </>
+        }
+      >
+        <CallerFields form={form} known={known} />
+        <TextField
+          form={form}
+          name="title"
+          label="Job"
+          optional
+          placeholder={words.moves ? 'Two-bedroom flat' : 'What needs doing'}
+        />
+        <DateFields form={form} optional />
+      </Columns>
     </FormPage>
   );
 }

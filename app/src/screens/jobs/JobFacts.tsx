@@ -1,9 +1,7 @@
 import { formatAccess } from '@vanbook/core/documents/inventory';
-import type { Address } from '@vanbook/core/records/customers';
-import type { Access } from '@vanbook/core/records/site';
-import { formatJobDates } from '@vanbook/core/rules/calendar';
-import { formatAddress } from '@vanbook/core/rules/contacts';
 import type { ReactElement } from 'react';
+import { AddressRow } from '../../components/customers/AddressRow';
+import { EmailRow } from '../../components/customers/EmailRow';
 import { PhoneRow } from '../../components/customers/PhoneRow';
 import { tradeWords } from '../../components/jobs/tradeWords';
 import {
@@ -12,12 +10,12 @@ import {
   InfoRow,
   Section,
   Text,
-  type IconName,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useJobDates } from '../../hooks/useDates';
 import type { JobDetail } from '../../projections/jobDetail';
-import { email, openInMaps } from '../../services/outsideApps';
+import { email } from '../../services/outsideApps';
 
 interface FactsProps {
   detail: JobDetail;
@@ -38,61 +36,8 @@ export function JobCustomer({
       action={editable && { label: 'Open customer', onPress: open }}
     >
       <PhoneRow phone={customer.phone} />
-      <InfoRow
-        icon="mail-outline"
-        label="Email"
-        value={customer.email}
-        trailing={
-          !!customer.email && (
-            <IconButton
-              filled
-              colour="action"
-              icon="mail"
-              label="Write an email"
-              onPress={() => email(customer.email)}
-            />
-          )
-        }
-      />
+      <EmailRow email={customer.email} />
     </Section>
-  );
-}
-
-function Place({
-  icon,
-  label,
-  address,
-  access,
-}: {
-  icon: IconName;
-  label: string;
-  address?: Address;
-  access?: Access | null;
-}): ReactElement {
-  const written = formatAddress(address);
-  return (
-    <InfoRow
-      icon={icon}
-      label={label}
-      value={written}
-      trailing={
-        address && (
-          <IconButton
-            filled
-            colour="action"
-            icon="navigate"
-            label={`Open in maps: ${written}`}
-            onPress={() => openInMaps(written)}
-          />
-        )
-      }
-    >
-      {access && (
-        <Text variant="small" colour="secondary">
-          {formatAccess(access)}
-        </Text>
-      )}
-    </InfoRow>
   );
 }
 
@@ -101,8 +46,8 @@ export function JobPlaces({
   editable,
 }: FactsProps): ReactElement {
   const navigation = useAppNavigation();
-  const business = useBusiness();
-  const words = tradeWords(business);
+  const words = tradeWords(useBusiness());
+  const datesOf = useJobDates();
   const jobId = job.id;
   const toDates = (): void => navigation.navigate('JobDates', { jobId });
   return (
@@ -118,7 +63,7 @@ export function JobPlaces({
       <InfoRow
         icon="calendar-outline"
         label="Date"
-        value={formatJobDates(job, business.timezone)}
+        value={job.start && datesOf(job).replace(' – ', ' –\n')}
         placeholder="No date yet"
         trailing={
           editable &&
@@ -135,18 +80,17 @@ export function JobPlaces({
           ))
         }
       />
-      <Place
-        icon="location-outline"
+      <AddressRow
         label={words.from}
         address={from}
-        access={survey?.fromAccess}
+        detail={survey?.fromAccess && formatAccess(survey.fromAccess)}
       />
       {(words.moves || to) && (
-        <Place
+        <AddressRow
           icon="flag-outline"
           label={words.to}
           address={to}
-          access={survey?.toAccess}
+          detail={survey?.toAccess && formatAccess(survey.toAccess)}
         />
       )}
     </Section>

@@ -3,15 +3,9 @@ import { hasReached, lostLabel } from '@vanbook/core/rules/stages';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { JobHeading } from '../../components/jobs/JobHeading';
 import { WaitingBadge } from '../../components/jobs/WaitingBadge';
-import {
-  Callout,
-  Card,
-  Row,
-  Stack,
-  StageBadge,
-  Text,
-} from '../../components/ui';
+import { Callout, Card, Row, StageBadge } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import type { JobDetail } from '../../projections/jobDetail';
 import { useConnection } from '../../store/connection';
@@ -35,15 +29,11 @@ export function JobHeader({
   return (
     <>
       <Card tone={tone}>
-        <Row spread align="flex-start">
-          <Stack fill gap="xs">
-            <Text variant="overline" colour="muted">
-              {job.title}
-            </Text>
-            <Text variant="heading">{customer?.name}</Text>
-          </Stack>
-          <StageBadge stage={job.stage} lost={job.lost} />
-        </Row>
+        <JobHeading
+          title={job.title}
+          customerName={customer?.name}
+          badge={<StageBadge stage={job.stage} lost={job.lost} />}
+        />
         {waiting && <WaitingBadge />}
         {onAssign && (
           <Row aria-hidden gap="xs" style={styles.steps}>

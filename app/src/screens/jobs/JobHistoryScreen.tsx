@@ -1,5 +1,4 @@
 import type { HistoryEntry } from '@vanbook/core/records/jobs';
-import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import {
   EmptyState,
@@ -9,7 +8,7 @@ import {
   Skeleton,
   type IconName,
 } from '../../components/ui';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useMoment } from '../../hooks/useDates';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import { jobSummary } from '../../projections/jobCards';
@@ -25,7 +24,7 @@ const ICONS: Record<HistoryEntry['kind'], IconName> = {
 export function JobHistoryScreen({
   route,
 }: ScreenProps<'JobHistory'>): ReactElement {
-  const { timezone } = useBusiness();
+  const when = useMoment();
   const summary = useProjection(jobSummary, route.params.jobId);
   const entries = useProjection(jobHistory, route.params.jobId);
   return (
@@ -45,7 +44,7 @@ export function JobHistoryScreen({
               key={entry.id}
               icon={ICONS[entry.kind]}
               label={entry.text}
-              detail={`${entry.actorName} · ${formatInstant(entry.createdAt, timezone)}`}
+              detail={`${entry.actorName} · ${when(entry.createdAt)}`}
             />
           ))}
         </Section>

@@ -1,10 +1,9 @@
 import { noteSchema } from '@vanbook/core/records/jobs';
-import { formatInstant } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { FormSheet, MultilineField, useAppForm } from '../../components/forms';
 import { DamageBadge } from '../../components/site/DamageBadge';
 import { Section, Stack, Text } from '../../components/ui';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useMoment } from '../../hooks/useDates';
 import { useProjection } from '../../hooks/useProjection';
 import { jobNotes } from '../../projections/jobDetail';
 import { edit, newId } from '../../usecases/edit';
@@ -47,7 +46,7 @@ function NoteSheet({
 }
 
 export function JobNotes({ jobId }: { jobId: string }): ReactElement {
-  const { timezone } = useBusiness();
+  const when = useMoment();
   const notes = useProjection(jobNotes, jobId);
   const [writing, setWriting] = useState(false);
   return (
@@ -59,8 +58,7 @@ export function JobNotes({ jobId }: { jobId: string }): ReactElement {
       {notes?.map(note => (
         <Stack key={note.id} gap="xs">
           <Text variant="caption" colour="muted">
-            {note.authorName ?? 'From the customer'} ·{' '}
-            {formatInstant(note.createdAt, timezone, 'D MMM YYYY, HH:mm')}
+            {note.authorName ?? 'From the customer'} · {when(note.createdAt)}
           </Text>
           <DamageBadge damage={note.damage} />
           <Text selectable>{note.body}</Text>

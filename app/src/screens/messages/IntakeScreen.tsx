@@ -169,7 +169,7 @@ export function IntakeScreen(): ReactElement {
           danger
           variant="secondary"
           label="Replace key"
-          disabledReason={!online && 'This needs a connection'}
+          disabledReason={!online && 'Needs a connection'}
           onPress={confirmReplace}
         />
       </Section>

@@ -69,7 +69,7 @@ export function TestSendSheet({
       subtitle="It reads as the preview does."
       form={form}
       submitLabel="Send test"
-      disabledReason={!online && 'A test needs a connection'}
+      disabledReason={!online && 'Needs a connection'}
       onClose={onClose}
     >
       {bySms ? (

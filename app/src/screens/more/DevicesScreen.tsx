@@ -1,5 +1,4 @@
 import type { Devices } from '@vanbook/core/protocol/auth';
-import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import {
   askToConfirm,
@@ -14,14 +13,14 @@ import {
   Text,
   toast,
 } from '../../components/ui';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useMoment } from '../../hooks/useDates';
 import { useFetched } from '../../hooks/useFetched';
 import { askDevices, signOutDevice } from '../../usecases/devices';
 
 const COMPUTER = /Windows|Mac|Linux|Chromebook/;
 
 export function DevicesScreen(): ReactElement {
-  const { timezone } = useBusiness();
+  const when = useMoment();
   const { answer, error, reload } = useFetched(askDevices);
 
   async function remove({
@@ -76,7 +75,7 @@ export function DevicesScreen(): ReactElement {
             detail={
               device.current
                 ? 'In use now'
-                : `Used ${formatInstant(device.lastSeenAt, timezone, 'D MMM, HH:mm')}`
+                : `Last used: ${when(device.lastSeenAt)}`
             }
             trailing={
               device.current && <Badge tone="success" label="This device" />

@@ -16,6 +16,7 @@ export function UnsentScreen(): ReactElement {
   const waiting = items?.some(item => !item.reason);
   return (
     <ListPage
+      width="list"
       actions={
         waiting && (
           <Button

@@ -1,4 +1,3 @@
-import { formatInstant } from '@vanbook/core/rules/zones';
 import { useEffect, useState, type ReactElement } from 'react';
 import { NotificationOffer } from '../../components/notices/NotificationOffer';
 import {
@@ -11,7 +10,7 @@ import {
   Stack,
   Text,
 } from '../../components/ui';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useMoment } from '../../hooks/useDates';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import { latestNotices } from '../../projections/notices';
@@ -20,7 +19,7 @@ import { markNoticesSeen } from '../../usecases/notices';
 export function NoticesScreen({
   navigation,
 }: ScreenProps<'Notices'>): ReactElement {
-  const { timezone } = useBusiness();
+  const when = useMoment();
   const notices = useProjection(latestNotices);
   // Opening the list clears the bell, but what was new stays marked until the list is closed.
   const [newIds, setNewIds] = useState<string[]>([]);
@@ -34,7 +33,7 @@ export function NoticesScreen({
   }, [notices]);
 
   return (
-    <ListPage>
+    <ListPage width="list">
       <PagedList
         items={notices}
         keyOf={notice => notice.id}
@@ -51,7 +50,7 @@ export function NoticesScreen({
               {body}
             </Text>
             <Text variant="caption" colour="muted">
-              {formatInstant(createdAt, timezone, 'ddd D MMM, HH:mm')}
+              {when(createdAt)}
             </Text>
           </Card>
         )}

@@ -1,6 +1,6 @@
 import type { Source } from '@vanbook/core/records/jobs';
 import { SOURCE_LABELS } from '@vanbook/core/records/labels';
-import { minutesBetween } from '@vanbook/core/rules/zones';
+import { dayOf, daysBetween, minutesBetween } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { JobCard } from '../../components/jobs/JobCard';
 import { MarkLostSheet } from '../../components/jobs/MarkLostSheet';
@@ -16,6 +16,7 @@ import {
   Text,
   type IconName,
 } from '../../components/ui';
+import { useBusiness } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
 import { usePagedProjection } from '../../hooks/usePagedProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -34,18 +35,19 @@ const SOURCE_ICONS: Record<Source, IconName> = {
   manual: 'create-outline',
 };
 
-function ageOf(minutes: number): string {
+function ageOf(minutes: number, days: number): string {
   if (minutes < 1) return 'Just now';
   if (minutes < 60) return `${Math.floor(minutes)} min ago`;
   if (minutes < DAY_MINUTES)
     return `${counted(Math.floor(minutes / 60), 'hour')} ago`;
-  return `${counted(Math.floor(minutes / DAY_MINUTES), 'day')} ago`;
+  return `${counted(Math.max(days, 1), 'day')} ago`;
 }
 
 export function EnquiriesScreen({
   navigation,
 }: ScreenProps<'Enquiries'>): ReactElement {
   const now = useNow();
+  const { timezone } = useBusiness();
   const [losing, setLosing] = useState<Enquiry>();
   const enquiries = usePagedProjection(openEnquiries, PAGE_SIZE);
 
@@ -54,6 +56,7 @@ export function EnquiriesScreen({
     const minutes = minutesBetween(job.createdAt, now);
     return (
       <JobCard
+        wide
         summary={enquiry}
         actions={
           <Button
@@ -82,7 +85,7 @@ export function EnquiriesScreen({
             {message.replace(/\s+/g, ' ')}
           </Text>
         )}
-        <Row gap="xs">
+        <Row wrap gap="xs">
           <Badge
             icon={SOURCE_ICONS[job.source]}
             label={SOURCE_LABELS[job.source]}
@@ -90,7 +93,10 @@ export function EnquiriesScreen({
           <Badge
             icon="time-outline"
             tone={minutes < DAY_MINUTES ? 'neutral' : 'warning'}
-            label={ageOf(minutes)}
+            label={ageOf(
+              minutes,
+              daysBetween(dayOf(job.createdAt, timezone), dayOf(now, timezone)),
+            )}
           />
         </Row>
       </JobCard>

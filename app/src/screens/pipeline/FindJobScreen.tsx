@@ -17,7 +17,7 @@ function renderJob(summary: JobSummary): ReactElement {
     .filter(Boolean)
     .join(' · ');
   return (
-    <JobCard summary={summary}>
+    <JobCard wide summary={summary}>
       {!!numbers && (
         <Text variant="small" colour="muted">
           {numbers}

@@ -31,6 +31,7 @@ export function LostJobsScreen(): ReactElement {
         keyOf={({ job }) => job.id}
         renderItem={summary => (
           <JobCard
+            wide
             summary={summary}
             actions={
               <Button

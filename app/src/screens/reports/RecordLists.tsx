@@ -67,7 +67,7 @@ export function JobList({ scope, only }: ListProps): ReactElement {
       {...cards}
       keyOf={({ job }) => job.id}
       empty={NOTHING}
-      renderItem={summary => <JobCard summary={summary} />}
+      renderItem={summary => <JobCard wide summary={summary} />}
     />
   );
 }

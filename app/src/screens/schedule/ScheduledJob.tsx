@@ -1,5 +1,6 @@
 import { formatAddress } from '@vanbook/core/rules/contacts';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { JobCard } from '../../components/jobs/JobCard';
 import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
 import { RunningTime } from '../../components/site/RunningTime';
@@ -7,6 +8,27 @@ import { Button, Card, Stack, Text } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ScheduleEntry } from '../../projections/schedule';
 import { call, openInMaps } from '../../services/outsideApps';
+import { space } from '../../theme';
+
+/** Large enough to read at arm's length. */
+function Briefing({
+  label,
+  text,
+}: {
+  label: string;
+  text: string;
+}): ReactElement {
+  return (
+    <Stack gap="none" style={styles.briefing}>
+      <Text variant="caption" colour="muted">
+        {label}
+      </Text>
+      <Text weight="medium" numberOfLines={5}>
+        {text}
+      </Text>
+    </Stack>
+  );
+}
 
 export function ScheduledJob({
   card,
@@ -59,17 +81,9 @@ export function ScheduledJob({
           </>
         }
       >
-        {!!nextStop && (
-          <Text variant="small" colour="secondary">
-            <Text variant="label">Next stop: </Text>
-            {nextStop}
-          </Text>
-        )}
+        {!!nextStop && <Briefing label="Next stop" text={nextStop} />}
         {!!job.instructions && (
-          <Text variant="small" colour="secondary" numberOfLines={4}>
-            <Text variant="label">Instructions: </Text>
-            {job.instructions}
-          </Text>
+          <Briefing label="Instructions" text={job.instructions} />
         )}
       </JobCard>
       {canBeWorked(job) && <WorkButton job={job} />}
@@ -77,3 +91,5 @@ export function ScheduledJob({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ briefing: { marginTop: space.sm } });

@@ -1,6 +1,12 @@
 import type { Business } from '@vanbook/core/records/business';
 import type { ReactElement } from 'react';
-import { MenuRow, Page, Section, type IconName } from '../../components/ui';
+import {
+  Columns,
+  MenuRow,
+  Page,
+  Section,
+  type IconName,
+} from '../../components/ui';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import type { ScreenProps, StackRoutes } from '../../navigation/routes';
 
@@ -123,26 +129,30 @@ export function SettingsScreen({
   const isOwner = useMe().role === 'owner';
   const offered = ({ forOffice, when }: Setting): boolean =>
     (isOwner || !!forOffice) && (!when || !!business[when]);
+  const sections = Object.entries(GROUPS)
+    .map(
+      ([title, settings]) =>
+        settings.some(offered) && (
+          <Section key={title} ruled title={title}>
+            {settings.filter(offered).map(({ screen, icon, label, detail }) => (
+              <MenuRow
+                key={screen}
+                icon={icon}
+                label={label}
+                detail={detail}
+                onPress={() => navigation.navigate(screen as never)}
+              />
+            ))}
+          </Section>
+        ),
+    )
+    .filter(Boolean);
+  const half = Math.ceil(sections.length / 2);
   return (
-    <Page width="form">
-      {Object.entries(GROUPS).map(
-        ([title, settings]) =>
-          settings.some(offered) && (
-            <Section key={title} ruled title={title}>
-              {settings
-                .filter(offered)
-                .map(({ screen, icon, label, detail }) => (
-                  <MenuRow
-                    key={screen}
-                    icon={icon}
-                    label={label}
-                    detail={detail}
-                    onPress={() => navigation.navigate(screen as never)}
-                  />
-                ))}
-            </Section>
-          ),
-      )}
+    <Page width="detail">
+      <Columns even side={sections.slice(half)}>
+        {sections.slice(0, half)}
+      </Columns>
     </Page>
   );
 }

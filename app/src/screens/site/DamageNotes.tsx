@@ -1,11 +1,10 @@
 import { groupedBy } from '@vanbook/core/rules/grouping';
 import { oldestFirst } from '@vanbook/core/rules/ordering';
-import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { DamageBadge } from '../../components/site/DamageBadge';
 import { Badge, Row, Section, Stack, Text } from '../../components/ui';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useMoment } from '../../hooks/useDates';
 import { useProjection } from '../../hooks/useProjection';
 import { jobNotes } from '../../projections/jobDetail';
 import { jobPhotos } from '../../projections/photos';
@@ -18,7 +17,7 @@ export function DamageNotes({
   jobId: string;
   signedAt?: string;
 }): ReactElement {
-  const { timezone } = useBusiness();
+  const when = useMoment();
   const notes = useProjection(jobNotes, jobId)?.filter(note => note.damage);
   const photosOf = groupedBy(
     useProjection(jobPhotos, jobId)?.photos ?? [],
@@ -35,7 +34,7 @@ export function DamageNotes({
               <Badge label="Noted after signing" />
             )}
             <Text variant="caption" colour="muted">
-              {formatInstant(note.createdAt, timezone, 'D MMM, HH:mm')}
+              {when(note.createdAt)}
             </Text>
           </Row>
           <Text selectable>{note.body}</Text>

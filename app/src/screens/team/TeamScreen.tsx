@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Switch } from '../../components/forms';
 import {
   Avatar,
+  DetailPage,
   MenuRow,
-  Page,
   Section,
   Skeleton,
   toastError,
@@ -22,7 +22,19 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactElement {
   const now = useNow();
   const members = useProjection(team);
   return (
-    <Page
+    <DetailPage
+      side={
+        <Section>
+          <Switch
+            label="Crew can quote"
+            hint="They draft on their own jobs and see the price list. The office sends."
+            value={business.crewCanQuote}
+            onChange={crewCanQuote =>
+              void edit('business.update', { crewCanQuote }).catch(toastError)
+            }
+          />
+        </Section>
+      }
       add={{
         label: 'Invite someone',
         icon: 'person-add',
@@ -52,16 +64,6 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactElement {
       ) : (
         <Skeleton />
       )}
-      <Section>
-        <Switch
-          label="Crew can quote"
-          hint="They draft on their own jobs and see the price list. The office sends."
-          value={business.crewCanQuote}
-          onChange={crewCanQuote =>
-            void edit('business.update', { crewCanQuote }).catch(toastError)
-          }
-        />
-      </Section>
-    </Page>
+    </DetailPage>
   );
 }

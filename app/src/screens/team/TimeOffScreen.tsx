@@ -1,4 +1,3 @@
-import { formatJobDates } from '@vanbook/core/rules/calendar';
 import { formatTimeOff } from '@vanbook/core/rules/dayWords';
 import { startOfDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
@@ -17,6 +16,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useJobDates } from '../../hooks/useDates';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -40,6 +40,7 @@ async function remove({ id, member }: TimeOff): Promise<void> {
 
 export function TimeOffScreen({ route }: ScreenProps<'TimeOff'>): ReactElement {
   const { timezone } = useBusiness();
+  const datesOf = useJobDates();
   const spells = useProjection(
     timeOff,
     startOfDay(useToday(), timezone),
@@ -77,7 +78,7 @@ export function TimeOffScreen({ route }: ScreenProps<'TimeOff'>): ReactElement {
             key={job.id}
             tone="warning"
             title="Needs cover"
-            message={`${customer?.name}: ${formatJobDates(job, timezone, 'ddd D MMM')}`}
+            message={`${customer?.name}\n${datesOf(job)}`}
             actions={[
               { label: 'Find cover', onPress: () => setCoveringId(job.id) },
             ]}
@@ -88,7 +89,10 @@ export function TimeOffScreen({ route }: ScreenProps<'TimeOff'>): ReactElement {
   );
 
   return (
-    <ListPage add={{ label: 'Add time off', onPress: () => setAdding(true) }}>
+    <ListPage
+      width="list"
+      add={{ label: 'Add time off', onPress: () => setAdding(true) }}
+    >
       <PagedList
         items={spells}
         keyOf={spell => spell.id}
