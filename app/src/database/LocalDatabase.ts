@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { migrate } from './migrations';
 import type { Sql, Sqlite } from './Sqlite';
 
@@ -8,10 +8,12 @@ const WRITTEN_TABLE =
   /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) "?(\w+)/;
 
 const LONGEST_GIVING_WAY_MS = 2000;
+const ALL_TURNS = 64;
 
 /** The device's database. Queries wait for a transaction to end, so a screen never sees half of one. */
 export class LocalDatabase {
-  private readonly mutex = new Mutex();
+  /** Each query takes one, so those asked together make one trip to the database's thread. A transaction takes them all. */
+  private readonly turns = new Semaphore(ALL_TURNS);
   private readonly listeners = new Set<ChangeListener>();
   private readonly sqlite: Sqlite;
   private readonly pragmas = new Map<string, string>();
@@ -45,7 +47,7 @@ export class LocalDatabase {
 
   readonly query: Sql = (sql, parameters) => {
     this.queriesAsked++;
-    return this.mutex.runExclusive(() => this.sqlite.execute(sql, parameters));
+    return this.turns.runExclusive(() => this.sqlite.execute(sql, parameters));
   };
 
   /** Waits until queries stop coming. Without it, each of a screen's queries would wait behind another of a run of long writes. */
@@ -54,7 +56,7 @@ export class LocalDatabase {
     let answered: number;
     do {
       answered = this.queriesAsked;
-      await this.mutex.waitForUnlock();
+      await this.turns.waitForUnlock(ALL_TURNS);
       await new Promise(resolve => setTimeout(() => resolve(undefined), 0));
     } while (answered < this.queriesAsked && Date.now() < deadline);
   }
@@ -74,7 +76,7 @@ export class LocalDatabase {
       if (table) written.add(table);
       return execute(sql, parameters);
     };
-    const result = await this.mutex.runExclusive(async () => {
+    const result = await this.turns.runExclusive(async () => {
       await this.set('synchronous', durable ? 'FULL' : 'NORMAL');
       await this.set('wal_autocheckpoint', bulk ? '16000' : '1000');
       await execute('BEGIN');
@@ -87,7 +89,7 @@ export class LocalDatabase {
         await execute('ROLLBACK').catch(() => {});
         throw error;
       }
-    });
+    }, ALL_TURNS);
     if (written.size)
       for (const listener of [...this.listeners]) listener(written);
     return result;
@@ -100,7 +102,7 @@ export class LocalDatabase {
   }
 
   close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.sqlite.close());
+    return this.turns.runExclusive(() => this.sqlite.close(), ALL_TURNS);
   }
 
   private async set(pragma: string, value: string): Promise<void> {

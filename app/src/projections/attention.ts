@@ -13,7 +13,13 @@ const EXPIRING_WITHIN_DAYS = 3;
 const EXPIRED_WITHIN_DAYS = 7;
 
 export type JobConcern =
-  'cover' | 'crew' | 'unconfirmed' | 'stale' | 'expiring' | 'uninvoiced';
+  | 'cover'
+  | 'crew'
+  | 'unconfirmed'
+  | 'stale'
+  | 'expiring'
+  | 'unfinished'
+  | 'uninvoiced';
 
 export interface Concerns {
   /** Ids, the most pressing first. */
@@ -58,36 +64,53 @@ export async function concerns(
         parameters,
       )
     ).map(({ id }) => id);
-  const debts = await debtsByAge(reader, today);
-  return {
-    jobs: {
-      cover: await jobsNeedingCover(reader),
-      crew: await ids(
-        "lost = 0 AND stage = 'confirmed' AND NOT EXISTS (SELECT 1 FROM assignments WHERE jobId = jobs.id) ORDER BY start",
-      ),
-      unconfirmed: await ids(
-        `${UNBOOKED} AND ${ACCEPTED} ORDER BY start IS NULL, start`,
-      ),
-      stale: await ids(
-        `lost = 0 AND stage = 'enquiry' AND createdAt < ?
+  const midnight = startOfDay(today, zone);
+  const searches: Record<JobConcern, Promise<string[]>> = {
+    cover: jobsNeedingCover(reader),
+    crew: ids(
+      "lost = 0 AND stage = 'confirmed' AND NOT EXISTS (SELECT 1 FROM assignments WHERE jobId = jobs.id) ORDER BY start",
+    ),
+    unconfirmed: ids(
+      `${UNBOOKED} AND ${ACCEPTED} ORDER BY start IS NULL, start`,
+    ),
+    stale: ids(
+      `lost = 0 AND stage = 'enquiry' AND createdAt < ?
          AND NOT EXISTS (SELECT 1 ${ITS_QUOTES} AND status IN ('sent', 'accepted')) ORDER BY createdAt`,
-        startOfDay(addDays(today, 1 - STALE_AFTER_DAYS), zone),
-      ),
-      expiring: await ids(
-        `${UNBOOKED} AND NOT ${ACCEPTED} AND ${OPEN_UNTIL} BETWEEN ? AND ? ORDER BY ${OPEN_UNTIL} < ?, ${OPEN_UNTIL}`,
-        addDays(today, -EXPIRED_WITHIN_DAYS),
-        addDays(today, EXPIRING_WITHIN_DAYS),
-        today,
-      ),
-      uninvoiced: await ids(
-        `lost = 0 AND stage = 'completed' AND NOT EXISTS (
+      startOfDay(addDays(today, 1 - STALE_AFTER_DAYS), zone),
+    ),
+    expiring: ids(
+      `${UNBOOKED} AND NOT ${ACCEPTED} AND ${OPEN_UNTIL} BETWEEN ? AND ? ORDER BY ${OPEN_UNTIL} < ?, ${OPEN_UNTIL}`,
+      addDays(today, -EXPIRED_WITHIN_DAYS),
+      addDays(today, EXPIRING_WITHIN_DAYS),
+      today,
+    ),
+    unfinished: ids(
+      `lost = 0 AND stage IN ('confirmed', 'in_progress') AND ("end" <= ? OR ("end" IS NULL AND NOT ongoing AND start < ?)) ORDER BY start`,
+      midnight,
+      midnight,
+    ),
+    uninvoiced: ids(
+      `lost = 0 AND stage = 'completed' AND NOT EXISTS (
            SELECT 1 FROM invoices WHERE jobId = jobs.id AND status != 'void' AND (sentAt IS NOT NULL OR status = 'paid'))
          ORDER BY completedAt`,
-      ),
-    },
+    ),
+  };
+  const [jobs, debts, { failed = 0 }, rescued] = await Promise.all([
+    Promise.all(
+      Object.entries(searches).map(async ([concern, found]) => [
+        concern,
+        await found,
+      ]),
+    ),
+    debtsByAge(reader, today),
+    messageCounts(reader),
+    rescuedCounts(reader),
+  ]);
+  return {
+    jobs: Object.fromEntries(jobs),
     overdueInvoices: sum(debts.map(band => (band.overdue ? band.count : 0))),
-    failedMessages: (await messageCounts(reader)).failed ?? 0,
-    rescuedRows: totalOf(await rescuedCounts(reader)),
+    failedMessages: failed,
+    rescuedRows: totalOf(rescued),
   };
 }
 

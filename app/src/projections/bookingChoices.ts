@@ -24,15 +24,17 @@ export async function bookingChoices(
   jobId: string,
   zone: string,
 ): Promise<{ job: Job; choices: BookingChoice[] } | null> {
-  const job = await records.get('jobs', jobId);
+  const [job, team, vehicles, booked] = await Promise.all([
+    records.get('jobs', jobId),
+    rows('members', "TRUE ORDER BY role <> 'crew', name"),
+    allVehicles({ rows }),
+    bookedOn(records, [jobId]),
+  ]);
   if (!job) return null;
-  const team = await rows('members', "TRUE ORDER BY role <> 'crew', name");
-  const vehicles = await allVehicles({ rows });
   const all = [
     ...team.map(row => ({ kind: 'member' as const, id: row.id, row })),
     ...vehicles.map(row => ({ kind: 'vehicle' as const, id: row.id, row })),
   ];
-  const booked = await bookedOn(records, [jobId]);
   const clashes = await clashesWith(records, all, job, zone);
   const customers = await records.find(
     'customers',

@@ -71,7 +71,7 @@ export async function diary(
     (first, job) => earlier(first, job.start),
     span.start,
   );
-  const [team, fleet, timeOff, bookings] = await Promise.all([
+  const [team, fleet, timeOff, bookings, workers] = await Promise.all([
     allMembers({ rows }),
     rows('vehicles', '(SELECT usesVehicles FROM businesses) ORDER BY name'),
     rows('unavailabilities', '"end" > ?', [since]),
@@ -79,6 +79,7 @@ export async function diary(
       records,
       jobs.map(job => job.id),
     ),
+    sql<{ id: string }>(`SELECT id FROM members WHERE ${GOES_ON_JOBS}`),
   ]);
   const bookingsOf = groupedBy(bookings, 'jobId');
 
@@ -121,9 +122,6 @@ export async function diary(
   const entries = [...work, ...leave]
     .filter(entry => touches(entry.days, period))
     .sort((a, b) => (a.start + a.id < b.start + b.id ? -1 : 1));
-  const workers = await sql<{ id: string }>(
-    `SELECT id FROM members WHERE ${GOES_ON_JOBS}`,
-  );
   const listed = new Set(
     [
       ...workers,

@@ -1,3 +1,5 @@
+import { Records } from '@vanbook/core/engine/Records';
+import { remembering } from '@vanbook/core/engine/source';
 import { hasBeenInvoiced } from '@vanbook/core/operations/steps/jobSteps';
 import type { Quote } from '@vanbook/core/records/billing';
 import type { HistoryEntry, Note } from '@vanbook/core/records/jobs';
@@ -22,13 +24,19 @@ export async function jobDetail(
   reader: Reader,
   jobId: string,
 ): Promise<JobDetail | null> {
-  const summary = await jobSummary(reader, jobId);
+  // The invoices are asked for twice.
+  const records = new Records(remembering(reader.records));
+  const [summary, vehicles, survey] = await Promise.all([
+    jobSummary({ ...reader, records }, jobId),
+    bookedVehicles(reader, jobId),
+    records.get('surveys', jobId),
+  ]);
   return (
     summary && {
       ...summary,
-      vehicles: await bookedVehicles(reader, jobId),
-      survey: await reader.records.get('surveys', jobId),
-      deletable: !(await hasBeenInvoiced(reader.records, summary.job)),
+      vehicles,
+      survey,
+      deletable: !(await hasBeenInvoiced(records, summary.job)),
     }
   );
 }

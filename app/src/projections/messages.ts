@@ -44,27 +44,27 @@ async function pageOf(
   for (const row of rows)
     if (!groups.has(row.groupId)) groups.set(row.groupId, row);
   const leads = [...groups.values()].slice(0, limit);
-  const channels = await records.find(
-    'messages',
-    'id',
-    leads.flatMap(({ id, groupId, channel }) => [
-      id,
-      ...CHANNELS.filter(other => other !== channel).map(other =>
-        deriveId(groupId, other),
-      ),
-    ]),
-  );
-  channels.sort((a, b) => (a.channel < b.channel ? -1 : 1));
-  const people = [
-    ...(await records.find(
+  const [channels, customers, members] = await Promise.all([
+    records.find(
+      'messages',
+      'id',
+      leads.flatMap(({ id, groupId, channel }) => [
+        id,
+        ...CHANNELS.filter(other => other !== channel).map(other =>
+          deriveId(groupId, other),
+        ),
+      ]),
+    ),
+    records.find(
       'customers',
       'id',
       leads.flatMap(lead => lead.customerId ?? []),
-    )),
-    ...(await records.all('members')),
-  ];
+    ),
+    records.all('members'),
+  ]);
+  channels.sort((a, b) => (a.channel < b.channel ? -1 : 1));
   const names = new Map<string | null, string>(
-    people.map(({ id, name }) => [id, name]),
+    [...customers, ...members].map(({ id, name }) => [id, name]),
   );
   return {
     more: groups.size > limit,

@@ -23,11 +23,14 @@ export async function truckShortfall(
   reader: Reader,
   jobId: string,
 ): Promise<{ load: number; capacity: number; trucks: number } | null> {
-  const job = await reader.records.get('jobs', jobId);
+  const [job, vehicles, items] = await Promise.all([
+    reader.records.get('jobs', jobId),
+    bookedVehicles(reader, jobId),
+    surveyItems(reader, jobId),
+  ]);
   if (!job || job.lost || job.completedAt) return null;
-  const vehicles = await bookedVehicles(reader, jobId);
   const capacity = capacityLitres(vehicles);
-  const load = totalLitres(await surveyItems(reader, jobId));
+  const load = totalLitres(items);
   return capacity !== undefined && load > capacity
     ? { load, capacity, trucks: vehicles.length }
     : null;
