@@ -18,7 +18,11 @@ import {
   type ReactElement,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Destinations, type Destination } from '../components/ui/destinations';
+import {
+  Destinations,
+  OpenToMe,
+  type Destination,
+} from '../components/ui/destinations';
 import { loadSlidingPanel } from '../components/ui/Sheet';
 import { useMe } from '../hooks/useBusiness';
 import { useDesk } from '../hooks/useDesk';
@@ -107,6 +111,13 @@ export function AppNavigator(): ReactElement {
   const container = useNavigationContainerRef<StackRoutes>();
   const [trail, setTrail] = useState<(string | undefined)[]>([]);
   const destinations = useMemo(() => destinationsFor(role), [role]);
+  const openToMe = useMemo(
+    () =>
+      ALL_SCREENS.filter(screen => mayOpen(screen, role)).map(
+        ({ name }) => name,
+      ),
+    [role],
+  );
   const names: (string | undefined)[] = destinations
     .filter(({ group }) => group !== 'Account')
     .map(({ name }) => name);
@@ -160,34 +171,36 @@ export function AppNavigator(): ReactElement {
 
   return (
     <Destinations value={destinations}>
-      <NavigationContainer
-        ref={container}
-        linking={LINKS}
-        theme={useMemo(() => navigationTheme(theme), [theme])}
-        documentTitle={{
-          formatter: options =>
-            [options?.title, 'Vanbook'].filter(Boolean).join(' · '),
-        }}
-        onReady={followTrail}
-        onStateChange={followTrail}
-      >
-        <View testID="signed-in" style={styles.desk}>
-          {desk && (
-            <SideBar
-              current={
-                trail
-                  .map(sectionOf)
-                  .filter(name => names.includes(name))
-                  .pop() ?? names[0]
-              }
-              onOpen={open}
-            />
-          )}
-          <View style={styles.screens}>
-            <UnsentWatch>{SCREEN_STACK}</UnsentWatch>
+      <OpenToMe value={openToMe}>
+        <NavigationContainer
+          ref={container}
+          linking={LINKS}
+          theme={useMemo(() => navigationTheme(theme), [theme])}
+          documentTitle={{
+            formatter: options =>
+              [options?.title, 'Vanbook'].filter(Boolean).join(' · '),
+          }}
+          onReady={followTrail}
+          onStateChange={followTrail}
+        >
+          <View testID="signed-in" style={styles.desk}>
+            {desk && (
+              <SideBar
+                current={
+                  trail
+                    .map(sectionOf)
+                    .filter(name => names.includes(name))
+                    .pop() ?? names[0]
+                }
+                onOpen={open}
+              />
+            )}
+            <View style={styles.screens}>
+              <UnsentWatch>{SCREEN_STACK}</UnsentWatch>
+            </View>
           </View>
-        </View>
-      </NavigationContainer>
+        </NavigationContainer>
+      </OpenToMe>
     </Destinations>
   );
 }

@@ -11,11 +11,8 @@ import {
   Badge,
   Button,
   Card,
-  EmptyState,
   IconButton,
   MenuRow,
-  Page,
-  Skeleton,
   Stack,
   StageBadge,
   Text,
@@ -60,30 +57,6 @@ export function PaperHeader({
         </Text>
       </Stack>
     </Card>
-  );
-}
-
-/** Stands in while a record is being read, which `undefined` means, or when it is not there. */
-export function PaperGone({
-  noun,
-  found,
-}: {
-  noun: string;
-  found: null | undefined;
-}): ReactElement {
-  return (
-    <Page>
-      {found === undefined ? (
-        <Skeleton />
-      ) : (
-        <EmptyState
-          tone="neutral"
-          icon="eye-off-outline"
-          title={`This ${noun} is not here`}
-          message="It has been deleted, or it is not yours to see."
-        />
-      )}
-    </Page>
   );
 }
 

@@ -16,3 +16,6 @@ export interface Destination {
 
 /** The screens that the tabs, the side bar and More lead to, for the person who is signed in. */
 export const Destinations = createContext<readonly Destination[]>([]);
+
+/** Every screen that their role may open, whether or not a menu lists it. */
+export const OpenToMe = createContext<readonly string[]>([]);

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
+import { WholeHistory } from '../../components/states/WholeHistory';
 import {
   Columns,
   counted,
@@ -11,7 +12,6 @@ import {
   Skeleton,
 } from '../../components/ui';
 import type { JobConcern } from '../../projections/attention';
-import { WholeHistory } from '../reports/WholeHistory';
 import { JobConcerns, OverdueInvoices } from './ConcernSections';
 import { useAttention, type Warning } from './useAttention';
 

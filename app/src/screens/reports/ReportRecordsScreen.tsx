@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useMoney } from '../../components/billing/useMoney';
 import { periodSchema } from '../../components/calendar/PeriodFields';
 import { optionsOf } from '../../components/forms';
+import { WholeHistory } from '../../components/states/WholeHistory';
 import {
   AmountRow,
   counted,
@@ -24,7 +25,6 @@ import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps, StackRoutes } from '../../navigation/routes';
 import { reportFigures, type ReportScope } from '../../projections/reports';
 import { CompletedList, JobList, PaymentList, QuoteList } from './RecordLists';
-import { WholeHistory } from './WholeHistory';
 
 type Figure = StackRoutes['ReportRecords']['figure'];
 

@@ -1,6 +1,7 @@
 import type { Period } from '@vanbook/core/rules/calendar';
 import { formatPeriod } from '@vanbook/core/rules/reports';
 import type { ReactElement } from 'react';
+import { WholeHistory } from '../../components/states/WholeHistory';
 import {
   Button,
   OutOfSight,
@@ -24,7 +25,6 @@ import {
   RevenueCard,
   StagesCard,
 } from './ReportCards';
-import { WholeHistory } from './WholeHistory';
 
 function Figures({ period }: { period: Period }): ReactElement {
   const Halves = useDesk() ? Split : Stack;

@@ -1,5 +1,5 @@
 import type { Business } from '@vanbook/core/records/business';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import {
   Columns,
   MenuRow,
@@ -7,7 +7,8 @@ import {
   Section,
   type IconName,
 } from '../../components/ui';
-import { useBusiness, useMe } from '../../hooks/useBusiness';
+import { OpenToMe } from '../../components/ui/destinations';
+import { useBusiness } from '../../hooks/useBusiness';
 import type { ScreenProps, StackRoutes } from '../../navigation/routes';
 
 type Plain = {
@@ -21,7 +22,6 @@ interface Setting {
   icon: IconName;
   label: string;
   detail: string;
-  forOffice?: boolean;
   when?: keyof Business;
 }
 
@@ -44,14 +44,12 @@ const GROUPS: Record<string, Setting[]> = {
       icon: 'pricetags-outline',
       label: 'Price list',
       detail: 'Prices and packages',
-      forOffice: true,
     },
     {
       screen: 'HouseholdItems',
       icon: 'cube-outline',
       label: 'Household items',
       detail: 'What a survey counts',
-      forOffice: true,
       when: 'usesSurveys',
     },
   ],
@@ -67,14 +65,12 @@ const GROUPS: Record<string, Setting[]> = {
       icon: 'airplane-outline',
       label: 'Time off',
       detail: 'When people are unavailable',
-      forOffice: true,
     },
     {
       screen: 'Vehicles',
       icon: 'bus-outline',
       label: 'Vehicles',
       detail: 'Trucks and what they hold',
-      forOffice: true,
       when: 'usesVehicles',
     },
   ],
@@ -98,7 +94,6 @@ const GROUPS: Record<string, Setting[]> = {
       icon: 'enter-outline',
       label: 'Import customers',
       detail: 'From a CSV or Excel file',
-      forOffice: true,
     },
     {
       screen: 'Export',
@@ -117,7 +112,6 @@ const GROUPS: Record<string, Setting[]> = {
       icon: 'shield-checkmark-outline',
       label: 'Backups',
       detail: 'Copies of your data',
-      forOffice: true,
     },
   ],
 };
@@ -126,9 +120,9 @@ export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   const business = useBusiness();
-  const isOwner = useMe().role === 'owner';
-  const offered = ({ forOffice, when }: Setting): boolean =>
-    (isOwner || !!forOffice) && (!when || !!business[when]);
+  const openToMe = useContext(OpenToMe);
+  const offered = ({ screen, when }: Setting): boolean =>
+    openToMe.includes(screen) && (!when || !!business[when]);
   const sections = Object.entries(GROUPS)
     .map(
       ([title, settings]) =>

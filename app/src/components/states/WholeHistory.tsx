@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Callout, ProgressBar } from '../../components/ui';
+import { Callout, ProgressBar } from '../ui';
 import { useConnection } from '../../store/connection';
 
 /** Holds figures back until a first sync has brought every record that they count. */
