@@ -25,6 +25,26 @@ const booked = plan => addJob(owner, { ...plan, crew: [owner] });
 const tryToBook = async dates =>
   (await assign((await addJob(owner, dates)).jobId)).status;
 
+test('a move that clashes names everyone who is not free, and why', async () => {
+  const ann = await owner.invite('crew', { name: 'Ann' });
+  const bob = await owner.invite('crew', { name: 'Bob' });
+  await addJob(owner, { ...monday(9, 17), title: 'Move', crew: [owner, ann] });
+  await owner.create('unavailability.add', {
+    memberId: bob.memberId,
+    start: march(8, 0),
+    end: march(10, 0),
+  });
+  const { jobId } = await addJob(owner, { crew: [owner, ann, bob] });
+  const { message } = await owner.op('job.update', {
+    id: jobId,
+    ...monday(13, 15),
+  });
+  expect(message).toMatch(
+    /(Olive Owner and Ann|Ann and Olive Owner) are already booked on “Move” for Test Family/,
+  );
+  expect(message).toContain('Bob is unavailable: Mon 8 Mar – Tue 9 Mar 2027.');
+});
+
 test('an overlapping assignment is refused with the job that is in the way', async () => {
   const first = await booked({ ...monday(9, 17), title: 'Piano move' });
   const { jobId } = await addJob(owner, monday(13, 15));
@@ -33,7 +53,7 @@ test('an overlapping assignment is refused with the job that is in the way', asy
     body: {
       job: { id: first.jobId },
       message:
-        'Olive Owner is already booked on “Piano move”: Mon 8 Mar 2027, 09:00–17:00.',
+        'Olive Owner is already booked on “Piano move” for Test Family: Mon 8 Mar 2027, 09:00–17:00.',
     },
   });
   expect((await assign(first.jobId)).status).toBe(200);

@@ -1,13 +1,7 @@
-import { Refusal } from '../engine/Refusal.ts';
 import type { RecordSource } from '../engine/source.ts';
 import type { Job } from '../records/jobs.ts';
 import type { Member, Unavailability } from '../records/team.ts';
-import {
-  formatJobDates,
-  overlaps,
-  type JobDates,
-  type Span,
-} from './calendar.ts';
+import { overlaps, type JobDates, type Span } from './calendar.ts';
 import { dayOf, earlier, endOfDay } from './zones.ts';
 
 /** A person or a vehicle. Both are booked by the same rule. */
@@ -17,10 +11,11 @@ export interface Bookable {
 }
 
 /** What holds someone's time: a job or time off. */
-export interface Commitment extends Bookable {
-  job?: Job;
-  unavailability?: Unavailability;
-}
+export type Commitment = Bookable &
+  (
+    | { job: Job; unavailability?: undefined }
+    | { job?: undefined; unavailability: Unavailability }
+  );
 
 export const FOR_EVER = '9999-12-31T00:00:00.000Z';
 
@@ -74,11 +69,10 @@ export async function commitmentsDuring(
     .filter(({ kind, id }) =>
       bookables.some(one => one.kind === kind && one.id === id),
     )
-    .map(({ kind, id, jobId }): Commitment => ({
-      kind,
-      id,
-      job: jobs.get(jobId),
-    }));
+    .flatMap(({ kind, id, jobId }): Commitment[] => {
+      const job = jobs.get(jobId);
+      return job ? [{ kind, id, job }] : [];
+    });
 
   const memberIds = bookables
     .filter(one => one.kind === 'member')
@@ -130,24 +124,3 @@ export const isAbsent = (
         zone,
       )
     : !job.completedAt && !job.lost;
-
-export function clashRefusal(
-  name: string,
-  { kind, id, job, unavailability }: Commitment,
-  zone: string,
-): Refusal {
-  const dates = job ?? {
-    start: null,
-    end: null,
-    ...unavailability,
-    ongoing: false,
-  };
-  const reason = job ? `already booked on “${job.title}”` : 'unavailable';
-  return new Refusal(409, {
-    code: job ? 'double_booked' : 'unavailable',
-    message: `${name} is ${reason}: ${formatJobDates(dates, zone)}.`,
-    job,
-    unavailability,
-    [kind === 'member' ? 'memberId' : 'vehicleId']: id,
-  });
-}

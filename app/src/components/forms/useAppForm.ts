@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import { plainWords } from '@vanbook/core/engine/validate';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   set,
@@ -89,6 +89,11 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
   });
   const { isDirty, isSubmitting, errors } = form.formState;
   useFormDraft(form, draft);
+
+  // A failure is about the values that were submitted, so it goes when they change.
+  useEffect(() => {
+    if (failure) return form.watch(() => setFailure(undefined)).unsubscribe;
+  }, [form, failure]);
 
   function changedIn(values: Out): Partial<Out> {
     const typed = changedValues(form);

@@ -1,20 +1,64 @@
 import type { Context } from '../../engine/defineOperation.ts';
 import { deriveId } from '../../engine/deriveId.ts';
-import { refuse } from '../../engine/Refusal.ts';
+import { Refusal, refuse } from '../../engine/Refusal.ts';
+import { getOrMake } from '../../engine/source.ts';
 import type { Job } from '../../records/jobs.ts';
 import type { Member, Vehicle } from '../../records/team.ts';
 import {
   bookedOn,
   clashesWith,
-  clashRefusal,
   type Bookable,
+  type Commitment,
 } from '../../rules/availability.ts';
+import { formatJobDates } from '../../rules/calendar.ts';
+import { formatTimeOff } from '../../rules/dayWords.ts';
+
+const MOST_NAMED = 3;
 
 const rowOf = (
   { records }: Context,
   { kind, id }: Bookable,
 ): Promise<Member | Vehicle> =>
   records.require(kind === 'member' ? 'members' : 'vehicles', id);
+
+async function whyNotFree(
+  { records, business }: Context,
+  { job, unavailability }: Commitment,
+): Promise<string> {
+  if (!job)
+    return `unavailable: ${formatTimeOff(unavailability, business.timezone)}`;
+  // A device that is still on its first sync may lack the customer.
+  const customer = await records.get('customers', job.customerId);
+  const whose = customer ? ` for ${customer.name}` : '';
+  return `already booked on “${job.title}”${whose}: ${formatJobDates(job, business.timezone)}`;
+}
+
+/** The message names everyone who is not free. The rest of the refusal is about the first of them. */
+async function refuseClashes(
+  context: Context,
+  clashes: readonly Commitment[],
+): Promise<void> {
+  const [first] = clashes;
+  if (!first) return;
+  const namesFor = new Map<string, string[]>();
+  for (const clash of clashes) {
+    const { name } = await rowOf(context, clash);
+    getOrMake(namesFor, await whyNotFree(context, clash), () => []).push(name);
+  }
+  const sentences = [...namesFor].map(
+    ([reason, names]) =>
+      `${names.join(' and ')} ${names.length > 1 ? 'are' : 'is'} ${reason}.`,
+  );
+  const unnamed = sentences.splice(MOST_NAMED).length;
+  if (unnamed) sentences.push(`And ${unnamed} more.`);
+  throw new Refusal(409, {
+    code: first.job ? 'double_booked' : 'unavailable',
+    message: sentences.join(' '),
+    job: first.job,
+    unavailability: first.unavailability,
+    [first.kind === 'member' ? 'memberId' : 'vehicleId']: first.id,
+  });
+}
 
 /** Booking someone who is already on the job changes nothing. */
 export async function book(
@@ -29,13 +73,13 @@ export async function book(
   if (booked.some(one => one.kind === bookable.kind && one.id === bookable.id))
     return;
   if (!active) throw refuse('inactive', `${name} is no longer active.`);
-  const [clash] = await clashesWith(
+  const clashes = await clashesWith(
     records,
     [bookable],
     job,
     business.timezone,
   );
-  if (clash) throw clashRefusal(name, clash, business.timezone);
+  await refuseClashes(context, clashes);
 
   const row = { id: deriveId('assignment', jobId, bookable.id), jobId };
   if (bookable.kind === 'member') {
@@ -81,17 +125,8 @@ export async function settleClashes(
 ): Promise<void> {
   const { records, business } = context;
   const booked = await bookedOn(records, [job.id]);
-  for (const clash of await clashesWith(
-    records,
-    booked,
-    job,
-    business.timezone,
-  )) {
-    if (clash.unavailability && policy.allowTimeOff) continue;
-    if (!policy.unassignClashes) {
-      const { name } = await rowOf(context, clash);
-      throw clashRefusal(name, clash, business.timezone);
-    }
-    await release(context, job.id, clash);
-  }
+  const all = await clashesWith(records, booked, job, business.timezone);
+  const clashes = all.filter(clash => clash.job || !policy.allowTimeOff);
+  if (!policy.unassignClashes) await refuseClashes(context, clashes);
+  for (const clash of clashes) await release(context, job.id, clash);
 }
