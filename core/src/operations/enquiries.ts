@@ -9,7 +9,7 @@ import { refuse } from '../engine/Refusal.ts';
 import { enquirySchema } from '../records/enquiries.ts';
 import * as field from '../records/fields.ts';
 import { addressKey, formatAddress } from '../rules/contacts.ts';
-import { enquiryNote, senderOf } from '../rules/enquiries.ts';
+import { enquiryNote, senderOf, usualTitle } from '../rules/enquiries.ts';
 import { LIMITS } from '../rules/limits.ts';
 import { findCustomer } from '../rules/matching.ts';
 import { shorten } from '../rules/shorten.ts';
@@ -26,7 +26,6 @@ const NO_WAY_TO_REPLY = {
   web: 'Give an email address or a phone number, so that we can reply.',
   email: 'This email has no sender to reply to, and gives no phone number.',
 };
-const UNTITLED = { web: 'Website enquiry', email: 'Email enquiry' };
 
 function startOf({ business, now }: Context, typed: string): string | null {
   const day = field.day.safeParse(readDay(typed, business.country)).data;
@@ -83,7 +82,8 @@ export const receiveEnquiry = defineOperation({
       id,
       customerId,
       source,
-      title: shorten(enquiry.subject, TITLE_LENGTH) || UNTITLED[source],
+      title:
+        shorten(enquiry.subject, TITLE_LENGTH) || usualTitle(context.business),
       start: startOf(context, enquiry.date),
       fromAddressId: await addressIdOf(
         context,

@@ -1,9 +1,14 @@
+import type { Business } from '../records/business.ts';
 import type { Customer } from '../records/customers.ts';
 import type { Enquiry } from '../records/enquiries.ts';
 import * as field from '../records/fields.ts';
 import { LIMITS } from './limits.ts';
 import { contactKeys } from './matching.ts';
 import { shorten } from './shorten.ts';
+
+/** A job's title until someone gives it one. The customer reads it on the quote and the invoice. */
+export const usualTitle = ({ trade }: Business): string =>
+  trade === 'removals' ? 'Move' : 'Job';
 
 /** What can be used of the sender's details. Any that cannot stays in the note. */
 export function senderOf(

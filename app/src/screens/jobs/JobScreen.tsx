@@ -74,6 +74,8 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
   const [assigning, setAssigning] = useState<'people' | 'vehicles'>();
   const assign = (): void => setAssigning('people');
   const nextStep = useNextStep(detail, assign);
+  // An enquiry's notes hold what was asked for. They keep their place while the screen is open, as one may be half typed.
+  const [enquiring] = useState(job.stage === 'enquiry');
   const arrangements = (
     <>
       <JobCrew detail={detail} onAssign={assign} />
@@ -108,11 +110,12 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
       }
     >
       <JobCustomer editable detail={detail} />
+      {enquiring && <JobNotes jobId={job.id} />}
       <JobPlaces editable detail={detail} />
       <OutOfSight>
         {!desk && arrangements}
         <JobInstructions editable detail={detail} />
-        <JobNotes jobId={job.id} />
+        {!enquiring && <JobNotes jobId={job.id} />}
         <JobPhotos jobId={job.id} />
       </OutOfSight>
       {assigning && (
