@@ -213,6 +213,28 @@ test('an invoice takes the hours worked, an edit, a corrected payment and a refu
   });
 });
 
+test('hours that ran through a night are queried before they are billed', async () => {
+  const [line] = usualItems();
+  const { jobId, invoiceId } = await addJob(owner, {
+    stage: 'completed',
+    quote: { items: [{ ...line, hourly: true }] },
+  });
+  await owner.must('job.correctTimes', {
+    id: jobId,
+    startedAt: '2027-03-07T21:00:00Z',
+    completedAt: '2027-03-09T01:00:00Z',
+  });
+  await app.goto(`invoices/${invoiceId}`);
+  await app.button('Check the hours').click();
+  await app.button('Add a night').click();
+  await app.field('Start time').fill('17:00');
+  await app.field('Finish time').fill('08:00');
+  await app.button('Save times').click();
+  await app.button('Back').click();
+  await app.text('13 h worked').waitFor();
+  expect(await app.text('The clock ran overnight').count()).toBe(0);
+});
+
 test('voiding and cancelling ask what becomes of the money', async () => {
   const { customerId, jobId, invoiceId } = await addJob(owner, {
     stage: 'confirmed',

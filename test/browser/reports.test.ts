@@ -232,4 +232,11 @@ test('Needs attention is counted on Pipeline, and a row leaves once it is seen t
   await app.button('Assign: Next Month').click();
   await app.dialog.getByText('Ben Okafor').click();
   await app.text('No crew · 1').waitFor({ state: 'detached' });
+
+  await addJob(owner, {
+    stage: 'confirmed',
+    start: '2027-01-04T22:00:00Z',
+    customer: { name: 'Forgotten' },
+  });
+  await app.button(/^Forgotten .* Never started/).waitFor();
 });

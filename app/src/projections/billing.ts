@@ -7,7 +7,7 @@ import type {
 } from '@vanbook/core/records/billing';
 import type { Customer } from '@vanbook/core/records/customers';
 import type { Job } from '@vanbook/core/records/jobs';
-import { minutesWorked, ranOvernight } from '@vanbook/core/rules/hours';
+import { minutesWorked, overnightFrom } from '@vanbook/core/rules/hours';
 import { oldestFirst } from '@vanbook/core/rules/ordering';
 import type { Reader } from '../repositories/Reader';
 
@@ -93,7 +93,8 @@ export async function invoiceDetail(
     lines,
     payments: oldestFirst(payments),
     quote: quotes.find(quote => quote.id === invoice.quoteId),
-    overnight: !!job.completedAt && ranOvernight(job, breaks, job.completedAt),
+    overnight:
+      !!job.completedAt && !!overnightFrom(job, breaks, job.completedAt),
     minutes: job.completedAt
       ? minutesWorked(job, breaks, job.completedAt)
       : undefined,

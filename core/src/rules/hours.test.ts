@@ -5,7 +5,8 @@ import {
   formatDuration,
   minutesWorked,
   missesTheWork,
-  ranOvernight,
+  overnightFrom,
+  resumesTomorrow,
 } from './hours.ts';
 import { addMinutes } from './zones.ts';
 
@@ -85,9 +86,9 @@ test('a three-day move has run overnight until each of its nights is a break', (
     { start: hour(17), end: hour(32) },
     { start: hour(41), end: hour(56) },
   ];
-  expect(ranOvernight(job, [], hour(99))).toBe(true);
-  expect(ranOvernight(job, nights.slice(1), hour(99))).toBe(true);
-  expect(ranOvernight(job, nights, hour(99))).toBe(false);
+  expect(overnightFrom(job, [], hour(99))).toBe(hour(8));
+  expect(overnightFrom(job, nights.slice(0, 1), hour(99))).toBe(hour(32));
+  expect(overnightFrom(job, nights, hour(99))).toBeUndefined();
 });
 
 test.each([
@@ -104,3 +105,14 @@ test.each([
     ).toBe(misses);
   },
 );
+
+test('the crew come back to a two-day job after its first day, and never to a night shift', () => {
+  const job = (from, to) => ({
+    start: at(from * 60),
+    end: at(to * 60),
+    ongoing: false,
+  });
+  expect(resumesTomorrow(job(8, 38), '2027-03-08', 'UTC')).toBe(true);
+  expect(resumesTomorrow(job(8, 38), '2027-03-09', 'UTC')).toBe(false);
+  expect(resumesTomorrow(job(22, 26), '2027-03-08', 'UTC')).toBe(false);
+});

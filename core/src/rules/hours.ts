@@ -1,6 +1,7 @@
 import type { Invoice, LineItem } from '../records/billing.ts';
 import type { Business } from '../records/business.ts';
 import type { Break, Job } from '../records/jobs.ts';
+import { daysCovered, type JobDates } from './calendar.ts';
 import { isEditable } from './invoices.ts';
 import { sum } from './money.ts';
 import { earlier, later, minutesBetween } from './zones.ts';
@@ -10,14 +11,21 @@ type Breaks = readonly Pick<Break, 'start' | 'end'>[];
 
 const LONGEST_SHIFT_MINUTES = 16 * 60;
 
-/** The minutes of each run of work between breaks. */
-function stretchesWorked(job: Clocked, breaks: Breaks, now: string): number[] {
+/** A run of work between breaks. */
+interface Stretch {
+  start: string;
+  minutes: number;
+}
+
+function stretchesWorked(job: Clocked, breaks: Breaks, now: string): Stretch[] {
   if (!job.startedAt) return [];
   const finish = job.completedAt ?? now;
-  const stretch = (from: string, to: string): number =>
-    Math.max(0, minutesBetween(from, earlier(to, finish)));
+  const stretch = (start: string, end: string): Stretch => ({
+    start,
+    minutes: Math.max(0, minutesBetween(start, earlier(end, finish))),
+  });
 
-  const stretches: number[] = [];
+  const stretches: Stretch[] = [];
   let resumed = job.startedAt;
   for (const pause of [...breaks].sort((a, b) =>
     a.start < b.start ? -1 : 1,
@@ -33,17 +41,32 @@ export const minutesWorked = (
   job: Clocked,
   breaks: Breaks,
   now: string,
-): number => Math.round(sum(stretchesWorked(job, breaks, now)));
+): number =>
+  Math.round(
+    sum(stretchesWorked(job, breaks, now).map(({ minutes }) => minutes)),
+  );
 
-/** Nobody works that long without a break, so the clock was most likely left running. */
-export const ranOvernight = (
+/** The start of the first run that is longer than anyone works, and so most likely holds a night. */
+export const overnightFrom = (
   job: Clocked,
   breaks: Breaks,
   now: string,
-): boolean =>
-  stretchesWorked(job, breaks, now).some(
-    minutes => minutes > LONGEST_SHIFT_MINUTES,
-  );
+): string | undefined =>
+  stretchesWorked(job, breaks, now).find(
+    ({ minutes }) => minutes > LONGEST_SHIFT_MINUTES,
+  )?.start;
+
+/** Whether the crew go home and come back to it, which they do not on one shift that crosses midnight. */
+export function resumesTomorrow(
+  job: JobDates,
+  today: string,
+  zone: string,
+): boolean {
+  const { start, end } = job;
+  if (start && end && minutesBetween(start, end) <= LONGEST_SHIFT_MINUTES)
+    return false;
+  return (daysCovered(job, zone, today)?.last ?? today) > today;
+}
 
 /** Hours as a line's quantity: rounded up to the business's step, and no fewer than its minimum. */
 export function billableHours(

@@ -71,6 +71,11 @@ export function JobBilling({ jobId }: { jobId: string }): ReactElement | null {
           }
         />
       ))}
+      {!live && !job.lost && invoices.length > 0 && (
+        <Text variant="small" tone="warning" style={styles.balance}>
+          Nothing will be billed until you open the last invoice and reissue it.
+        </Text>
+      )}
       {live && (
         <Stack gap="sm" style={styles.balance}>
           <DepositRow quote={accepted} invoice={live} />

@@ -1,6 +1,7 @@
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { Job, Stage } from '@vanbook/core/records/jobs';
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
+import { resumesTomorrow } from '@vanbook/core/rules/hours';
 import { dayOf, formatInstant } from '@vanbook/core/rules/zones';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -12,10 +13,7 @@ import { useMoney } from '../billing/useMoney';
 import { askToConfirm } from '../ui';
 import { offerToUnassign } from './offerToUnassign';
 
-type MoveStage = (
-  job: Pick<Job, 'id' | 'stage' | 'start' | 'version'>,
-  stage: Stage,
-) => Promise<void>;
+type MoveStage = (job: Job, stage: Stage) => Promise<void>;
 
 interface Remedy {
   message?: string;
@@ -25,15 +23,18 @@ interface Remedy {
 
 /** It offers the sign-off, and never waits for one. */
 const askToComplete = async (
-  jobId: string,
+  job: Job,
+  zone: string,
   toSignOff: () => void,
 ): Promise<boolean> =>
   askToConfirm({
     title: 'Complete this job?',
-    message: 'This stops the clock on the hours worked.',
+    message: resumesTomorrow(job, dayOf(now(), zone), zone)
+      ? 'It is booked for tomorrow too. If you are only stopping for the night, take a break instead.'
+      : 'This stops the clock on the hours worked.',
     confirmLabel: 'Complete job',
     cancelLabel: 'Not yet',
-    instead: !(await read(latestSignOff, jobId)) && {
+    instead: !(await read(latestSignOff, job.id)) && {
       icon: 'create-outline',
       label: 'Get a signature first',
       onPress: toSignOff,
@@ -62,7 +63,7 @@ export function useStageMove(): MoveStage {
     jobId: string,
     retry: () => Promise<void>,
   ): Promise<Remedy | undefined> {
-    const { quote, invoice } = (await read(jobSummary, jobId)) ?? {};
+    const { job, quote, invoice } = (await read(jobSummary, jobId)) ?? {};
     const toQuote: Remedy = {
       confirmLabel: quote ? 'Open quote' : 'Create quote',
       apply: () => navigation.navigate('Quote', { jobId, quoteId: quote?.id }),
@@ -79,8 +80,12 @@ export function useStageMove(): MoveStage {
             apply: () =>
               navigation.navigate('Job', { jobId, ask: 'whichQuote' }),
           };
+        // The time may be no more than the usual one, which an enquiry began with.
+        const when = job?.start
+          ? ` This books them for ${formatInstant(job.start, timezone)}.`
+          : '';
         return {
-          message: `Has the customer accepted the quote for ${money(sent.totalCents)}?`,
+          message: `Has the customer accepted the quote for ${money(sent.totalCents)}?${when}`,
           confirmLabel: 'Mark accepted',
           apply: () =>
             edit('quote.accept', { id: sent.id, revision: sent.revision }).then(
@@ -112,7 +117,7 @@ export function useStageMove(): MoveStage {
     if (
       job.stage === 'in_progress' &&
       stage === 'completed' &&
-      !(await askToComplete(id, () =>
+      !(await askToComplete(job, timezone, () =>
         navigation.navigate('SignOff', { jobId: id }),
       ))
     )

@@ -1,5 +1,8 @@
-import { periodOfSpan } from '@vanbook/core/rules/calendar';
-import { formatDuration, minutesWorked } from '@vanbook/core/rules/hours';
+import {
+  formatDuration,
+  minutesWorked,
+  resumesTomorrow,
+} from '@vanbook/core/rules/hours';
 import { clockOf, dayOf } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -34,9 +37,7 @@ export function RunningTime({ jobId }: { jobId: string }): ReactElement | null {
   const hours = useProjection(jobHours, jobId);
   if (!hours?.running) return null;
   const { job, breaks, restingSince } = hours;
-  const { start, end } = job;
-  const lastDay = start && end && periodOfSpan({ start, end }, timezone).last;
-  const backTomorrow = lastDay ? lastDay > dayOf(now, timezone) : job.ongoing;
+  const backTomorrow = resumesTomorrow(job, dayOf(now, timezone), timezone);
   return (
     <Row>
       <Stack fill gap="none">

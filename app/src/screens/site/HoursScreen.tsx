@@ -2,9 +2,9 @@ import type { Break } from '@vanbook/core/records/jobs';
 import {
   formatDuration,
   minutesWorked,
-  ranOvernight,
+  overnightFrom,
 } from '@vanbook/core/rules/hours';
-import { clockOf, formatInstant } from '@vanbook/core/rules/zones';
+import { clockOf, formatInstant, moveByDays } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { OvernightWarning } from '../../components/site/OvernightWarning';
 import { BreakButton } from '../../components/site/RunningTime';
@@ -60,8 +60,12 @@ const breakTimes = (pause: Break): TimesToCorrect => ({
   },
 });
 
-const missedBreak = (jobId: string, around: string): TimesToCorrect => ({
-  ...breakTimes({ id: newId(), jobId, start: around, end: around }),
+const missedBreak = (
+  jobId: string,
+  start: string,
+  end = start,
+): TimesToCorrect => ({
+  ...breakTimes({ id: newId(), jobId, start, end }),
   title: 'Add a break',
   blank: true,
   onDelete: undefined,
@@ -125,8 +129,7 @@ export function HoursScreen({ route }: ScreenProps<'Hours'>): ReactElement {
     ...pause,
     end: pause.end ?? completedAt,
   }));
-  const addBreak = (): void =>
-    setCorrecting(missedBreak(jobId, completedAt ?? now));
+  const night = overnightFrom(job, breaks, now);
   const correctJob = (): void =>
     setCorrecting(jobTimes(jobId, startedAt, completedAt));
   return (
@@ -151,9 +154,15 @@ export function HoursScreen({ route }: ScreenProps<'Hours'>): ReactElement {
           {formatDuration(minutesWorked(job, breaks, now))}
         </Text>
       </Card>
-      {ranOvernight(job, breaks, now) && (
+      {night && (
         <OvernightWarning
-          action={{ label: 'Add a night', onPress: addBreak }}
+          action={{
+            label: 'Add a night',
+            onPress: () =>
+              setCorrecting(
+                missedBreak(jobId, night, moveByDays(night, 1, timezone)),
+              ),
+          }}
         />
       )}
       <Section ruled title="Times">
@@ -177,7 +186,7 @@ export function HoursScreen({ route }: ScreenProps<'Hours'>): ReactElement {
         title="Breaks"
         action={{
           label: 'Add a break',
-          onPress: addBreak,
+          onPress: () => setCorrecting(missedBreak(jobId, completedAt ?? now)),
         }}
       >
         {!breaks.length && <Text colour="muted">No breaks taken.</Text>}

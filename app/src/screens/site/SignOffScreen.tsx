@@ -13,7 +13,14 @@ import {
 } from '../../components/forms';
 import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
 import { NotHere } from '../../components/states/NotHere';
-import { Button, InfoRow, Page, Section, Text } from '../../components/ui';
+import {
+  Button,
+  Callout,
+  InfoRow,
+  Page,
+  Section,
+  Text,
+} from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
@@ -136,6 +143,7 @@ function Signed({
         </>
       }
     >
+      {!!job.completedAt && <Callout tone="success" title="This job is done" />}
       <Section
         title={SECTION}
         action={{ label: 'Sign again', onPress: onSignAgain }}
