@@ -83,6 +83,8 @@ export function useRevisedForm<
 
   function takeTheirs(): void {
     catchUp();
+    // A refused save is undone a moment before their version arrives, which the form must then follow.
+    seen.current.savedHere = false;
     form.reset(contents);
   }
 
