@@ -164,7 +164,9 @@ test('choosing whose changes stand takes the refused save out of Not saved', asy
   await app.text('1 change not saved').waitFor();
   await app.button('Use theirs').click();
   await app.text('1 change not saved').waitFor({ state: 'detached' });
-  expect(await lineField(1, 'Description').inputValue()).toBe('Tolls');
+  await eventually(() => lineField(1, 'Description').inputValue()).toBe(
+    'Tolls',
+  );
 });
 
 test('an invoice takes the hours worked, an edit, a corrected payment and a refund', async () => {
@@ -332,6 +334,7 @@ test('the list ages what is owed, and finds an invoice by name', async () => {
       disabled: true,
     })
     .waitFor();
+  await app.setOffline(false);
 });
 
 test('a receipt that cannot go does not leave its payment to be saved again', async () => {

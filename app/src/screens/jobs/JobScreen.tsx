@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { JobBilling } from '../../components/billing/JobBilling';
 import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
-import { JobGone } from '../../components/jobs/JobGone';
 import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
 import { MessageLog } from '../../components/messages/MessageLog';
 import { JobPhotos } from '../../components/photos/JobPhotos';
 import { JobSiteWork } from '../../components/site/JobSiteWork';
 import { RunningTime } from '../../components/site/RunningTime';
 import { TruckWarning } from '../../components/site/TruckWarning';
+import { NotHere } from '../../components/states/NotHere';
 import { Button, DetailPage, OutOfSight } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMe } from '../../hooks/useBusiness';
@@ -135,7 +135,7 @@ export function JobScreen({
 }: ScreenProps<'Job'>): ReactElement {
   const detail = useProjection(jobDetail, route.params.jobId);
   const isCrew = useMe().role === 'crew';
-  if (!detail) return <JobGone found={detail} />;
+  if (!detail) return <NotHere noun="job" found={detail} />;
   if (isCrew) return <CrewView detail={detail} />;
   return (
     <>
