@@ -88,7 +88,7 @@ test('22:00 to 02:00 covers two of the business’s days, and 18:00 to midnight 
 });
 
 test('unassigned and pencilled jobs, vehicles and time off are marked, and a cancelled job is left out', async () => {
-  await daysShowing('Unassigned').toEqual([
+  await daysShowing('No crew').toEqual([
     'Thursday 28 January',
     'Saturday 30 January',
   ]);
@@ -149,7 +149,7 @@ test('a desk has a row for each member, which follows a change live', async () =
   await eventually(() => app.group('Ana Silva').innerText()).toMatch(
     /2 jobs.*Interstate.*Morning/s,
   );
-  await app.group('Unassigned').getByText('Evening').waitFor();
+  await app.group('No crew').getByText('Evening').waitFor();
   await owner.create('unavailability.add', {
     memberId: ana.memberId,
     start: sydney('01-27 09:00'),

@@ -333,7 +333,7 @@ test('a firm that works in cubic feet keeps its vehicles and its household list 
     size: 'desk',
     path: 'settings/vehicles',
   });
-  await desk.button('Add a vehicle').click();
+  await desk.button('Add vehicle').click();
   await desk.field('Name').fill('Luton');
   await desk.field('Capacity').fill('600');
   await desk.button('Save vehicle').click();

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatTimeOff, relativeDay } from './dayWords.ts';
+import { formatMoment, formatTimeOff, relativeDay } from './dayWords.ts';
 import { endingAt, instantAt } from './zones.ts';
 
 const ZONE = 'Australia/Sydney';
@@ -27,3 +27,13 @@ test.each([
     expect(formatTimeOff({ start, end }, ZONE)).toBe(words);
   },
 );
+
+test.each([
+  ['2027-03-09', 'Yesterday, 08:00'],
+  ['2027-02-26', 'Fri 26 Feb, 08:00'],
+  ['2026-12-31', 'Thu 31 Dec 2026, 08:00'],
+])('eight in the morning on %s reads "%s"', (day, words) => {
+  expect(formatMoment(instantAt(day, '08:00', ZONE), '2027-03-10', ZONE)).toBe(
+    words,
+  );
+});

@@ -40,15 +40,20 @@ export function formatMoment(
   return `${name}, ${clockOf(instant, zone)}`;
 }
 
-/** Whole days go without their times. */
-export function formatTimeOff({ start, end }: Span, zone: string): string {
+/** Whole days go without their times, and given `today`, without the present year. */
+export function formatTimeOff(
+  { start, end }: Span,
+  zone: string,
+  today?: string,
+): string {
   const days = periodOfSpan({ start, end }, zone);
   const whole = spanOfPeriod(days, zone);
-  const last = formatDay(days.last, 'ddd D MMM YYYY');
+  const pattern = today ? shortDayPattern(days.last, today) : 'ddd D MMM YYYY';
+  const last = formatDay(days.last, pattern);
   const oneDay = days.first === days.last;
   if (whole.start === start && whole.end === end)
     return oneDay ? last : `${formatDay(days.first, 'ddd D MMM')} – ${last}`;
   return oneDay && whole.end === end
     ? `${last}, from ${clockOf(start, zone)}`
-    : formatJobDates({ start, end, ongoing: false }, zone);
+    : formatJobDates({ start, end, ongoing: false }, zone, pattern);
 }

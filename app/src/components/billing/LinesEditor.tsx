@@ -1,5 +1,5 @@
 import { priceItemSchema, type Line } from '@vanbook/core/records/billing';
-import { isTaxed, totalsOf } from '@vanbook/core/rules/money';
+import { isTaxed } from '@vanbook/core/rules/money';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -13,8 +13,6 @@ import { OptionSheet } from '../forms';
 import {
   Button,
   Divider,
-  Icon,
-  MenuRow,
   OverflowMenu,
   Row,
   Section,
@@ -25,6 +23,7 @@ import {
   type Option,
 } from '../ui';
 import { LineFields, LineHeadings } from './LineFields';
+import { PackageChoices } from './PackageChoices';
 import { packageContents, priceWords } from './priceWords';
 import { isBlank, newLine, type LinesForm } from './typedLines';
 import { useMoney } from './useMoney';
@@ -136,22 +135,11 @@ export function LinesEditor({
   return (
     <>
       {offerPackages && blank && packages.length > 0 && (
-        <Section ruled title="Start from a package">
-          {packages.slice(0, PACKAGES_UP_FRONT).map(({ id, name, items }) => (
-            <MenuRow
-              key={id}
-              label={name}
-              chevron={false}
-              leading={<Icon name="add-circle" size={22} colour="action" />}
-              trailing={
-                <Text figures colour="secondary">
-                  {money(totalsOf(items, taxRatePct).totalCents)}
-                </Text>
-              }
-              onPress={() => add(items)}
-            />
-          ))}
-        </Section>
+        <PackageChoices
+          packages={packages.slice(0, PACKAGES_UP_FRONT)}
+          taxRatePct={taxRatePct}
+          onChoose={add}
+        />
       )}
       <Section title="Lines" action={!blank && action}>
         <Stack gap="sm">

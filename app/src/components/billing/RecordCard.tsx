@@ -80,6 +80,6 @@ export function RecordCard({
 }
 
 const styles = StyleSheet.create({
-  first: { flex: 1.5, minWidth: 0 },
-  last: { minWidth: 112, justifyContent: 'flex-end' },
+  first: { flex: 1.25, minWidth: 0 },
+  last: { minWidth: 96, justifyContent: 'flex-end' },
 });

@@ -1,7 +1,7 @@
-import { formatJobDates } from '@vanbook/core/rules/calendar';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
+import { useJobDates } from '../../hooks/useDates';
 import { useProjection } from '../../hooks/useProjection';
 import {
   bookingChoices,
@@ -36,6 +36,7 @@ export function AssignCrewSheet({
   const navigation = useAppNavigation();
   const { timezone, usesVehicles } = useBusiness();
   const isOwner = useMe().role === 'owner';
+  const datesOf = useJobDates();
   const found = useProjection(bookingChoices, jobId, timezone);
   const [refused, setRefused] = useState<{ id: string; message: string }>();
 
@@ -72,7 +73,7 @@ export function AssignCrewSheet({
       title="Vehicles"
       action={
         !vehicles.length && {
-          label: 'Add a vehicle',
+          label: 'Add vehicle',
           onPress: () => leaveFor('Vehicles'),
         }
       }
@@ -87,8 +88,9 @@ export function AssignCrewSheet({
       title="Assign crew"
       subtitle={
         found
-          ? formatJobDates(found.job, timezone) ||
-            'No date yet, so everyone is free'
+          ? found.job.start
+            ? datesOf(found.job)
+            : 'No date yet, so everyone is free'
           : undefined
       }
       onClose={onClose}

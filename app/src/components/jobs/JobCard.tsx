@@ -19,6 +19,7 @@ import {
   Text,
   type IconName,
 } from '../ui';
+import { SourceBadge } from './SourceBadge';
 import { WaitingBadge } from './WaitingBadge';
 
 interface JobCardProps {
@@ -122,6 +123,7 @@ export function JobCard({
       {waiting && <WaitingBadge />}
     </Row>
   );
+  const source = job.stage === 'enquiry' && <SourceBadge source={job.source} />;
   const people = uncrewed ? (
     <Badge tone="warning" label="No crew" />
   ) : (
@@ -136,7 +138,7 @@ export function JobCard({
       inline={inline}
       tone={job.lost ? 'danger' : job.stage}
       onPress={() => navigation.navigate('Job', { jobId: job.id })}
-      actions={actions ?? (people || (compact && value))}
+      actions={actions ?? (people || (compact && value) || source)}
       badge={badge ?? <StageBadge stage={job.stage} lost={job.lost} />}
     >
       {inline ? (

@@ -79,5 +79,5 @@ const useStyles = themedStyles(({ colours }) => ({
     borderRadius: radius.round,
     backgroundColor: colours.card,
   },
-  overlap: { marginLeft: -space.xs - 2 },
+  overlap: { marginLeft: -space.xs },
 }));

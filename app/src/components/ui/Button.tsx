@@ -32,6 +32,8 @@ interface ButtonProps extends Action {
   danger?: boolean;
   /** The one next action of a screen. */
   large?: boolean;
+  /** Lines a quiet button's words up with the text above it. */
+  flush?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Disables the button, and says why beneath it. */
@@ -48,6 +50,7 @@ export function Button({
   variant = 'primary',
   danger,
   large,
+  flush,
   busy,
   disabled,
   disabledReason,
@@ -67,7 +70,7 @@ export function Button({
   const ink = off ? 'muted' : inks[variant];
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, flush && styles.flush, style]}>
       <Touchable
         onPress={tap.press}
         disabled={off || working || tap.locked}
@@ -166,6 +169,7 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   large: { minHeight: target.main, borderRadius: radius.lg, gap: space.sm },
+  flush: { left: -space.sm },
   label: { flexShrink: 1 },
   unseen: { opacity: 0 },
   round: {

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { radius, space, useTheme } from '../../theme';
+import { useDesk } from '../../hooks/useDesk';
+import { radius, useTheme, widths } from '../../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
@@ -33,23 +34,26 @@ export function Callout({
   children,
 }: CalloutProps): ReactElement {
   const { colours, tones } = useTheme();
+  const desk = useDesk();
   const offered = actions.filter(action => !!action);
   useAnnouncement(tone === 'danger' && (message ?? title));
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
-      align="flex-start"
+      align={desk && !title && offered.length ? 'center' : 'flex-start'}
       style={[styles.callout, { backgroundColor: tones[tone].soft }]}
     >
       <Icon name={icon} tone={tone} />
-      <Stack fill gap="xs">
-        {!!title && (
-          <Text variant="label" tone={tone}>
-            {title}
-          </Text>
-        )}
-        {!!message && <Text variant="small">{message}</Text>}
-        {children}
+      <Stack fill gap="sm" style={desk && styles.beside}>
+        <Stack gap="xs" style={desk && styles.words}>
+          {!!title && (
+            <Text variant="label" tone={tone}>
+              {title}
+            </Text>
+          )}
+          {!!message && <Text variant="small">{message}</Text>}
+          {children}
+        </Stack>
         {offered.length > 0 && (
           <Row wrap style={styles.actions}>
             {offered.map(action => (
@@ -69,6 +73,9 @@ export function Callout({
 
 const styles = StyleSheet.create({
   callout: { padding: 12, borderRadius: radius.lg },
-  actions: { marginTop: space.xs },
+  // The buttons stand beside the words where there is room.
+  beside: { flexDirection: 'row', flexWrap: 'wrap' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: widths.card },
+  actions: { maxWidth: '100%' },
   action: { borderRadius: radius.md },
 });

@@ -189,7 +189,8 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingVertical: 0,
     columnGap: 0,
   },
-  inlineFooter: { width: 232, borderTopWidth: 0 },
+  // In a narrow window its two ends wrap, and leave the body more room.
+  inlineFooter: { width: '21%', borderTopWidth: 0, marginLeft: 0 },
   last: { marginLeft: 'auto' },
   end: {
     flexDirection: 'row',

@@ -71,6 +71,23 @@ export function Split({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** A search field with its filters: under it on a phone, and beside it at a desk. */
+export function Filters({
+  search,
+  children,
+}: {
+  search: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const desk = useDesk();
+  return (
+    <Stack gap={desk ? 'md' : 'sm'} style={desk && styles.row}>
+      <View style={desk && styles.fill}>{search}</View>
+      <View style={desk && styles.filters}>{children}</View>
+    </Stack>
+  );
+}
+
 /** Two columns at a desk. On a phone, `side` follows the rest. */
 export function Columns({
   children,
@@ -104,6 +121,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
+  filters: { minWidth: 360 },
   main: { flex: 3, minWidth: 0 },
   side: { flex: 2, minWidth: 0 },
 });

@@ -12,7 +12,7 @@ export { Dialog } from './Dialog';
 export { FigureTile, ProgressBar, Tiles } from './Figures';
 export { Icon, type IconName } from './Icon';
 export { Input, SearchField } from './Input';
-export { Columns, Row, Split, Stack } from './Layout';
+export { Columns, Filters, Row, Split, Stack } from './Layout';
 export { Logo } from './Logo';
 export { OutOfSight } from './OutOfSight';
 export { OverflowMenu, type MenuItem } from './OverflowMenu';

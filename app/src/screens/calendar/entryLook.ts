@@ -35,7 +35,7 @@ export function flagsOf(entry: CalendarEntry): Flag[] {
       tone: 'neutral',
     },
     entry.unassigned && {
-      label: 'Unassigned',
+      label: 'No crew',
       icon: 'warning',
       tone: 'warning',
     },

@@ -1,7 +1,7 @@
 import type { IconName, Option } from '../../components/ui';
 import type { CalendarEntry, Diary } from '../../projections/calendar';
 
-/** A member, a vehicle or "Unassigned": what the calendar can be narrowed to, or give a row. */
+/** A member, a vehicle or "No crew": what the calendar can be narrowed to, or give a row. */
 export interface Resource extends Option<string> {
   icon: IconName;
   holds: (entry: CalendarEntry) => boolean;
@@ -10,7 +10,7 @@ export interface Resource extends Option<string> {
 export const resourcesOf = ({ members, vehicles }: Diary): Resource[] => [
   {
     value: 'unassigned',
-    label: 'Unassigned',
+    label: 'No crew',
     icon: 'warning-outline',
     holds: entry => !!entry.unassigned,
   },

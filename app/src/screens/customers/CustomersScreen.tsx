@@ -7,6 +7,7 @@ import {
   ChipRow,
   counted,
   EmptyState,
+  Filters,
   ListPage,
   OverflowMenu,
   Page,
@@ -150,15 +151,18 @@ export function CustomersScreen({
         />
       }
       toolbar={
-        <>
-          <SearchField
-            label="Search customers"
-            placeholder="Name, phone, email or suburb"
-            autoFocus={desk}
-            value={query.text}
-            onChange={text => ask({ text })}
-            onSubmit={openOnlyMatch}
-          />
+        <Filters
+          search={
+            <SearchField
+              label="Search customers"
+              placeholder="Name, phone, email or suburb"
+              autoFocus={desk}
+              value={query.text}
+              onChange={text => ask({ text })}
+              onSubmit={openOnlyMatch}
+            />
+          }
+        >
           <ChipRow>
             {toggle('Has open job', 'hasOpenJob')}
             {toggle('Has unpaid invoice', 'hasUnpaidInvoice')}
@@ -171,7 +175,7 @@ export function CustomersScreen({
             {(!!counts?.archived || query.archived) &&
               toggle('Archived', 'archived')}
           </ChipRow>
-        </>
+        </Filters>
       }
     >
       <PagedList

@@ -4,6 +4,7 @@ import { InvoiceCard } from '../../components/billing/InvoiceCard';
 import { optionsOf } from '../../components/forms';
 import {
   EmptyState,
+  Filters,
   ListPage,
   MenuRow,
   PagedList,
@@ -95,20 +96,23 @@ export function InvoicesScreen({
   return (
     <ListPage
       toolbar={
-        <>
-          <SearchField
-            label="Search invoices"
-            placeholder="Customer or invoice number"
-            value={text}
-            onChange={setText}
-          />
+        <Filters
+          search={
+            <SearchField
+              label="Search invoices"
+              placeholder="Customer or invoice number"
+              value={text}
+              onChange={setText}
+            />
+          }
+        >
           <Segmented
             label="Show"
             options={FILTERS}
             value={filter}
             onChange={show}
           />
-        </>
+        </Filters>
       }
     >
       <PagedList

@@ -63,6 +63,7 @@ function Ages({ bands }: { bands: DebtBand[] }): ReactElement {
   return (
     <Row>
       <Button
+        flush
         variant="quiet"
         icon="bar-chart-outline"
         label={TITLE}

@@ -18,12 +18,14 @@ import {
   type DestinationGroup,
 } from '../../components/ui/destinations';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
+import { useDesk } from '../../hooks/useDesk';
 import type { ScreenProps } from '../../navigation/routes';
 import { confirmSignOut } from '../auth/confirmSignOut';
 import { AppearanceSection } from './AppearanceSection';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   const me = useMe();
+  const desk = useDesk();
   const business = useBusiness();
   const destinations = useContext(Destinations);
 
@@ -51,7 +53,6 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
     <DetailPage
       side={
         <>
-          {renderGroup('Account')}
           <AppearanceSection />
           <Button
             large
@@ -79,8 +80,10 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
           </Stack>
         </Row>
       </Card>
-      {renderGroup('Work')}
-      {renderGroup('Business')}
+      {/* At a desk these two are in the side bar. */}
+      {!desk && renderGroup('Work')}
+      {!desk && renderGroup('Business')}
+      {renderGroup('Account')}
     </DetailPage>
   );
 }

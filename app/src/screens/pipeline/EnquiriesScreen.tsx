@@ -1,9 +1,8 @@
-import type { Source } from '@vanbook/core/records/jobs';
-import { SOURCE_LABELS } from '@vanbook/core/records/labels';
 import { dayOf, daysBetween, minutesBetween } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { JobCard } from '../../components/jobs/JobCard';
 import { MarkLostSheet } from '../../components/jobs/MarkLostSheet';
+import { SourceBadge } from '../../components/jobs/SourceBadge';
 import {
   Badge,
   Button,
@@ -14,7 +13,6 @@ import {
   PagedList,
   Row,
   Text,
-  type IconName,
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
@@ -28,12 +26,6 @@ import {
 import { syncNow } from '../../usecases/unsent';
 
 const DAY_MINUTES = 24 * 60;
-const SOURCE_ICONS: Record<Source, IconName> = {
-  web: 'globe-outline',
-  phone: 'call-outline',
-  email: 'mail-outline',
-  manual: 'create-outline',
-};
 
 function ageOf(minutes: number, days: number): string {
   if (minutes < 1) return 'Just now';
@@ -60,6 +52,7 @@ export function EnquiriesScreen({
         summary={enquiry}
         actions={
           <Button
+            flush
             variant="quiet"
             icon="document-text-outline"
             label={quote ? 'Open quote' : 'Create quote'}
@@ -86,10 +79,7 @@ export function EnquiriesScreen({
           </Text>
         )}
         <Row wrap gap="xs">
-          <Badge
-            icon={SOURCE_ICONS[job.source]}
-            label={SOURCE_LABELS[job.source]}
-          />
+          <SourceBadge source={job.source} />
           <Badge
             icon="time-outline"
             tone={minutes < DAY_MINUTES ? 'neutral' : 'warning'}

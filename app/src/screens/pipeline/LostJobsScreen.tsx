@@ -35,6 +35,7 @@ export function LostJobsScreen(): ReactElement {
             summary={summary}
             actions={
               <Button
+                flush
                 variant="quiet"
                 icon="refresh"
                 label="Reopen"

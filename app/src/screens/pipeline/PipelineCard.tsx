@@ -5,6 +5,7 @@ import { quoteStatusOn } from '@vanbook/core/rules/quotes';
 import { nextStage } from '@vanbook/core/rules/stages';
 import { dayOf } from '@vanbook/core/rules/zones';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   invoiceStanding,
   quoteStanding,
@@ -14,6 +15,7 @@ import { useStageMove } from '../../components/jobs/useStageMove';
 import { Badge, Button, IconButton, toast } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { jobSummary, type JobSummary } from '../../projections/jobCards';
+import { space } from '../../theme';
 import { now, read } from '../../usecases/edit';
 
 interface PipelineCardProps {
@@ -46,7 +48,9 @@ function Onward({
     onPress: () => moveOn(stage),
   } as const;
   return compact ? (
-    <IconButton colour="action" {...action} />
+    <View style={styles.arrow}>
+      <IconButton colour="action" {...action} />
+    </View>
   ) : (
     <Button variant="quiet" {...action} />
   );
@@ -67,3 +71,8 @@ export const PipelineCard = memo((props: PipelineCardProps): ReactElement => (
     )}
   </JobCard>
 ));
+
+// The button is mostly air, which a narrow column cannot spare.
+const styles = StyleSheet.create({
+  arrow: { marginLeft: -12, marginRight: -space.xs },
+});

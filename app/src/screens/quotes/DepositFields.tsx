@@ -45,6 +45,7 @@ export function DepositFields({
     return (
       <Row>
         <Button
+          flush
           variant="quiet"
           icon="add"
           label="Ask for a deposit"

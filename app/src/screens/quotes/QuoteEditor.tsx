@@ -192,12 +192,10 @@ export function QuoteEditor({
           />
         </>
       }
-      footer={
-        <>
-          <RunningTotals form={linesFormOf(form)} taxRatePct={taxRatePct} />
-          {clash || buttons}
-        </>
+      summary={
+        <RunningTotals form={linesFormOf(form)} taxRatePct={taxRatePct} />
       }
+      footer={clash || buttons}
     >
       {quote && !form.busy && !outcome && (
         <EditingNotice quote={quote} onCancel={onDone} />

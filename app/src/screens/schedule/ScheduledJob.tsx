@@ -64,6 +64,7 @@ export function ScheduledJob({
           <>
             {!!customer?.phone && (
               <Button
+                flush
                 variant="quiet"
                 icon="call-outline"
                 label="Call"

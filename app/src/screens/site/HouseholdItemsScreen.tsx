@@ -131,7 +131,7 @@ export function HouseholdItemsScreen(): ReactElement {
   return (
     <Page
       add={{
-        label: 'New item',
+        label: 'Add item',
         onPress: () => setOpen({ room, name: sought }),
       }}
       toolbar={

@@ -10,6 +10,7 @@ import {
   toastError,
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useDesk } from '../../hooks/useDesk';
 import { useNow } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,6 +21,7 @@ import { StandingBadge } from './StandingBadge';
 export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactElement {
   const business = useBusiness();
   const now = useNow();
+  const desk = useDesk();
   const members = useProjection(team);
   return (
     <DetailPage
@@ -53,7 +55,9 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactElement {
                 />
               }
               label={member.name}
-              detail={ROLE_LABELS[member.role]}
+              detail={
+                ROLE_LABELS[member.role] + (desk ? ` · ${member.email}` : '')
+              }
               trailing={<StandingBadge member={member} now={now} />}
               onPress={() =>
                 navigation.navigate('Member', { memberId: member.id })

@@ -40,12 +40,9 @@ async function remove({ id, member }: TimeOff): Promise<void> {
 
 export function TimeOffScreen({ route }: ScreenProps<'TimeOff'>): ReactElement {
   const { timezone } = useBusiness();
+  const today = useToday();
   const datesOf = useJobDates();
-  const spells = useProjection(
-    timeOff,
-    startOfDay(useToday(), timezone),
-    timezone,
-  );
+  const spells = useProjection(timeOff, startOfDay(today, timezone), timezone);
   const [adding, setAdding] = useState(!!route.params?.memberId);
   const [coveringId, setCoveringId] = useState<string>();
 
@@ -59,7 +56,7 @@ export function TimeOffScreen({ route }: ScreenProps<'TimeOff'>): ReactElement {
           <Stack fill gap="none">
             <Text variant="strong">{spell.member?.name}</Text>
             <Text variant="small" colour="secondary">
-              {formatTimeOff(spell, timezone)}
+              {formatTimeOff(spell, timezone, today)}
             </Text>
             {!!spell.reason && (
               <Text variant="small" colour="muted">
@@ -89,10 +86,7 @@ export function TimeOffScreen({ route }: ScreenProps<'TimeOff'>): ReactElement {
   );
 
   return (
-    <ListPage
-      width="list"
-      add={{ label: 'Add time off', onPress: () => setAdding(true) }}
-    >
+    <ListPage add={{ label: 'Add time off', onPress: () => setAdding(true) }}>
       <PagedList
         items={spells}
         keyOf={spell => spell.id}

@@ -47,7 +47,7 @@ function Fleet({ title, vehicles, onOpen }: FleetProps): ReactElement | null {
 export function VehiclesScreen(): ReactElement {
   const vehicles = useProjection(allVehicles);
   const [open, setOpen] = useState<Vehicle | 'new'>();
-  const add = { label: 'Add a vehicle', onPress: () => setOpen('new') };
+  const add = { label: 'Add vehicle', onPress: () => setOpen('new') };
   return (
     <Page width="form" add={!!vehicles?.length && add}>
       {!vehicles && <Skeleton />}
