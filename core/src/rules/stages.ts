@@ -92,3 +92,9 @@ export function stageObstacle(
   const missing = REQUIREMENTS[stage]?.find(({ met }) => !met(facts));
   return missing && refuse(missing.code, missing.message);
 }
+
+/** It is ready to be started, or to be completed. */
+export const canBeWorked = ({
+  stage,
+  lost,
+}: Pick<Job, 'stage' | 'lost'>): boolean => !lost && stage in CREW_MOVES;

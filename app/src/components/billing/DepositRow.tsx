@@ -1,8 +1,8 @@
 import type { Invoice, Quote } from '@vanbook/core/records/billing';
 import { depositDueCents } from '@vanbook/core/rules/invoices';
 import type { ReactElement } from 'react';
+import { useMoney } from '../../hooks/useMoney';
 import { AmountRow } from '../ui';
-import { useMoney } from './useMoney';
 
 /** Nothing where no deposit was asked for. */
 export function DepositRow({

@@ -1,12 +1,12 @@
 import { dueCents, overpaidCents } from '@vanbook/core/rules/invoices';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import type { InvoiceSummary } from '../../projections/invoiceCards';
 import { Badge } from '../ui';
 import { RecordCard } from './RecordCard';
 import { dueWords, invoiceStanding } from './standing';
-import { useMoney } from './useMoney';
 
 export function InvoiceCard({
   summary: { invoice, jobTitle, customerName },

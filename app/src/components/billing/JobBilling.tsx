@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import { jobPapers } from '../../projections/billing';
@@ -15,7 +16,6 @@ import {
   quoteName,
   quoteStanding,
 } from './standing';
-import { useMoney } from './useMoney';
 
 /** A job's quotes, invoices and balance. Crew who may quote see their own drafts. */
 export function JobBilling({ jobId }: { jobId: string }): ReactElement | null {

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
+import { useMoney } from '../../hooks/useMoney';
 import { space, target } from '../../theme';
 import { AmountField, CheckboxField, DecimalField, TextField } from '../forms';
 import { Row, Stack, Text } from '../ui';
 import { pricedSoFar, type LinesForm, type TypedLine } from './typedLines';
-import { useMoney } from './useMoney';
 
 // A phone's text box grows with its text by itself.
 const GROWING = Platform.select({

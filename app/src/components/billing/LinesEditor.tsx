@@ -5,6 +5,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
+import { useMoney } from '../../hooks/useMoney';
 import { useProjection } from '../../hooks/useProjection';
 import { priceList } from '../../projections/prices';
 import { space } from '../../theme';
@@ -26,7 +27,6 @@ import { LineFields, LineHeadings } from './LineFields';
 import { PackageChoices } from './PackageChoices';
 import { packageContents, priceWords } from './priceWords';
 import { isBlank, newLine, type LinesForm } from './typedLines';
-import { useMoney } from './useMoney';
 
 const PACKAGES_UP_FRONT = 8;
 

@@ -1,9 +1,9 @@
 import type { Invoice, LineItem, Quote } from '@vanbook/core/records/billing';
 import { isTaxed, lineTotal } from '@vanbook/core/rules/money';
 import type { ReactElement, ReactNode } from 'react';
+import { useMoney } from '../../hooks/useMoney';
 import { Divider, Row, Section, Stack, Text, type Action } from '../ui';
 import { TotalsBlock } from './Totals';
-import { useMoney } from './useMoney';
 
 interface LinesSectionProps {
   priced: Quote | Invoice;

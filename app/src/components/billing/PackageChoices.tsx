@@ -2,8 +2,8 @@ import type { Package } from '@vanbook/core/records/billing';
 import { totalsOf } from '@vanbook/core/rules/money';
 import type { ReactElement } from 'react';
 import { useDesk } from '../../hooks/useDesk';
+import { useMoney } from '../../hooks/useMoney';
 import { Chip, Icon, MenuRow, Row, Section, Text } from '../ui';
-import { useMoney } from './useMoney';
 
 interface PackageChoicesProps {
   packages: readonly Package[];

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDesk } from '../../hooks/useDesk';
+import { useMoney } from '../../hooks/useMoney';
 import { space } from '../../theme';
 import { JobHeading } from '../jobs/JobHeading';
 import {
@@ -18,7 +19,6 @@ import {
   Text,
 } from '../ui';
 import type { Standing } from './standing';
-import { useMoney } from './useMoney';
 
 interface PaperHeaderProps {
   job: Job;

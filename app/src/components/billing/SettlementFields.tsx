@@ -5,12 +5,12 @@ import { dueCents, holdsMoney } from '@vanbook/core/rules/invoices';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { useMoney } from '../../hooks/useMoney';
 import { useProjection } from '../../hooks/useProjection';
 import { otherOpenInvoices } from '../../projections/invoiceCards';
 import { ChipsField, optionsOf, SelectField, type AppForm } from '../forms';
 import type { Option } from '../ui';
 import { invoiceName } from './standing';
-import { useMoney } from './useMoney';
 
 const CHOICES = optionsOf({
   refund: 'Refund it',

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
+import { useMoney } from '../../hooks/useMoney';
 import { AmountRow, Row, Stack, Text } from '../ui';
 import { usePricedLines, type LinesForm } from './typedLines';
-import { useMoney } from './useMoney';
 
 interface TotalsBlockProps {
   priced: Totals & { taxRatePct: string };

@@ -7,11 +7,11 @@ import {
 } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { useMoney } from '../../hooks/useMoney';
 import { now } from '../../usecases/edit';
 import { discardSettled } from '../../usecases/unsent';
 import { useAppForm, type AppForm } from '../forms';
 import { Callout } from '../ui';
-import { useMoney } from './useMoney';
 
 interface RevisedFormOptions<In, Out> {
   noun: 'quote' | 'invoice';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
+import { useMoney } from '../../hooks/useMoney';
 import type { CustomerSummary } from '../../projections/customers';
-import { useMoney } from '../billing/useMoney';
 import { Avatar, Badge, Card, counted, Row, Stack, Text } from '../ui';
 
 const MOST_TAGS = 2;

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useJobDates } from '../../hooks/useDates';
 import { useDesk } from '../../hooks/useDesk';
+import { useMoney } from '../../hooks/useMoney';
 import type { JobSummary } from '../../projections/jobCards';
 import { useConnection } from '../../store/connection';
-import { useMoney } from '../billing/useMoney';
 import {
   Avatars,
   Badge,

@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../ui';
 import { useStageMove } from './useStageMove';
 
-export const canBeWorked = ({ stage, lost }: Job): boolean =>
-  !lost && (stage === 'confirmed' || stage === 'in_progress');
-
 /** Start job, then Complete. It is one button throughout, so its lock against a double tap spans the change. */
 export function WorkButton({ job }: { job: Job }): ReactElement {
   const move = useStageMove();

@@ -5,11 +5,11 @@ import { resumesTomorrow } from '@vanbook/core/rules/hours';
 import { dayOf, formatInstant } from '@vanbook/core/rules/zones';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useMoney } from '../../hooks/useMoney';
 import { jobSummary } from '../../projections/jobCards';
 import { sentQuotes } from '../../projections/jobDetail';
 import { latestSignOff } from '../../projections/site';
 import { edit, now, read } from '../../usecases/edit';
-import { useMoney } from '../billing/useMoney';
 import { askToConfirm } from '../ui';
 import { offerToUnassign } from './offerToUnassign';
 

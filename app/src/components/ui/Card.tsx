@@ -36,7 +36,6 @@ interface CardProps {
   /** One row of a wide list: the footer stands at the right of the body. */
   inline?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Card({
@@ -49,7 +48,6 @@ export function Card({
   compact,
   inline,
   style,
-  testID,
 }: CardProps): ReactElement {
   const edges = useEdges();
   const styles = useStyles();
@@ -60,7 +58,6 @@ export function Card({
   ];
   return (
     <View
-      testID={testID}
       style={[styles.card, tone && edges[tone], inline && styles.inline, style]}
     >
       {onPress ? (
@@ -129,7 +126,7 @@ export function Section({
 }
 
 /** Draws a rule between its children. */
-export function Ruled({ children }: { children: ReactNode }): ReactElement {
+function Ruled({ children }: { children: ReactNode }): ReactElement {
   return (
     <View>
       {Children.toArray(children)

@@ -11,10 +11,8 @@ import { useTheme } from '../../theme';
 interface TouchableProps extends AccessibilityProps {
   children: ReactNode;
   onPress: () => void;
-  onLongPress?: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 /** Anything that can be tapped, with its pressed and hover states. Put nothing tappable inside it. */

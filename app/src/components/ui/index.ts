@@ -1,14 +1,13 @@
 export { Divider } from 'react-native-paper';
 export { messageOf, toast, toastError } from '../../store/toasts';
 export { Avatar, Avatars } from './Avatar';
-export { Badge, Count, StageBadge } from './Badge';
+export { Badge, StageBadge } from './Badge';
 export { Button, IconButton, type Action } from './Button';
 export { Callout } from './Callout';
-export { Card, Ruled, Section } from './Card';
+export { Card, Section } from './Card';
 export { Chip, ChipRow, Segmented, type Option } from './Chips';
 export { askToConfirm } from './Confirm';
 export { counted } from './counted';
-export { Dialog } from './Dialog';
 export { FigureTile, ProgressBar, Tiles } from './Figures';
 export { Icon, type IconName } from './Icon';
 export { Input, SearchField } from './Input';

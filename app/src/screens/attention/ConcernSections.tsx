@@ -3,7 +3,6 @@ import { dueCents } from '@vanbook/core/rules/invoices';
 import { dayOf, daysBetween } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { invoiceName, quoteName } from '../../components/billing/standing';
-import { useMoney } from '../../components/billing/useMoney';
 import { useStageMove } from '../../components/jobs/useStageMove';
 import {
   Button,
@@ -16,6 +15,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useJobDates } from '../../hooks/useDates';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import { concernedJobs, type JobConcern } from '../../projections/attention';

@@ -1,7 +1,6 @@
 import { sum } from '@vanbook/core/rules/money';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
-import { useMoney } from '../../components/billing/useMoney';
 import { AddressRow } from '../../components/customers/AddressRow';
 import { EmailRow } from '../../components/customers/EmailRow';
 import { PhoneRow } from '../../components/customers/PhoneRow';
@@ -25,6 +24,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
 import { useHasHistory } from '../../hooks/useHasHistory';
+import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/routes';
 import type { CustomerRecord } from '../../projections/customers';
 import { edit, newId } from '../../usecases/edit';

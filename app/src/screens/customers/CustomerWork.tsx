@@ -6,7 +6,6 @@ import {
 import { sum } from '@vanbook/core/rules/money';
 import { formatDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
-import { useMoney } from '../../components/billing/useMoney';
 import {
   Badge,
   Button,
@@ -19,6 +18,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useJobDates } from '../../hooks/useDates';
 import { useHasHistory } from '../../hooks/useHasHistory';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import type { CustomerRecord } from '../../projections/customers';
 

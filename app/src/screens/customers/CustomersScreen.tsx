@@ -18,6 +18,8 @@ import {
 } from '../../components/ui';
 import { useMe } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
+import { useHasHistory } from '../../hooks/useHasHistory';
+import { usePagedProjection } from '../../hooks/usePagedProjection';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import {
@@ -30,7 +32,6 @@ import {
   searchCustomers,
   type CustomerQuery,
 } from '../../projections/customerSearch';
-import { useConnection } from '../../store/connection';
 import { read } from '../../usecases/edit';
 import { syncNow } from '../../usecases/unsent';
 
@@ -67,19 +68,16 @@ function TagSheet({ tag, ...sheet }: TagSheetProps): ReactElement | null {
 export function CustomersScreen({
   navigation,
 }: ScreenProps<'Customers'>): ReactElement {
-  const [{ query, limit }, setAsked] = useState({
-    query: { text: '' } as CustomerQuery,
-    limit: PAGE_SIZE,
-  });
+  const [query, setQuery] = useState<CustomerQuery>({ text: '' });
   const [choosingTag, setChoosingTag] = useState(false);
-  const customers = useProjection(customerList, query, limit);
+  const customers = usePagedProjection(customerList, PAGE_SIZE, query);
   const counts = useProjection(customerCounts);
   const owner = useMe().role === 'owner';
   const desk = useDesk();
-  const complete = useConnection(state => state.historyProgress === undefined);
+  const hasHistory = useHasHistory();
 
   const ask = (change: Partial<CustomerQuery>): void =>
-    setAsked({ query: { ...query, ...change }, limit: PAGE_SIZE });
+    setQuery({ ...query, ...change });
   const open = useCallback(
     (customerId: string) => navigation.navigate('Customer', { customerId }),
     [navigation],
@@ -115,7 +113,7 @@ export function CustomersScreen({
     if (only && !another) open(only.id);
   }
 
-  if (complete && counts?.total === 0) {
+  if (hasHistory && counts?.total === 0) {
     return (
       <Page width="detail">
         <EmptyState
@@ -132,7 +130,7 @@ export function CustomersScreen({
   return (
     <ListPage
       subtitle={
-        complete && counts
+        hasHistory && counts
           ? counted(counts.total - counts.archived, 'customer')
           : undefined
       }
@@ -179,35 +177,27 @@ export function CustomersScreen({
       }
     >
       <PagedList
-        items={customers}
+        {...customers}
         keyOf={({ id }) => id}
         gap={8}
-        topWhen={query}
         renderItem={renderCustomer}
         onRefresh={syncNow}
-        onEndReached={() => {
-          if (customers?.length === limit)
-            setAsked({ query, limit: limit * 2 });
-        }}
         empty={
           <EmptyState
             icon="search-outline"
             tone="neutral"
             title="No customers match"
             message={
-              complete
+              hasHistory
                 ? 'Try fewer letters, or take off a filter.'
                 : 'Older customers are still arriving on this device.'
             }
             action={{
               label: 'Show everyone',
               onPress: () =>
-                setAsked({
-                  query: {
-                    text: '',
-                    archived: counts?.total === counts?.archived,
-                  },
-                  limit: PAGE_SIZE,
+                setQuery({
+                  text: '',
+                  archived: counts?.total === counts?.archived,
                 }),
             }}
           />

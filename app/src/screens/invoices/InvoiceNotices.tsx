@@ -3,11 +3,11 @@ import { overpaidCents } from '@vanbook/core/rules/invoices';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { SendNotices } from '../../components/billing/SendNotices';
-import { useMoney } from '../../components/billing/useMoney';
 import { OvernightWarning } from '../../components/site/OvernightWarning';
 import { Callout, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useMoney } from '../../hooks/useMoney';
 import type { InvoiceDetail } from '../../projections/billing';
 import { edit } from '../../usecases/edit';
 

@@ -16,7 +16,6 @@ import {
   invoiceStanding,
   quoteName,
 } from '../../components/billing/standing';
-import { useMoney } from '../../components/billing/useMoney';
 import { NotHere } from '../../components/states/NotHere';
 import {
   AmountRow,
@@ -31,6 +30,7 @@ import {
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';

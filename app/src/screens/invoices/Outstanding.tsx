@@ -1,6 +1,5 @@
 import { sum } from '@vanbook/core/rules/money';
 import { useState, type ReactElement } from 'react';
-import { useMoney } from '../../components/billing/useMoney';
 import {
   AmountRow,
   Button,
@@ -18,6 +17,7 @@ import {
 } from '../../components/ui';
 import { useDesk } from '../../hooks/useDesk';
 import { useHasHistory } from '../../hooks/useHasHistory';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import {

@@ -9,7 +9,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { NoMailWarning } from '../../components/billing/SendNotices';
-import { useMoney } from '../../components/billing/useMoney';
 import {
   AmountField,
   CheckboxField,
@@ -22,6 +21,7 @@ import {
 } from '../../components/forms';
 import { Text, toast, toastError } from '../../components/ui';
 import { useDesk } from '../../hooks/useDesk';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import type { InvoiceDetail } from '../../projections/billing';
 import { edit, newId } from '../../usecases/edit';

@@ -9,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 import { DepositRow } from '../../components/billing/DepositRow';
 import { useWhyNotSend } from '../../components/billing/SendNotices';
 import { saySent } from '../../components/billing/saySent';
-import { useMoney } from '../../components/billing/useMoney';
 import {
   askToConfirm,
   OverflowMenu,
@@ -19,6 +18,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMoney } from '../../hooks/useMoney';
 import type { InvoiceDetail } from '../../projections/billing';
 import { space, target } from '../../theme';
 import { edit } from '../../usecases/edit';

@@ -7,10 +7,10 @@ import {
   settlementFormSchema,
 } from '../../components/billing/SettlementFields';
 import { invoiceName } from '../../components/billing/standing';
-import { useMoney } from '../../components/billing/useMoney';
 import { FormSheet, OptionSheet, useAppForm } from '../../components/forms';
 import { Button, Text, toast, toastError } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMoney } from '../../hooks/useMoney';
 import { edit } from '../../usecases/edit';
 
 export function VoidSheet({

@@ -1,7 +1,8 @@
+import { canBeWorked } from '@vanbook/core/rules/stages';
 import { useState, type ReactElement } from 'react';
 import { JobBilling } from '../../components/billing/JobBilling';
 import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
-import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
+import { WorkButton } from '../../components/jobs/WorkButton';
 import { MessageLog } from '../../components/messages/MessageLog';
 import { JobPhotos } from '../../components/photos/JobPhotos';
 import { JobSiteWork } from '../../components/site/JobSiteWork';

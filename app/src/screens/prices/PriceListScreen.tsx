@@ -2,7 +2,6 @@ import type { PriceItem } from '@vanbook/core/records/billing';
 import { totalsOf } from '@vanbook/core/rules/money';
 import { useState, type ReactElement } from 'react';
 import { priceWords } from '../../components/billing/priceWords';
-import { useMoney } from '../../components/billing/useMoney';
 import { LoadingPage } from '../../components/states/LoadingPage';
 import {
   Columns,
@@ -13,6 +12,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
+import { useMoney } from '../../hooks/useMoney';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import { priceList } from '../../projections/prices';

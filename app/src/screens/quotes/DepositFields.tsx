@@ -5,9 +5,9 @@ import {
   linesFormOf,
   usePricedLines,
 } from '../../components/billing/typedLines';
-import { useMoney } from '../../components/billing/useMoney';
 import { AmountField, DecimalField, optionsOf } from '../../components/forms';
 import { Button, Row, Section, Segmented } from '../../components/ui';
+import { useMoney } from '../../hooks/useMoney';
 import type { QuoteForm } from './quoteForm';
 
 const KINDS = { percentage: 'Percentage', amount: 'Amount' };

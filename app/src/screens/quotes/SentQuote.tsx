@@ -14,7 +14,6 @@ import {
 } from '../../components/billing/SendNotices';
 import { saySent } from '../../components/billing/saySent';
 import { quoteName, quoteStanding } from '../../components/billing/standing';
-import { useMoney } from '../../components/billing/useMoney';
 import {
   AmountRow,
   askToConfirm,
@@ -28,6 +27,7 @@ import {
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import type { QuoteDetail } from '../../projections/billing';
 import { emailQuote } from '../../usecases/billing';

@@ -7,10 +7,10 @@ import { QUOTE_OUTCOME_LABELS } from '@vanbook/core/rules/reports';
 import { formatDay, formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { RecordCard } from '../../components/billing/RecordCard';
-import { useMoney } from '../../components/billing/useMoney';
 import { JobCard } from '../../components/jobs/JobCard';
 import { Badge, EmptyState, PagedList } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMoney } from '../../hooks/useMoney';
 import { usePagedProjection } from '../../hooks/usePagedProjection';
 import { useProjection } from '../../hooks/useProjection';
 import {

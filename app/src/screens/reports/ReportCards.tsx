@@ -11,7 +11,6 @@ import {
   type ReportFigures,
 } from '@vanbook/core/rules/reports';
 import type { ReactElement } from 'react';
-import { useMoney } from '../../components/billing/useMoney';
 import { optionsOf } from '../../components/forms';
 import {
   AmountRow,
@@ -24,6 +23,7 @@ import {
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
+import { useMoney } from '../../hooks/useMoney';
 import type { StackRoutes } from '../../navigation/routes';
 import { useTheme, type Tone } from '../../theme';
 import { BarRow, ColumnChart, RingChart } from './Charts';

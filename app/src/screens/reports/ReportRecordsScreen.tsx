@@ -7,7 +7,6 @@ import {
   type ReportFigures,
 } from '@vanbook/core/rules/reports';
 import type { ReactElement } from 'react';
-import { useMoney } from '../../components/billing/useMoney';
 import { periodSchema } from '../../components/calendar/PeriodFields';
 import { optionsOf } from '../../components/forms';
 import { WholeHistory } from '../../components/states/WholeHistory';
@@ -20,6 +19,7 @@ import {
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useHasHistory } from '../../hooks/useHasHistory';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps, StackRoutes } from '../../navigation/routes';

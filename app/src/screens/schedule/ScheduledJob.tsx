@@ -1,8 +1,9 @@
 import { formatAddress } from '@vanbook/core/rules/contacts';
+import { canBeWorked } from '@vanbook/core/rules/stages';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { JobCard } from '../../components/jobs/JobCard';
-import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
+import { WorkButton } from '../../components/jobs/WorkButton';
 import { RunningTime } from '../../components/site/RunningTime';
 import { Button, Card, Stack, Text } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

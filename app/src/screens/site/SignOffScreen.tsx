@@ -1,4 +1,5 @@
 import { signOffSchema, type SignOff } from '@vanbook/core/records/site';
+import { canBeWorked } from '@vanbook/core/rules/stages';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import { useCallback, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,7 +12,7 @@ import {
   useField,
   type FormOf,
 } from '../../components/forms';
-import { canBeWorked, WorkButton } from '../../components/jobs/WorkButton';
+import { WorkButton } from '../../components/jobs/WorkButton';
 import { NotHere } from '../../components/states/NotHere';
 import {
   Button,

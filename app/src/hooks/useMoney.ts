@@ -1,5 +1,5 @@
 import { formatMoney } from '@vanbook/core/rules/money';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useBusiness } from './useBusiness';
 
 /** Writes cents in the business's currency. */
 export function useMoney(): (cents: number) => string {
