@@ -7,6 +7,7 @@ import {
   EmptyState,
   Icon,
   MenuRow,
+  OutOfSight,
   Page,
   Section,
   Skeleton,
@@ -87,7 +88,10 @@ export function AttentionScreen(): ReactElement {
           message="Waiting enquiries, jobs without crew, overdue invoices and the like will show here."
         />
       )}
-      <Columns even side={sections.slice(half)}>
+      <Columns
+        even
+        side={<OutOfSight when={half > 1}>{sections.slice(half)}</OutOfSight>}
+      >
         {sections.slice(0, half)}
       </Columns>
       {!!assigning && (

@@ -1,5 +1,5 @@
 import * as field from '@vanbook/core/records/fields';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { RunSheetButton } from '../../components/calendar/RunSheetButton';
 import { ListPage, Skeleton } from '../../components/ui';
@@ -37,6 +37,49 @@ const diaryAt = async (
   ...(await diary(reader, periodShown(place.view, place.day), zone, today)),
 });
 
+interface DiaryPageProps extends Pick<ScreenProps<'Calendar'>, 'navigation'> {
+  page: Diary & Place;
+  today: string;
+  onlyId?: string;
+  returnsToToday: number;
+}
+
+/** It is left alone while the next page is being read. */
+const DiaryPage = memo(
+  ({
+    page,
+    today,
+    onlyId,
+    returnsToToday,
+    navigation,
+  }: DiaryPageProps): ReactElement => {
+    const desk = useDesk();
+    const resources = resourcesOf(page);
+    const only = resources.find(({ value }) => value === onlyId);
+    const props = {
+      today,
+      day: page.day,
+      entries: only ? page.entries.filter(only.holds) : page.entries,
+      onChooseDay: (day: string) => navigation.setParams({ day }),
+      onOpenDay: (day: string) => navigation.setParams({ day, view: 'day' }),
+    };
+    switch (page.view) {
+      case 'day':
+        return <DayView {...props} />;
+      case 'week':
+        return desk ? (
+          <DeskWeek {...props} />
+        ) : (
+          <PhoneWeek key={returnsToToday} {...props} />
+        );
+      case 'team':
+        return <TeamWeek {...props} resources={only ? [only] : resources} />;
+      case 'month':
+        return desk ? <DeskMonth {...props} /> : <PhoneMonth {...props} />;
+    }
+  },
+);
+
 interface CalendarProps extends ScreenProps<'Calendar'> {
   usualView: CalendarView;
   onUsualView: (view: CalendarView) => void;
@@ -62,33 +105,6 @@ function Calendar({
   );
   const resources = page ? resourcesOf(page) : [];
   const only = resources.find(({ value }) => value === params?.only);
-  const goToDay = (chosen: string): void =>
-    navigation.setParams({ day: chosen });
-
-  function renderPage(shown: Diary & Place): ReactElement {
-    const props = {
-      today,
-      day: shown.day,
-      entries: only ? shown.entries.filter(only.holds) : shown.entries,
-      onChooseDay: goToDay,
-      onOpenDay: (chosen: string) =>
-        navigation.setParams({ day: chosen, view: 'day' }),
-    };
-    switch (shown.view) {
-      case 'day':
-        return <DayView {...props} />;
-      case 'week':
-        return desk ? (
-          <DeskWeek {...props} />
-        ) : (
-          <PhoneWeek key={returnsToToday} {...props} />
-        );
-      case 'team':
-        return <TeamWeek {...props} resources={only ? [only] : resources} />;
-      case 'month':
-        return desk ? <DeskMonth {...props} /> : <PhoneMonth {...props} />;
-    }
-  }
 
   return (
     <ListPage
@@ -105,7 +121,7 @@ function Calendar({
           day={day}
           resources={resources}
           only={only}
-          onDay={goToDay}
+          onDay={chosen => navigation.setParams({ day: chosen })}
           onToday={() => {
             navigation.setParams({ day: undefined });
             setReturnsToToday(returnsToToday + 1);
@@ -118,7 +134,17 @@ function Calendar({
         />
       }
     >
-      {page ? renderPage(page) : <Skeleton />}
+      {page ? (
+        <DiaryPage
+          page={page}
+          today={today}
+          onlyId={only?.value}
+          returnsToToday={returnsToToday}
+          navigation={navigation}
+        />
+      ) : (
+        <Skeleton />
+      )}
     </ListPage>
   );
 }

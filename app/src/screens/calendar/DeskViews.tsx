@@ -162,9 +162,9 @@ export function DeskMonth({
   const styles = useStyles();
   return (
     <Board head={<Weekdays day={day} />}>
-      {weeksOfMonth(day).map(week => (
+      {weeksOfMonth(day).map((week, row) => (
         <WeekBand
-          key={week.first}
+          key={row}
           week={week}
           today={today}
           entries={entries}

@@ -16,8 +16,8 @@ export function PhoneMonth(props: ViewProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Weekdays day={day} />
-      {weeksOfMonth(day).map(week => (
-        <View key={week.first} style={styles.ruled}>
+      {weeksOfMonth(day).map((week, row) => (
+        <View key={row} style={styles.ruled}>
           <WeekStrip inMonth week={week} {...props} />
         </View>
       ))}

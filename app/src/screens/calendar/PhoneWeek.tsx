@@ -2,7 +2,7 @@ import { daysOf, weekOf } from '@vanbook/core/rules/calendar';
 import { dayName } from '@vanbook/core/rules/dayWords';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
-import { Stack, Text, Touchable } from '../../components/ui';
+import { OutOfSight, Stack, Text, Touchable } from '../../components/ui';
 import { radius, space, target, themedStyles } from '../../theme';
 import { DayMark } from './DayMark';
 import { entriesOn, type ViewProps } from './days';
@@ -10,11 +10,14 @@ import { EntryRow } from './EntryBlocks';
 import { NewOnDay } from './NewOnDay';
 import { WeekStrip } from './WeekStrip';
 
+const ROWS_IN_SIGHT = 10;
+
 /** It opens at the day in hand. */
 function Agenda({ day, today, entries, onOpenDay }: ViewProps): ReactElement {
   const styles = useStyles();
   const list = useRef<ScrollView>(null);
   const scrolled = useRef(false);
+  const days = daysOf(weekOf(day));
 
   function scrollTo({ nativeEvent }: LayoutChangeEvent): void {
     if (!scrolled.current)
@@ -28,34 +31,38 @@ function Agenda({ day, today, entries, onOpenDay }: ViewProps): ReactElement {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {daysOf(weekOf(day)).map(one => {
+      {days.map(one => {
         const own = entriesOn(entries, one);
+        const rowsAbove = days.flatMap(other =>
+          other >= day && other < one ? entriesOn(entries, other) : [],
+        );
         return (
-          <View
-            key={one}
-            role="group"
-            aria-label={dayName(one)}
-            onLayout={one === day ? scrollTo : undefined}
-            style={styles.day}
-          >
-            <Touchable onPress={() => onOpenDay(one)} style={styles.date}>
-              <DayMark weekday day={one} today={today} entries={own} />
-            </Touchable>
-            {own.length ? (
-              <Stack fill gap="xs">
-                {own.map(entry => (
-                  <EntryRow key={entry.id} entry={entry} day={one} />
-                ))}
-              </Stack>
-            ) : (
-              <View style={styles.free}>
-                <Text variant="small" colour="muted">
-                  No jobs
-                </Text>
-                <NewOnDay day={one} />
-              </View>
-            )}
-          </View>
+          <OutOfSight key={one} when={rowsAbove.length >= ROWS_IN_SIGHT}>
+            <View
+              role="group"
+              aria-label={dayName(one)}
+              onLayout={one === day ? scrollTo : undefined}
+              style={styles.day}
+            >
+              <Touchable onPress={() => onOpenDay(one)} style={styles.date}>
+                <DayMark weekday day={one} today={today} entries={own} />
+              </Touchable>
+              {own.length ? (
+                <Stack fill gap="xs">
+                  {own.map(entry => (
+                    <EntryRow key={entry.id} entry={entry} day={one} />
+                  ))}
+                </Stack>
+              ) : (
+                <View style={styles.free}>
+                  <Text variant="small" colour="muted">
+                    No jobs
+                  </Text>
+                  <NewOnDay day={one} />
+                </View>
+              )}
+            </View>
+          </OutOfSight>
         );
       })}
     </ScrollView>

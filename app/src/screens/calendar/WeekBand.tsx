@@ -36,7 +36,7 @@ export function WeekBand({
       <View style={[StyleSheet.absoluteFill, styles.row]}>
         {days.map((day, index) => (
           <View
-            key={day}
+            key={index}
             style={[
               styles.column,
               index > 0 && styles.ruled,
@@ -47,8 +47,8 @@ export function WeekBand({
       </View>
       {renderHead && (
         <View style={styles.row}>
-          {days.map(day => (
-            <View key={day} style={styles.column}>
+          {days.map((day, index) => (
+            <View key={index} style={styles.column}>
               {renderHead(day)}
             </View>
           ))}
@@ -66,9 +66,9 @@ export function WeekBand({
         </View>
       ))}
       <View style={styles.row}>
-        {days.map(day => (
+        {days.map((day, index) => (
           <View
-            key={day}
+            key={index}
             role="group"
             aria-label={dayName(day)}
             style={[styles.column, styles.inset]}

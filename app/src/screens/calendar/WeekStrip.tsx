@@ -23,8 +23,8 @@ function Dots({ jobs }: { jobs: readonly CalendarEntry[] }): ReactElement {
   const shown = jobs.length > MOST_DOTS ? jobs.slice(0, 2) : jobs;
   return (
     <View aria-hidden style={styles.dots}>
-      {shown.map(job => (
-        <View key={job.id} style={[styles.dot, markOf(job, theme)]} />
+      {shown.map((job, index) => (
+        <View key={index} style={[styles.dot, markOf(job, theme)]} />
       ))}
       {shown !== jobs && (
         <Text variant="caption" colour="muted" maxFontSizeMultiplier={1}>
@@ -55,11 +55,11 @@ export function WeekStrip({
   const rows = barRows(jobs, week);
   return (
     <Row gap="none">
-      {daysOf(week).map(one => {
+      {daysOf(week).map((one, weekday) => {
         const own = entriesOn(jobs, one);
         return (
           <Touchable
-            key={one}
+            key={weekday}
             onPress={() => onChooseDay(one)}
             style={[styles.day, { paddingBottom: rows.length * BAR_PITCH }]}
           >

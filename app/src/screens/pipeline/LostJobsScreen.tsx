@@ -10,7 +10,30 @@ import {
   Text,
 } from '../../components/ui';
 import { usePagedProjection } from '../../hooks/usePagedProjection';
+import type { JobSummary } from '../../projections/jobCards';
 import { lostJobs, PAGE_SIZE } from '../../projections/pipeline';
+
+const renderLostJob = (summary: JobSummary): ReactElement => (
+  <JobCard
+    wide
+    summary={summary}
+    actions={
+      <Button
+        flush
+        variant="quiet"
+        icon="refresh"
+        label="Reopen"
+        onPress={() => reopenJob(summary.job.id)}
+      />
+    }
+  >
+    {!!summary.job.lostReason && (
+      <Text variant="small" colour="muted" numberOfLines={2}>
+        Reason: {summary.job.lostReason}
+      </Text>
+    )}
+  </JobCard>
+);
 
 export function LostJobsScreen(): ReactElement {
   const [text, setText] = useState('');
@@ -29,27 +52,7 @@ export function LostJobsScreen(): ReactElement {
       <PagedList
         {...cards}
         keyOf={({ job }) => job.id}
-        renderItem={summary => (
-          <JobCard
-            wide
-            summary={summary}
-            actions={
-              <Button
-                flush
-                variant="quiet"
-                icon="refresh"
-                label="Reopen"
-                onPress={() => reopenJob(summary.job.id)}
-              />
-            }
-          >
-            {!!summary.job.lostReason && (
-              <Text variant="small" colour="muted" numberOfLines={2}>
-                Reason: {summary.job.lostReason}
-              </Text>
-            )}
-          </JobCard>
-        )}
+        renderItem={renderLostJob}
         empty={
           <EmptyState
             icon="archive-outline"

@@ -50,7 +50,7 @@ export function PipelineScreen({
           ) : (
             <IconButton {...find} />
           )}
-          <AttentionButton />
+          {columns && <AttentionButton />}
           <IconButton
             icon="archive-outline"
             label="Lost and cancelled"
