@@ -7,6 +7,9 @@ export interface PdfViewerProps {
   onError(error: unknown): void;
 }
 
+/** Gets the viewer ready while the PDF is being made. A phone's is built in. */
+export function prepareViewer(): void {}
+
 export function PdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
   return (
     <Pdf

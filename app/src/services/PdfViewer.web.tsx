@@ -1,8 +1,7 @@
 // Phones' browsers show no PDF in a frame, so the pages are drawn here. The legacy build is the one for Safari.
-import {
-  getDocument,
-  GlobalWorkerOptions,
-  type PDFPageProxy,
+import type {
+  PDFDocumentLoadingTask,
+  PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {
   useEffect,
@@ -13,10 +12,30 @@ import {
 import { shadows, space } from '../theme';
 import type { PdfViewerProps } from './PdfViewer';
 
-GlobalWorkerOptions.workerSrc = new URL(
-  'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
-  import.meta.url,
-).href;
+type Opener = (url: string) => PDFDocumentLoadingTask;
+
+async function startLibrary(): Promise<Opener> {
+  const { getDocument, GlobalWorkerOptions, PDFWorker } =
+    await import('pdfjs-dist/legacy/build/pdf.mjs');
+  GlobalWorkerOptions.workerSrc = new URL(
+    'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+    import.meta.url,
+  ).href;
+  const worker = new PDFWorker();
+  await worker.promise;
+  return url => getDocument({ url, worker, isEvalSupported: false });
+}
+
+let starting: Promise<Opener> | undefined;
+
+const library = (): Promise<Opener> =>
+  (starting ??= startLibrary().catch((error: unknown) => {
+    starting = undefined;
+    throw error;
+  }));
+
+/** The viewer meets any failure again, and shows it. */
+export const prepareViewer = (): void => void library().catch(() => {});
 
 /** Twice what the screen shows, to stay sharp when pinched. Any more and a browser shrinks it badly. */
 const pagePixels = (): number =>
@@ -42,18 +61,25 @@ async function draw(page: PDFPageProxy): Promise<HTMLCanvasElement> {
 export function PdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
   const pages = useRef<HTMLDivElement>(null);
   useEffect(() => {
-    const loading = getDocument({ url: uri, isEvalSupported: false });
+    let loading: PDFDocumentLoadingTask | undefined;
+    let wanted = true;
     const show = async (): Promise<void> => {
+      const open = await library();
+      if (!wanted) return;
+      loading = open(uri);
       const pdf = await loading.promise;
       for (let number = 1; number <= pdf.numPages; number++) {
         const canvas = await draw(await pdf.getPage(number));
-        if (loading.destroyed) return;
+        if (!wanted) return;
         if (number === 1) pages.current?.replaceChildren();
         pages.current?.append(canvas);
       }
     };
-    show().catch((error: unknown) => loading.destroyed || onError(error));
-    return () => void loading.destroy();
+    show().catch((error: unknown) => wanted && onError(error));
+    return () => {
+      wanted = false;
+      void loading?.destroy();
+    };
   }, [uri, onError]);
   return (
     <div

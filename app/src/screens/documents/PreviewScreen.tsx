@@ -12,7 +12,7 @@ import { useDesk } from '../../hooks/useDesk';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import { documentWording } from '../../projections/documents';
-import { PdfViewer } from '../../services/PdfViewer';
+import { PdfViewer, prepareViewer } from '../../services/PdfViewer';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 import { now as presentInstant } from '../../usecases/edit';
 import { previewPdf, type Preview } from '../../usecases/previewPdf';
@@ -41,6 +41,7 @@ export function PreviewScreen({ route }: ScreenProps<'Preview'>): ReactElement {
   const [preview, setPreview] = useState<Preview>();
   const [failure, setFailure] = useState<unknown>();
 
+  useEffect(prepareViewer, []);
   useEffect(() => {
     if (!wording) return;
     let wanted = true;
