@@ -19,7 +19,7 @@ export const widths = {
   dialog: 480,
   form: 680,
   list: 880,
-  detail: 1360,
+  detail: 1720,
   full: '100%',
 } as const;
 

@@ -187,7 +187,12 @@ const useStyles = themedStyles(({ colours }) => ({
     columnGap: 0,
   },
   // In a narrow window its two ends wrap, and leave the body more room.
-  inlineFooter: { width: '21%', borderTopWidth: 0, marginLeft: 0 },
+  inlineFooter: {
+    width: '21%',
+    justifyContent: 'flex-end',
+    borderTopWidth: 0,
+    marginLeft: 0,
+  },
   last: { marginLeft: 'auto' },
   end: {
     flexDirection: 'row',
