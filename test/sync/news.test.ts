@@ -124,6 +124,10 @@ test('nobody hears of their own edits, from this device or another', async () =>
   expect(await van.hear()).toEqual([]);
   await moveJob(crew, jobId, 'completed');
   expect(await van.hear()).toEqual([]);
+
+  await desk.hear();
+  await desk.edit('job.delete', { id: jobId });
+  expect(await desk.hear()).toEqual([]);
 });
 
 test('one’s own start is no news, even when the same sync brings a colleague’s confirmation', async () => {

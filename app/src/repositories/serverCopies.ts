@@ -25,13 +25,14 @@ export async function saveLocalChanges(
   await writeRows(sql, changes);
 }
 
-export async function undoLocalChanges(sql: Sql): Promise<void> {
+/** Gives the ids of the rows that it put back. */
+export async function undoLocalChanges(sql: Sql): Promise<string[]> {
   const copies = await sql<{
     tableName: Table;
     id: string;
     copy: string | null;
   }>('SELECT tableName, id, copy FROM serverCopies');
-  if (!copies.length) return;
+  if (!copies.length) return [];
   await sql('DELETE FROM serverCopies');
   await writeRows(
     sql,
@@ -41,6 +42,7 @@ export async function undoLocalChanges(sql: Sql): Promise<void> {
       after: copy ? JSON.parse(copy) : undefined,
     })),
   );
+  return copies.map(({ id }) => id);
 }
 
 /** The unsent edit that gave the row the version which it shows, if any did. */

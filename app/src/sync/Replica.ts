@@ -152,12 +152,12 @@ export class Replica {
   async rebase(
     sql: Sql,
     seq: number,
-    underneath?: () => Promise<void>,
+    underneath?: (undoneIds: string[]) => Promise<void>,
   ): Promise<void> {
-    if (!(await hasLocalEdits(sql))) return underneath?.();
-    await undoLocalChanges(sql);
+    if (!(await hasLocalEdits(sql))) return underneath?.([]);
+    const undoneIds = await undoLocalChanges(sql);
     await dropIncluded(sql, this.owner, seq);
-    await underneath?.();
+    await underneath?.(undoneIds);
 
     const edits = await selectEntries(
       sql,

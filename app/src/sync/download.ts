@@ -77,10 +77,14 @@ export async function storePage(
       const { epoch, version, progress } = page;
       const seq = Math.max(page.seq ?? 0, cursor?.seq ?? 0);
       const settled = cursor && cursor.progress === undefined;
-      await replica.rebase(sql, seq, async () => {
+      await replica.rebase(sql, seq, async undoneIds => {
         if (!settled) return applyRows(sql, page);
-        news = await changesIn(sql, page);
-        await writeRows(sql, news);
+        const changes = await changesIn(sql, page);
+        await writeRows(sql, changes);
+        // A deleted job leaves no history to show that its crew were taken off by this very person.
+        news = changes.filter(
+          ({ table, id }) => table !== 'assignments' || !undoneIds.includes(id),
+        );
       });
       await writeState(sql, 'cursor', { epoch, version, seq, progress });
       return true;

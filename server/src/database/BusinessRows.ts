@@ -17,7 +17,6 @@ import {
 import type { Span } from '@vanbook/core/rules/calendar';
 import type { EntityManager } from 'typeorm';
 import type { Database } from './Database.ts';
-import { quoted } from './Dialect.ts';
 
 /** A row to save under a new revision. */
 export interface Stamped {

@@ -28,8 +28,8 @@ function unlock(connection: Sqlite.Database, key: string): void {
   }
   connection.pragma('synchronous=FULL');
   connection.pragma('temp_store=MEMORY');
-  // A page that falls out of the cache must be decrypted again. This is 64 MiB.
-  connection.pragma('cache_size=-65536');
+  // A page that falls out of the cache must be decrypted again. This is 32 MiB.
+  connection.pragma('cache_size=-32768');
 }
 
 export function sqliteDialect(dataDir: string, key: string): Dialect {

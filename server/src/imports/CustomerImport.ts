@@ -1,4 +1,4 @@
-import { setImmediate as giveWay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { Refusal, refuse } from '@vanbook/core/engine/Refusal';
 import type { RecordSource } from '@vanbook/core/engine/source';
@@ -22,6 +22,8 @@ import type { NumberedRow } from './importWorker.ts';
 type Placed = Placing & { row: NumberedRow };
 
 const ROWS_IN_ANSWER = 100;
+/** Another call takes several turns of the event loop, and would otherwise wait for a chunk at each. */
+const PAUSE_MS = 2;
 
 /** Decides what each row comes to, and enters that in the answer. */
 async function placeRows(
@@ -128,7 +130,7 @@ export class CustomerImport {
             ),
         );
       }
-      await giveWay();
+      await sleep(PAUSE_MS);
     }
     answer.problems.sort((a, b) => a.row - b.row);
     return importAnswerSchema.parse(answer);

@@ -1,3 +1,4 @@
+import 'zod/compile';
 import { Refusal, refuse } from '@vanbook/core/engine/Refusal';
 import type { Failure } from '@vanbook/core/engine/runOperation';
 import {
@@ -34,7 +35,8 @@ interface ReadRows extends Pick<ImportAnswer, 'problems'> {
 export type ReadFile = ReadRows &
   Pick<ImportAnswer, 'sheets' | 'sheet' | 'columns'>;
 
-const ROWS_PER_CHUNK = 200;
+/** Few enough that saving them holds up nobody. */
+const ROWS_PER_CHUNK = 50;
 
 function readRows(
   rows: readonly SheetRow[],

@@ -1,3 +1,4 @@
+import { setImmediate as giveWay } from 'node:timers/promises';
 import {
   Body,
   Controller,
@@ -80,6 +81,8 @@ export class SyncController {
       (op): op is QueuedOperation => !(op instanceof Refusal),
     );
     const outcomes = (await this.verdicts.judge(caller, wellFormed)).values();
+    // Colleagues are told first, since the caller's screen already shows the edits.
+    await giveWay();
     return {
       results: ops.map(({ id }, index) => {
         const op = read[index];

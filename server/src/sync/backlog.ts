@@ -40,7 +40,7 @@ export interface Reader {
 }
 
 const DAY_MINUTES = 24 * 60;
-const REVISIONS_PER_SLICE = 4000;
+const REVISIONS_PER_SLICE = 2500;
 const JOBS_PER_SLICE = 300;
 const CURRENT_JOBS = 120;
 
