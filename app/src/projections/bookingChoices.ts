@@ -23,7 +23,11 @@ export async function bookingChoices(
   { records, rows }: Reader,
   jobId: string,
   zone: string,
-): Promise<{ job: Job; choices: BookingChoice[] } | null> {
+): Promise<{
+  job: Job;
+  customerName?: string;
+  choices: BookingChoice[];
+} | null> {
   const [job, team, vehicles, booked] = await Promise.all([
     records.get('jobs', jobId),
     rows('members', "TRUE ORDER BY role <> 'crew', name"),
@@ -36,11 +40,12 @@ export async function bookingChoices(
     ...vehicles.map(row => ({ kind: 'vehicle' as const, id: row.id, row })),
   ];
   const clashes = await clashesWith(records, all, job, zone);
-  const customers = await records.find(
-    'customers',
-    'id',
-    clashes.flatMap(clash => clash.job?.customerId ?? []),
-  );
+  const customers = await records.find('customers', 'id', [
+    job.customerId,
+    ...clashes.flatMap(clash => clash.job?.customerId ?? []),
+  ]);
+  const nameFor = (one: Job | undefined): string | undefined =>
+    customers.find(({ id }) => id === one?.customerId)?.name;
   const choices = all.map(one => {
     const same = ({ kind, id }: Bookable): boolean =>
       kind === one.kind && id === one.id;
@@ -49,12 +54,12 @@ export async function bookingChoices(
       ...one,
       assigned: booked.some(same),
       clash,
-      bookedFor: customers.find(({ id }) => id === clash?.job?.customerId)
-        ?.name,
+      bookedFor: nameFor(clash?.job),
     };
   });
   return {
     job,
+    customerName: nameFor(job),
     choices: choices.filter(({ row, assigned }) => row.active || assigned),
   };
 }

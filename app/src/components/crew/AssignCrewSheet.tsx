@@ -88,9 +88,7 @@ export function AssignCrewSheet({
       title="Assign crew"
       subtitle={
         found
-          ? found.job.start
-            ? datesOf(found.job)
-            : 'No date yet, so everyone is free'
+          ? `${found.customerName ?? found.job.title}\n${found.job.start ? datesOf(found.job) : 'No date yet, so everyone is free'}`
           : undefined
       }
       onClose={onClose}
