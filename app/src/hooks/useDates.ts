@@ -20,6 +20,9 @@ export function useJobDates(): (
       : 'No date yet';
 }
 
+/** For a narrow place: a job of several days has its end on a second line. */
+export const stacked = (dates: string): string => dates.replace(' – ', ' –\n');
+
 /** How every screen words when something happened: "Yesterday, 08:00". */
 export function useMoment(): (instant: string) => string {
   const { timezone } = useBusiness();

@@ -3,7 +3,7 @@ import { jobValueCents } from '@vanbook/core/rules/invoices';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useJobDates } from '../../hooks/useDates';
+import { stacked, useJobDates } from '../../hooks/useDates';
 import { useDesk } from '../../hooks/useDesk';
 import { useMoney } from '../../hooks/useMoney';
 import type { JobSummary } from '../../projections/jobCards';
@@ -111,7 +111,11 @@ export function JobCard({
   );
   const facts = (
     <>
-      <Fact icon="calendar-outline" text={datesOf(job)} compact={compact} />
+      <Fact
+        icon="calendar-outline"
+        text={compact ? stacked(datesOf(job)) : datesOf(job)}
+        compact={compact}
+      />
       {!!route && (
         <Fact icon="location-outline" text={route} compact={compact} />
       )}

@@ -181,8 +181,8 @@ const useStyles = themedStyles(({ colours }) => ({
     borderColor: colours.border,
   },
   compactFooter: {
-    marginHorizontal: space.xs,
-    paddingLeft: space.xs,
+    marginHorizontal: space.sm,
+    paddingLeft: 2,
     paddingVertical: 0,
     columnGap: 0,
   },

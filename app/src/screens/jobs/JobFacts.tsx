@@ -13,7 +13,7 @@ import {
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
-import { useJobDates } from '../../hooks/useDates';
+import { stacked, useJobDates } from '../../hooks/useDates';
 import type { JobDetail } from '../../projections/jobDetail';
 import { email } from '../../services/outsideApps';
 
@@ -63,7 +63,7 @@ export function JobPlaces({
       <InfoRow
         icon="calendar-outline"
         label="Date"
-        value={job.start && datesOf(job).replace(' – ', ' –\n')}
+        value={job.start && stacked(datesOf(job))}
         placeholder="No date yet"
         trailing={
           editable &&

@@ -74,5 +74,5 @@ export const PipelineCard = memo((props: PipelineCardProps): ReactElement => (
 
 // The button is mostly air, which a narrow column cannot spare.
 const styles = StyleSheet.create({
-  arrow: { marginLeft: -12, marginRight: -space.xs },
+  arrow: { marginLeft: -12, marginRight: -space.sm },
 });
