@@ -15,6 +15,7 @@ import { askBackupStatus } from '../../usecases/backups';
 
 export function BackupStanding(): ReactElement {
   const now = useNow();
+  const when = useMoment();
   const { answer, error, reload } = useFetched(askBackupStatus);
   if (!answer)
     return error ? (
@@ -24,14 +25,13 @@ export function BackupStanding(): ReactElement {
     );
 
   const { lastGoodAt, lostPhotos, nextAt, failure } = answer;
-  const when = useMoment();
   return (
     <>
       {failure && (
         <Callout
           tone="danger"
           title="The last backup failed"
-          message={`${failure.message} It was tried on ${when(failure.at)}. Tell whoever runs the server.`}
+          message={`${failure.message} Last tried: ${when(failure.at)}. Tell whoever runs the server.`}
         />
       )}
       {lostPhotos > 0 && (

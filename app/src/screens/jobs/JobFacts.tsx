@@ -15,7 +15,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { stacked, useJobDates } from '../../hooks/useDates';
 import type { JobDetail } from '../../projections/jobDetail';
-import { email } from '../../services/outsideApps';
 
 interface FactsProps {
   detail: JobDetail;
