@@ -1,5 +1,5 @@
 // Only one tab may open the database. When SQLite finds its files in use it tries to delete them, unsent work and all.
-import { closeApp } from '../src/usecases/session';
+import { closeApp } from '../src/usecases/account/session';
 
 const LOCK = 'vanbook-database';
 /** For a holder that does not answer: a page that is being reloaded lets go in this time, and a frozen tab does not. */

@@ -3,11 +3,11 @@ import { KitProvider } from '../src/components/ui/KitProvider';
 import { preload } from '../src/hooks/useLoaded';
 import { SCREENS } from '../src/navigation/screenList';
 import { useSession } from '../src/store/session';
-import { startApp } from '../src/usecases/session';
+import { startApp } from '../src/usecases/account/session';
 import { BrowserGate } from './BrowserGate';
+import { claimDatabase } from './databaseLock';
 import { keepAppOffline } from './offlineCopy';
 import { PageColours } from './PageColours';
-import { claimDatabase } from './databaseLock';
 
 const claim = window.isSecureContext ? claimDatabase() : undefined;
 

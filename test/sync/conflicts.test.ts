@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { unsentWork } from '../../app/src/projections/unsent.ts';
+import { unsentWork } from '../../app/src/projections/device/unsent.ts';
+import type { Client } from '../support/api.ts';
 import {
   addCustomer,
   addJob,
@@ -8,7 +9,6 @@ import {
   usualItems,
 } from '../support/apiBuilders.ts';
 import { SMALL_JPEG } from '../support/furnish.ts';
-import type { Client } from '../support/api.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { syncedPhone } from './phones.ts';
 

@@ -3,12 +3,12 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
   customerList,
   possibleDuplicates,
-} from '../../app/src/projections/customers.ts';
+} from '../../app/src/projections/customers/customers.ts';
 import {
   customerTags,
   searchCustomers,
-} from '../../app/src/projections/customerSearch.ts';
-import { findJobs } from '../../app/src/projections/jobSearch.ts';
+} from '../../app/src/projections/customers/customerSearch.ts';
+import { findJobs } from '../../app/src/projections/jobs/jobSearch.ts';
 import type { Reader } from '../../app/src/repositories/Reader.ts';
 import { addCustomer, addJob } from '../support/apiBuilders.ts';
 import { openDevice } from '../support/device.ts';

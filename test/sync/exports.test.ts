@@ -5,7 +5,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
   ALL_TIME,
   exportContents,
-} from '../../app/src/projections/exportFiles.ts';
+} from '../../app/src/projections/reports/exportFiles.ts';
 import { readState, writeState } from '../../app/src/repositories/state.ts';
 import { ok, type Client } from '../support/api.ts';
 import { addCustomer, addJob } from '../support/apiBuilders.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { unsentCounts } from '../../app/src/projections/unsent.ts';
+import { unsentCounts } from '../../app/src/projections/device/unsent.ts';
 import { addJob } from '../support/apiBuilders.ts';
 import { openDevice } from '../support/device.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';

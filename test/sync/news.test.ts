@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { newsFor } from '../../app/src/projections/news.ts';
+import { newsFor } from '../../app/src/projections/device/news.ts';
 import type { Client } from '../support/api.ts';
 import { addJob, addQuote, moveJob } from '../support/apiBuilders.ts';
 import { openTeam } from '../support/openSession.ts';

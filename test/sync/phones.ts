@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
-import { unsentWork } from '../../app/src/projections/unsent.ts';
+import { unsentWork } from '../../app/src/projections/device/unsent.ts';
 import type { Client } from '../support/api.ts';
 import { openDevice, type Options } from '../support/device.ts';
 import { inOrder, rowsOn } from '../support/heldRows.ts';

@@ -1,5 +1,5 @@
 import type { ServerStatus } from '@vanbook/core/protocol/serverStatus';
-import { askServerStatus } from '../usecases/serverStatus';
+import { askServerStatus } from '../usecases/server/serverStatus';
 import { useFetched } from './useFetched';
 
 /** What the server has set up. Undefined until it has said, which it cannot while offline. */

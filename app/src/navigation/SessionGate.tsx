@@ -8,7 +8,7 @@ import {
   Splash,
 } from '../screens/auth/StartingScreens';
 import { useSession } from '../store/session';
-import { startApp } from '../usecases/session';
+import { startApp } from '../usecases/account/session';
 import { AppNavigator } from './AppNavigator';
 
 const loadJoinScreen = async (): Promise<ComponentType> =>

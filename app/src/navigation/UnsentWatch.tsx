@@ -8,7 +8,7 @@ import { toast } from '../components/ui';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCloseWarning } from '../hooks/useCloseWarning';
 import { useProjection } from '../hooks/useProjection';
-import { unsentCounts } from '../projections/unsent';
+import { unsentCounts } from '../projections/device/unsent';
 import { useConnection } from '../store/connection';
 
 const NOTHING_UNSENT = { waiting: 0, notSaved: 0 };

@@ -3,7 +3,7 @@ import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { Membership } from '@vanbook/core/protocol/auth';
 import { Unreachable, type ServerClient } from '../api/ServerClient';
 import type { LocalDatabase } from '../database/LocalDatabase';
-import { unsentCounts } from '../projections/unsent';
+import { unsentCounts } from '../projections/device/unsent';
 import type { PhotoUpload } from '../repositories/photoUploads';
 import { readState } from '../repositories/state';
 import { watchConnectivity } from '../services/connectivity';

@@ -1,4 +1,4 @@
-import { newsFor } from '../projections/news';
+import { newsFor } from '../projections/device/news';
 import { askToNotify } from '../services/notifications';
 import type { PushChannel } from '../services/PushChannel';
 import { currentDevice, onNews } from './currentDevice';

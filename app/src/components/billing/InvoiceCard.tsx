@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
-import type { InvoiceSummary } from '../../projections/invoiceCards';
+import type { InvoiceSummary } from '../../projections/billing/invoiceCards';
 import { Badge } from '../ui';
 import { RecordCard } from './RecordCard';
 import { dueWords, invoiceStanding } from './standing';

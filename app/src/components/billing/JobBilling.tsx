@@ -6,7 +6,7 @@ import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
-import { jobPapers } from '../../projections/billing';
+import { jobPapers } from '../../projections/billing/billing';
 import { space } from '../../theme';
 import { AmountRow, Badge, MenuRow, Section, Stack, Text } from '../ui';
 import { DepositRow } from './DepositRow';

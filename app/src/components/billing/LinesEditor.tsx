@@ -7,7 +7,7 @@ import { useMe } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
 import { useMoney } from '../../hooks/useMoney';
 import { useProjection } from '../../hooks/useProjection';
-import { priceList } from '../../projections/prices';
+import { priceList } from '../../projections/billing/prices';
 import { space } from '../../theme';
 import { edit, newId } from '../../usecases/edit';
 import { OptionSheet } from '../forms';

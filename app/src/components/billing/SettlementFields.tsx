@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useMoney } from '../../hooks/useMoney';
 import { useProjection } from '../../hooks/useProjection';
-import { otherOpenInvoices } from '../../projections/invoiceCards';
+import { otherOpenInvoices } from '../../projections/billing/invoiceCards';
 import { ChipsField, optionsOf, SelectField, type AppForm } from '../forms';
 import type { Option } from '../ui';
 import { invoiceName } from './standing';

@@ -1,5 +1,5 @@
 import type { Customer } from '@vanbook/core/records/customers';
-import { askServerStatus } from '../../usecases/serverStatus';
+import { askServerStatus } from '../../usecases/server/serverStatus';
 import { toast } from '../ui';
 
 /** Tells of a sending, and never of an email that cannot have gone. */

@@ -8,8 +8,8 @@ import {
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useMoney } from '../../hooks/useMoney';
+import { discardSettled } from '../../usecases/device/unsent';
 import { now } from '../../usecases/edit';
-import { discardSettled } from '../../usecases/unsent';
 import { useAppForm, type AppForm } from '../forms';
 import { Callout } from '../ui';
 

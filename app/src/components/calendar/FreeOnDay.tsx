@@ -5,7 +5,7 @@ import {
   AFTERNOON_FROM,
   freeOnDay,
   type Headcount,
-} from '../../projections/freeOnDay';
+} from '../../projections/crew/freeOnDay';
 import { tradeWords } from '../jobs/tradeWords';
 import { counted, Stack, Text } from '../ui';
 

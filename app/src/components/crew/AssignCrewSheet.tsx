@@ -6,7 +6,7 @@ import { useProjection } from '../../hooks/useProjection';
 import {
   bookingChoices,
   type BookingChoice,
-} from '../../projections/bookingChoices';
+} from '../../projections/crew/bookingChoices';
 import { edit } from '../../usecases/edit';
 import { TruckWarning } from '../site/TruckWarning';
 import { Button, messageOf, Section, Sheet, Skeleton } from '../ui';

@@ -5,7 +5,7 @@ import type { Business } from '@vanbook/core/records/business';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness } from '../../hooks/useBusiness';
-import type { BookingChoice } from '../../projections/bookingChoices';
+import type { BookingChoice } from '../../projections/crew/bookingChoices';
 import { space, target, type Tone } from '../../theme';
 import { Avatar, Badge, Callout, Icon, Stack, Text, Touchable } from '../ui';
 import { usePress } from '../ui/usePress';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
 import { useMoney } from '../../hooks/useMoney';
-import type { CustomerSummary } from '../../projections/customers';
+import type { CustomerSummary } from '../../projections/customers/customers';
 import { Avatar, Badge, Card, counted, Row, Stack, Text } from '../ui';
 
 const MOST_TAGS = 2;

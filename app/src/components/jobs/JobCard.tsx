@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { stacked, useJobDates } from '../../hooks/useDates';
 import { useDesk } from '../../hooks/useDesk';
 import { useMoney } from '../../hooks/useMoney';
-import type { JobSummary } from '../../projections/jobCards';
+import type { JobSummary } from '../../projections/jobs/jobCards';
 import { useConnection } from '../../store/connection';
 import {
   Avatars,

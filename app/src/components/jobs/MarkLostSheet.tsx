@@ -3,7 +3,7 @@ import { holdsMoney } from '@vanbook/core/rules/invoices';
 import { hasReached } from '@vanbook/core/rules/stages';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import type { JobSummary } from '../../projections/jobCards';
+import type { JobSummary } from '../../projections/jobs/jobCards';
 import { edit } from '../../usecases/edit';
 import {
   BLANK_SETTLEMENT,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
-import { unseenCount } from '../../projections/notices';
+import { unseenCount } from '../../projections/device/notices';
 import { IconButton } from '../ui';
 
 export function Bell(): ReactElement {

@@ -3,7 +3,7 @@ import { mayNotify } from '../../services/notifications';
 import {
   answerNotificationOffer,
   shouldOfferNotifications,
-} from '../../usecases/notices';
+} from '../../usecases/device/notices';
 import { Callout, toast } from '../ui';
 
 /** Explains notifications before the system asks about them. With `always`, it stays for as long as they are off. */

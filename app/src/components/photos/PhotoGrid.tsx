@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { JobPhoto } from '../../projections/photos';
+import type { JobPhoto } from '../../projections/site/photos';
 import type { PickedPhoto } from '../../services/photoPicker';
 import { useConnection } from '../../store/connection';
 import { radius, space, themedStyles, useTheme } from '../../theme';

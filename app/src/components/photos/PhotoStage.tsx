@@ -4,7 +4,7 @@ import {
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
-import type { JobPhoto } from '../../projections/photos';
+import type { JobPhoto } from '../../projections/site/photos';
 import { space, useTheme } from '../../theme';
 import { EmptyState, IconButton, Row } from '../ui';
 import { useKeys } from './useKeys';

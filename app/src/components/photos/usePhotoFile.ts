@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useOnline } from '../../hooks/useOnline';
 import { photoUri } from '../../services/photoFiles';
-import { fetchPhoto } from '../../usecases/fetchPhoto';
+import { fetchPhoto } from '../../usecases/site/fetchPhoto';
 import { messageOf } from '../ui';
 
 /** Neither, while it loads. */

@@ -5,8 +5,12 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
-import { jobNotes } from '../../projections/jobDetail';
-import { jobHours, latestSignOff, surveyItems } from '../../projections/site';
+import { jobNotes } from '../../projections/jobs/jobDetail';
+import {
+  jobHours,
+  latestSignOff,
+  surveyItems,
+} from '../../projections/site/site';
 import { counted, MenuRow, Section } from '../ui';
 import { loadProgress, loadSize } from './loadWords';
 

@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
-import { jobHours, type JobHours } from '../../projections/site';
-import { resumeWork, takeBreak } from '../../usecases/breaks';
+import { jobHours, type JobHours } from '../../projections/site/site';
+import { resumeWork, takeBreak } from '../../usecases/site/breaks';
 import { Button, Row, Stack, Text } from '../ui';
 
 export function BreakButton({

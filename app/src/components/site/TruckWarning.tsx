@@ -2,7 +2,7 @@ import { formatVolume } from '@vanbook/core/rules/volumes';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
-import { truckShortfall } from '../../projections/site';
+import { truckShortfall } from '../../projections/site/site';
 import { Callout } from '../ui';
 
 interface TruckWarningProps {

@@ -12,7 +12,7 @@ import {
   Section,
   Skeleton,
 } from '../../components/ui';
-import type { JobConcern } from '../../projections/attention';
+import type { JobConcern } from '../../projections/jobs/attention';
 import { JobConcerns, OverdueInvoices } from './ConcernSections';
 import { useAttention, type Warning } from './useAttention';
 

@@ -18,9 +18,12 @@ import { useJobDates } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
-import { concernedJobs, type JobConcern } from '../../projections/attention';
-import { findInvoices } from '../../projections/invoiceCards';
-import type { JobSummary } from '../../projections/jobCards';
+import { findInvoices } from '../../projections/billing/invoiceCards';
+import {
+  concernedJobs,
+  type JobConcern,
+} from '../../projections/jobs/attention';
+import type { JobSummary } from '../../projections/jobs/jobCards';
 
 const FIRST_ROWS = 4;
 const MORE_ROWS = 25;

@@ -9,9 +9,9 @@ import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import { useServerStatus } from '../../hooks/useServerStatus';
 import type { AppNavigation } from '../../navigation/routes';
-import { concerns, type Concerns } from '../../projections/attention';
+import { concerns, type Concerns } from '../../projections/jobs/attention';
 import type { Projection } from '../../repositories/Reader';
-import { askBackupStatus } from '../../usecases/backups';
+import { askBackupStatus } from '../../usecases/server/backups';
 
 /** Something amiss with the business as a whole. */
 export interface Warning {

@@ -14,7 +14,7 @@ import {
 } from '../../components/ui';
 import { useBackButton } from '../../hooks/useBackButton';
 import { fonts } from '../../theme';
-import { requestCode, signIn } from '../../usecases/session';
+import { requestCode, signIn } from '../../usecases/account/session';
 
 const sixDigits = z
   .string()

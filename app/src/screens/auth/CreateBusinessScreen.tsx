@@ -20,7 +20,7 @@ import {
 } from '../../components/forms/places';
 import { Button, Section, Split, Text } from '../../components/ui';
 import { useSession } from '../../store/session';
-import { createBusiness, signOut } from '../../usecases/session';
+import { createBusiness, signOut } from '../../usecases/account/session';
 import { Doorway } from './Doorway';
 import { localDefaults } from './localDefaults';
 

@@ -10,7 +10,7 @@ import {
 import { Button, Section, Stack, Text } from '../../components/ui';
 import { BUILT_IN_SERVER } from '../../config/server';
 import { useDesk } from '../../hooks/useDesk';
-import { requestCode } from '../../usecases/session';
+import { requestCode } from '../../usecases/account/session';
 import type { CodeRequest } from './CodeStep';
 import { serverAddress } from './serverAddress';
 

@@ -2,7 +2,7 @@ import { ROLE_LABELS } from '@vanbook/core/records/labels';
 import { useState, type ReactElement } from 'react';
 import { Avatar, Button, MenuRow, Section, Stack } from '../../components/ui';
 import { useSession } from '../../store/session';
-import { acceptInvitation, signOut } from '../../usecases/session';
+import { acceptInvitation, signOut } from '../../usecases/account/session';
 import { CreateBusinessScreen } from './CreateBusinessScreen';
 import { Doorway } from './Doorway';
 

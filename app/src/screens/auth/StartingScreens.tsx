@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Button, Callout, Logo } from '../../components/ui';
 import { useConnection } from '../../store/connection';
-import { syncNow } from '../../usecases/unsent';
+import { syncNow } from '../../usecases/device/unsent';
 import { confirmSignOut } from './confirmSignOut';
 import { Doorway } from './Doorway';
 

@@ -1,7 +1,7 @@
 import { askToConfirm, counted } from '../../components/ui';
-import { unsentCounts } from '../../projections/unsent';
+import { unsentCounts } from '../../projections/device/unsent';
+import { signOut } from '../../usecases/account/session';
 import { read } from '../../usecases/edit';
-import { signOut } from '../../usecases/session';
 
 export async function confirmSignOut(): Promise<void> {
   const { waiting, notSaved } = await read(unsentCounts);

@@ -11,7 +11,7 @@ import {
 import { useMoment } from '../../hooks/useDates';
 import { useFetched } from '../../hooks/useFetched';
 import { useNow } from '../../hooks/useNow';
-import { askBackupStatus } from '../../usecases/backups';
+import { askBackupStatus } from '../../usecases/server/backups';
 
 export function BackupStanding(): ReactElement {
   const now = useNow();

@@ -4,7 +4,7 @@ import { totalOf } from '@vanbook/core/rules/reports';
 import type { ReactElement } from 'react';
 import { askToConfirm, Callout, counted } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import { discardRescued, exportRescued } from '../../usecases/backups';
+import { discardRescued, exportRescued } from '../../usecases/server/backups';
 
 type Counts = Partial<Record<Table, number>>;
 

@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import { useRemembered } from '../../hooks/useRemembered';
 import type { ScreenProps } from '../../navigation/routes';
-import { diary, type Diary } from '../../projections/calendar';
+import { diary, type Diary } from '../../projections/crew/calendar';
 import type { Reader } from '../../repositories/Reader';
 import { CalendarToolbar } from './CalendarToolbar';
 import { periodShown, VIEWS, type CalendarView } from './days';

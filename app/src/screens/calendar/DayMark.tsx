@@ -3,7 +3,7 @@ import { formatDay } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { counted, Text } from '../../components/ui';
-import type { CalendarEntry } from '../../projections/calendar';
+import type { CalendarEntry } from '../../projections/crew/calendar';
 import { radius, themedStyles } from '../../theme';
 import { isJob } from './days';
 import { isPencilled } from './entryLook';

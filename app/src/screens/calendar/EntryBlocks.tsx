@@ -11,7 +11,7 @@ import {
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
-import type { CalendarEntry } from '../../projections/calendar';
+import type { CalendarEntry } from '../../projections/crew/calendar';
 import { radius, space, target, useTheme } from '../../theme';
 import { spansDays } from './days';
 import { faceOf, flagsOf, hoursOf } from './entryLook';

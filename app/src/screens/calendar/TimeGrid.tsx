@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Text } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
-import type { CalendarEntry } from '../../projections/calendar';
+import type { CalendarEntry } from '../../projections/crew/calendar';
 import { radius, space, themedStyles } from '../../theme';
 import { EntryCard } from './EntryBlocks';
 import { inLanes } from './lanes';

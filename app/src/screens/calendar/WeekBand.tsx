@@ -2,7 +2,7 @@ import { daysOf, type Period } from '@vanbook/core/rules/calendar';
 import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { CalendarEntry } from '../../projections/calendar';
+import type { CalendarEntry } from '../../projections/crew/calendar';
 import { radius, themedStyles } from '../../theme';
 import { entriesOn, spansDays } from './days';
 import { EntryLine } from './EntryBlocks';

@@ -2,7 +2,7 @@ import { daysOf, type Period } from '@vanbook/core/rules/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, Touchable } from '../../components/ui';
-import type { CalendarEntry } from '../../projections/calendar';
+import type { CalendarEntry } from '../../projections/crew/calendar';
 import { radius, useTheme } from '../../theme';
 import { DayMark } from './DayMark';
 import {

@@ -6,7 +6,7 @@ import {
   type Period,
 } from '@vanbook/core/rules/calendar';
 import { addDays, addMonths } from '@vanbook/core/rules/zones';
-import type { CalendarEntry } from '../../projections/calendar';
+import type { CalendarEntry } from '../../projections/crew/calendar';
 
 /** "team" is a week with a row for each member. */
 export const VIEWS = ['day', 'week', 'team', 'month'] as const;

@@ -4,7 +4,7 @@ import { hasReached } from '@vanbook/core/rules/stages';
 import { clockOf, daysBetween, formatDay } from '@vanbook/core/rules/zones';
 import type { ViewStyle } from 'react-native';
 import type { IconName } from '../../components/ui';
-import type { CalendarEntry } from '../../projections/calendar';
+import type { CalendarEntry } from '../../projections/crew/calendar';
 import type { Theme, Tone } from '../../theme/palettes';
 import { spansDays } from './days';
 

@@ -1,6 +1,6 @@
 import { touches, type Period } from '@vanbook/core/rules/calendar';
 import { daysBetween, earlier, later } from '@vanbook/core/rules/zones';
-import type { CalendarEntry } from '../../projections/calendar';
+import type { CalendarEntry } from '../../projections/crew/calendar';
 import { spansDays } from './days';
 
 /** Minutes of a day or days of a week, up to but not including `to`. */

@@ -1,5 +1,5 @@
 import type { IconName, Option } from '../../components/ui';
-import type { CalendarEntry, Diary } from '../../projections/calendar';
+import type { CalendarEntry, Diary } from '../../projections/crew/calendar';
 
 /** A member, a vehicle or "No crew": what the calendar can be narrowed to, or give a row. */
 export interface Resource extends Option<string> {

@@ -25,10 +25,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import {
   possibleDuplicates,
   type CustomerRecord,
-} from '../../projections/customers';
-import { customerTags } from '../../projections/customerSearch';
+} from '../../projections/customers/customers';
+import { customerTags } from '../../projections/customers/customerSearch';
+import {
+  saveCustomer,
+  type CustomerForm,
+} from '../../usecases/customers/saveCustomer';
 import { newId } from '../../usecases/edit';
-import { saveCustomer, type CustomerForm } from '../../usecases/saveCustomer';
 import { CustomerLoader } from './CustomerLoader';
 
 const schema = customerSchema

@@ -6,7 +6,7 @@ import { useProjection } from '../../hooks/useProjection';
 import {
   customerRecord,
   type CustomerRecord,
-} from '../../projections/customers';
+} from '../../projections/customers/customers';
 
 interface CustomerLoaderProps {
   customerId: string;

@@ -26,7 +26,7 @@ import { useDesk } from '../../hooks/useDesk';
 import { useHasHistory } from '../../hooks/useHasHistory';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/routes';
-import type { CustomerRecord } from '../../projections/customers';
+import type { CustomerRecord } from '../../projections/customers/customers';
 import { edit, newId } from '../../usecases/edit';
 import { CustomerLoader } from './CustomerLoader';
 import { CustomerDebts, CustomerJobs } from './CustomerWork';

@@ -20,7 +20,7 @@ import { useJobDates } from '../../hooks/useDates';
 import { useHasHistory } from '../../hooks/useHasHistory';
 import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
-import type { CustomerRecord } from '../../projections/customers';
+import type { CustomerRecord } from '../../projections/customers/customers';
 
 const JOBS_AT_FIRST = 5;
 const PAGE_SIZE = 25;

@@ -26,14 +26,14 @@ import {
   customerCounts,
   customerList,
   type CustomerSummary,
-} from '../../projections/customers';
+} from '../../projections/customers/customers';
 import {
   customerTags,
   searchCustomers,
   type CustomerQuery,
-} from '../../projections/customerSearch';
+} from '../../projections/customers/customerSearch';
+import { syncNow } from '../../usecases/device/unsent';
 import { read } from '../../usecases/edit';
-import { syncNow } from '../../usecases/unsent';
 
 const PAGE_SIZE = 30;
 

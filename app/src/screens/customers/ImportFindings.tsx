@@ -14,7 +14,7 @@ import {
   Tiles,
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import { shareCsv } from '../../usecases/shareExport';
+import { shareCsv } from '../../usecases/documents/shareExport';
 
 const SHOWN_AT_FIRST = 5;
 const PAGE_SIZE = 50;

@@ -21,12 +21,12 @@ import {
 } from '../../components/ui';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { customerCounts } from '../../projections/customers';
+import { customerCounts } from '../../projections/customers/customers';
 import { pickSpreadsheet, type PickedFile } from '../../services/filePicker';
 import { useConnection } from '../../store/connection';
 import { space } from '../../theme';
+import { importCustomers } from '../../usecases/customers/importCustomers';
 import { read } from '../../usecases/edit';
-import { importCustomers } from '../../usecases/importCustomers';
 import { ImportColumns } from './ImportColumns';
 import { ImportCounts, ImportedRows, ImportProblems } from './ImportFindings';
 

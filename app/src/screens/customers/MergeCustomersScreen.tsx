@@ -14,7 +14,7 @@ import {
   customerRecord,
   possibleDuplicates,
   type CustomerRecord,
-} from '../../projections/customers';
+} from '../../projections/customers/customers';
 import { CustomerLoader } from './CustomerLoader';
 import { MergeSheet } from './MergeSheet';
 

@@ -11,7 +11,7 @@ import {
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
-import type { CustomerRecord } from '../../projections/customers';
+import type { CustomerRecord } from '../../projections/customers/customers';
 import { edit } from '../../usecases/edit';
 
 interface MergeSheetProps {

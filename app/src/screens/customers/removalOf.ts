@@ -4,7 +4,7 @@ import {
   toast,
   type MenuItem,
 } from '../../components/ui';
-import type { CustomerRecord } from '../../projections/customers';
+import type { CustomerRecord } from '../../projections/customers/customers';
 import { edit } from '../../usecases/edit';
 
 /** Delete, or for a customer with invoices, Archive. */

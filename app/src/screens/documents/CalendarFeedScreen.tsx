@@ -22,7 +22,7 @@ import {
   askFeedLink,
   makeFeedLink,
   revokeFeedLink,
-} from '../../usecases/calendarFeed';
+} from '../../usecases/account/calendarFeed';
 
 interface FeedLinkProps {
   url: string;

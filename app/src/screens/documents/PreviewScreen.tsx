@@ -14,9 +14,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { documentWording } from '../../projections/documents';
 import { PdfViewer, prepareViewer } from '../../services/PdfViewer';
 import { radius, space, themedStyles, useTheme } from '../../theme';
+import { previewPdf, type Preview } from '../../usecases/documents/previewPdf';
+import { shareMadePdf } from '../../usecases/documents/sharePdf';
 import { now as presentInstant } from '../../usecases/edit';
-import { previewPdf, type Preview } from '../../usecases/previewPdf';
-import { shareMadePdf } from '../../usecases/sharePdf';
 
 const TITLES: Record<DocumentKind, string> = {
   quote: 'Quote',

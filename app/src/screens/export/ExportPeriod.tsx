@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { PeriodFields } from '../../components/calendar/PeriodFields';
 import { Select } from '../../components/forms';
 import { useToday } from '../../hooks/useNow';
-import { ALL_TIME } from '../../projections/exportFiles';
+import { ALL_TIME } from '../../projections/reports/exportFiles';
 
 const CUSTOM = 'Custom';
 

@@ -23,9 +23,9 @@ import {
   DATA_SET_LABELS,
   STILL_ARRIVING,
   type DataSet,
-} from '../../projections/exportFiles';
+} from '../../projections/reports/exportFiles';
 import { useConnection } from '../../store/connection';
-import { shareExport } from '../../usecases/shareExport';
+import { shareExport } from '../../usecases/documents/shareExport';
 import { ExportPeriod } from './ExportPeriod';
 
 const DATA_SETS = optionsOf(DATA_SET_LABELS);

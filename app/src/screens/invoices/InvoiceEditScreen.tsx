@@ -14,7 +14,10 @@ import { Columns, Page, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { invoiceDetail, type InvoiceDetail } from '../../projections/billing';
+import {
+  invoiceDetail,
+  type InvoiceDetail,
+} from '../../projections/billing/billing';
 import { edit } from '../../usecases/edit';
 
 const schema = invoiceSchema

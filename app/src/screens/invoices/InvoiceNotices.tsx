@@ -8,7 +8,7 @@ import { Callout, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useMoney } from '../../hooks/useMoney';
-import type { InvoiceDetail } from '../../projections/billing';
+import type { InvoiceDetail } from '../../projections/billing/billing';
 import { edit } from '../../usecases/edit';
 
 export function InvoiceNotices({

@@ -8,8 +8,8 @@ import {
   PaperHeader,
   PreviewButton,
 } from '../../components/billing/PaperParts';
-import { useWhyNotSend } from '../../components/billing/SendNotices';
 import { saySent } from '../../components/billing/saySent';
+import { useWhyNotSend } from '../../components/billing/SendNotices';
 import {
   dueWords,
   invoiceName,
@@ -34,7 +34,10 @@ import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { invoiceDetail, type InvoiceDetail } from '../../projections/billing';
+import {
+  invoiceDetail,
+  type InvoiceDetail,
+} from '../../projections/billing/billing';
 import { emailInvoice } from '../../usecases/billing';
 import { InvoiceNotices } from './InvoiceNotices';
 import { Payments } from './Payments';

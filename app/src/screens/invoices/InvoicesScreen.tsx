@@ -22,8 +22,8 @@ import {
   retiredInvoiceNumbers,
   type InvoiceFilter,
   type InvoiceSummary,
-} from '../../projections/invoiceCards';
-import { syncNow } from '../../usecases/unsent';
+} from '../../projections/billing/invoiceCards';
+import { syncNow } from '../../usecases/device/unsent';
 import { Outstanding } from './Outstanding';
 
 const PAGE_SIZE = 20;

@@ -24,7 +24,7 @@ import {
   debtsByAge,
   type DebtBand,
   type InvoiceFilter,
-} from '../../projections/invoiceCards';
+} from '../../projections/billing/invoiceCards';
 
 const TITLE = 'Debts by age';
 

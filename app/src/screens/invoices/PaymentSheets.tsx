@@ -23,7 +23,7 @@ import { Text, toast, toastError } from '../../components/ui';
 import { useDesk } from '../../hooks/useDesk';
 import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
-import type { InvoiceDetail } from '../../projections/billing';
+import type { InvoiceDetail } from '../../projections/billing/billing';
 import { edit, newId } from '../../usecases/edit';
 
 const schema = paymentSchema.pick({ paidOn: true, method: true }).extend({

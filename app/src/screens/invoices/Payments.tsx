@@ -7,8 +7,8 @@ import { formatDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DepositRow } from '../../components/billing/DepositRow';
-import { useWhyNotSend } from '../../components/billing/SendNotices';
 import { saySent } from '../../components/billing/saySent';
+import { useWhyNotSend } from '../../components/billing/SendNotices';
 import {
   askToConfirm,
   OverflowMenu,
@@ -19,7 +19,7 @@ import {
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMoney } from '../../hooks/useMoney';
-import type { InvoiceDetail } from '../../projections/billing';
+import type { InvoiceDetail } from '../../projections/billing/billing';
 import { space, target } from '../../theme';
 import { edit } from '../../usecases/edit';
 import { CorrectionSheet } from './PaymentSheets';

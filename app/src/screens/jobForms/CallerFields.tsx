@@ -6,7 +6,7 @@ import { EmailField, PhoneField, TextField } from '../../components/forms';
 import { Avatar, Button, Callout, MenuRow, Section } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
-import { searchCustomers } from '../../projections/customerSearch';
+import { searchCustomers } from '../../projections/customers/customerSearch';
 import type { EnquiryForm } from './enquiryForm';
 
 const LEAST_TO_SUGGEST = 3;

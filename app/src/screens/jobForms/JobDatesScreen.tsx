@@ -9,8 +9,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { jobSummary, type JobSummary } from '../../projections/jobCards';
-import { setJobDates } from '../../usecases/setJobDates';
+import { jobSummary, type JobSummary } from '../../projections/jobs/jobCards';
+import { setJobDates } from '../../usecases/jobs/setJobDates';
 import { DateFields } from './DateFields';
 import { readTypedDates, typedDatesOf, typedDatesSchema } from './typedDates';
 

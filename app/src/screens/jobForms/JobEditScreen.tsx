@@ -14,8 +14,8 @@ import { Columns } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { jobSummary, type JobSummary } from '../../projections/jobCards';
-import { editJob } from '../../usecases/editJob';
+import { jobSummary, type JobSummary } from '../../projections/jobs/jobCards';
+import { editJob } from '../../usecases/jobs/editJob';
 import { PlaceFields, placesSchema, typedAddressOf } from './PlaceFields';
 
 const schema = jobSchema

@@ -11,8 +11,8 @@ import { tradeWords } from '../../components/jobs/tradeWords';
 import { Chip, Row, Section } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
-import { savedAddresses } from '../../projections/caller';
-import type { TypedAddress } from '../../usecases/jobAddresses';
+import { savedAddresses } from '../../projections/customers/caller';
+import type { TypedAddress } from '../../usecases/jobs/jobAddresses';
 
 export const placesSchema = z.object({
   from: addressFieldsSchema,

@@ -9,7 +9,7 @@ import {
   Stack,
   Text,
 } from '../../components/ui';
-import type { JobDetail } from '../../projections/jobDetail';
+import type { JobDetail } from '../../projections/jobs/jobDetail';
 
 const MARK_SIZE = 32;
 

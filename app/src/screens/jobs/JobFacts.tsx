@@ -14,7 +14,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { stacked, useJobDates } from '../../hooks/useDates';
-import type { JobDetail } from '../../projections/jobDetail';
+import type { JobDetail } from '../../projections/jobs/jobDetail';
 
 interface FactsProps {
   detail: JobDetail;

@@ -7,7 +7,7 @@ import { JobHeading } from '../../components/jobs/JobHeading';
 import { WaitingBadge } from '../../components/jobs/WaitingBadge';
 import { Callout, Card, Row, StageBadge } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import type { JobDetail } from '../../projections/jobDetail';
+import type { JobDetail } from '../../projections/jobs/jobDetail';
 import { useConnection } from '../../store/connection';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 

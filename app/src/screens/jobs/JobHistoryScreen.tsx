@@ -11,8 +11,8 @@ import {
 import { useMoment } from '../../hooks/useDates';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { jobSummary } from '../../projections/jobCards';
-import { jobHistory } from '../../projections/jobDetail';
+import { jobSummary } from '../../projections/jobs/jobCards';
+import { jobHistory } from '../../projections/jobs/jobDetail';
 
 const ICONS: Record<HistoryEntry['kind'], IconName> = {
   stage: 'flag-outline',

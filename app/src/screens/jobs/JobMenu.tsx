@@ -12,7 +12,7 @@ import {
 import { useStageMove } from '../../components/jobs/useStageMove';
 import { askToConfirm, OverflowMenu, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { JobDetail } from '../../projections/jobDetail';
+import type { JobDetail } from '../../projections/jobs/jobDetail';
 import { edit, newId } from '../../usecases/edit';
 
 export function JobMenu({ detail }: { detail: JobDetail }): ReactElement {

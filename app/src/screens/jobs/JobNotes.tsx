@@ -5,7 +5,7 @@ import { DamageBadge } from '../../components/site/DamageBadge';
 import { Section, Stack, Text } from '../../components/ui';
 import { useMoment } from '../../hooks/useDates';
 import { useProjection } from '../../hooks/useProjection';
-import { jobNotes } from '../../projections/jobDetail';
+import { jobNotes } from '../../projections/jobs/jobDetail';
 import { edit, newId } from '../../usecases/edit';
 
 const schema = noteSchema.pick({ body: true });

@@ -15,7 +15,7 @@ import { useMe } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { jobDetail, type JobDetail } from '../../projections/jobDetail';
+import { jobDetail, type JobDetail } from '../../projections/jobs/jobDetail';
 import { JobCrew } from './JobCrew';
 import { JobCustomer, JobInstructions, JobPlaces } from './JobFacts';
 import { JobHeader } from './JobHeader';

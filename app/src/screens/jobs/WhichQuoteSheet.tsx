@@ -7,7 +7,7 @@ import { useStageMove } from '../../components/jobs/useStageMove';
 import { toastError } from '../../components/ui';
 import { useMoney } from '../../hooks/useMoney';
 import { useProjection } from '../../hooks/useProjection';
-import { sentQuotes } from '../../projections/jobDetail';
+import { sentQuotes } from '../../projections/jobs/jobDetail';
 import { edit } from '../../usecases/edit';
 
 /** Confirms a job that has several quotes out, on the one that is chosen. */

@@ -3,7 +3,7 @@ import { reopenJob } from '../../components/jobs/reopenJob';
 import { useStageMove } from '../../components/jobs/useStageMove';
 import type { Action } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { JobDetail } from '../../projections/jobDetail';
+import type { JobDetail } from '../../projections/jobs/jobDetail';
 
 /** What the office most likely does next with a job, apart from starting or completing it. */
 export function useNextStep(

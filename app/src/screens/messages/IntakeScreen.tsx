@@ -23,7 +23,7 @@ import { copyText } from '../../services/clipboard';
 import { openLink } from '../../services/outsideApps';
 import { useSession } from '../../store/session';
 import { radius, space, themedStyles } from '../../theme';
-import { replaceIntakeKey } from '../../usecases/replaceIntakeKey';
+import { replaceIntakeKey } from '../../usecases/server/replaceIntakeKey';
 
 const MASK = '••••••••';
 

@@ -32,8 +32,8 @@ import {
   messageList,
   type MessageEntry,
 } from '../../projections/messages';
+import { syncNow } from '../../usecases/device/unsent';
 import { read } from '../../usecases/edit';
-import { syncNow } from '../../usecases/unsent';
 
 const PAGE_SIZE = 30;
 

@@ -15,7 +15,7 @@ import {
 } from '../../components/ui';
 import { useMoment } from '../../hooks/useDates';
 import { useFetched } from '../../hooks/useFetched';
-import { askDevices, signOutDevice } from '../../usecases/devices';
+import { askDevices, signOutDevice } from '../../usecases/account/devices';
 
 const COMPUTER = /Windows|Mac|Linux|Chromebook/;
 

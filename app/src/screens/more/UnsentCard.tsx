@@ -12,7 +12,7 @@ import {
   toast,
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import type { UnsentItem } from '../../projections/unsentItems';
+import type { UnsentItem } from '../../projections/device/unsentItems';
 import { copyText } from '../../services/clipboard';
 import { photoUri } from '../../services/photoFiles';
 import { shareFile } from '../../services/shareSheet';
@@ -23,7 +23,7 @@ import {
   discardEdit,
   discardUpload,
   uploadAgain,
-} from '../../usecases/unsent';
+} from '../../usecases/device/unsent';
 import { editContent } from './editContent';
 import { EDIT_TITLES } from './editTitles';
 

@@ -7,8 +7,8 @@ import {
   Text,
 } from '../../components/ui';
 import { useProjection } from '../../hooks/useProjection';
-import { unsentItems } from '../../projections/unsentItems';
-import { syncNow } from '../../usecases/unsent';
+import { unsentItems } from '../../projections/device/unsentItems';
+import { syncNow } from '../../usecases/device/unsent';
 import { UnsentCard } from './UnsentCard';
 
 export function UnsentScreen(): ReactElement {

@@ -13,8 +13,8 @@ import {
 import { useMoment } from '../../hooks/useDates';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { latestNotices } from '../../projections/notices';
-import { markNoticesSeen } from '../../usecases/notices';
+import { latestNotices } from '../../projections/device/notices';
+import { markNoticesSeen } from '../../usecases/device/notices';
 
 export function NoticesScreen({
   navigation,

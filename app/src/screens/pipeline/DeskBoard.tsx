@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { useStageMove } from '../../components/jobs/useStageMove';
 import { Row, Text, toastError } from '../../components/ui';
-import type { JobSummary } from '../../projections/jobCards';
+import type { JobSummary } from '../../projections/jobs/jobCards';
 import { radius, shadows, space, themedStyles, useTheme } from '../../theme';
 import { Draggable, type Point } from './Draggable';
 import { PipelineCard } from './PipelineCard';

@@ -22,8 +22,8 @@ import {
   openEnquiries,
   PAGE_SIZE,
   type Enquiry,
-} from '../../projections/pipeline';
-import { syncNow } from '../../usecases/unsent';
+} from '../../projections/jobs/pipeline';
+import { syncNow } from '../../usecases/device/unsent';
 
 const DAY_MINUTES = 24 * 60;
 

@@ -8,9 +8,9 @@ import {
   Text,
 } from '../../components/ui';
 import { usePagedProjection } from '../../hooks/usePagedProjection';
-import type { JobSummary } from '../../projections/jobCards';
-import { findJobs } from '../../projections/jobSearch';
-import { PAGE_SIZE } from '../../projections/pipeline';
+import type { JobSummary } from '../../projections/jobs/jobCards';
+import { findJobs } from '../../projections/jobs/jobSearch';
+import { PAGE_SIZE } from '../../projections/jobs/pipeline';
 
 function renderJob(summary: JobSummary): ReactElement {
   const numbers = [summary.quote?.number, summary.invoice?.number]

@@ -10,8 +10,8 @@ import {
   Text,
 } from '../../components/ui';
 import { usePagedProjection } from '../../hooks/usePagedProjection';
-import type { JobSummary } from '../../projections/jobCards';
-import { lostJobs, PAGE_SIZE } from '../../projections/pipeline';
+import type { JobSummary } from '../../projections/jobs/jobCards';
+import { lostJobs, PAGE_SIZE } from '../../projections/jobs/pipeline';
 
 const renderLostJob = (summary: JobSummary): ReactElement => (
   <JobCard

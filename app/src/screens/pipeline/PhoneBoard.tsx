@@ -3,7 +3,7 @@ import { STAGE_LABELS } from '@vanbook/core/records/labels';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../components/ui';
-import type { JobSummary } from '../../projections/jobCards';
+import type { JobSummary } from '../../projections/jobs/jobCards';
 import { radius, space, target, themedStyles, useTheme } from '../../theme';
 import { PipelineCard } from './PipelineCard';
 import { StageColumn, type BoardProps } from './StageColumn';

@@ -14,7 +14,7 @@ import { JobCard } from '../../components/jobs/JobCard';
 import { useStageMove } from '../../components/jobs/useStageMove';
 import { Badge, Button, IconButton, toast } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import { jobSummary, type JobSummary } from '../../projections/jobCards';
+import { jobSummary, type JobSummary } from '../../projections/jobs/jobCards';
 import { space } from '../../theme';
 import { now, read } from '../../usecases/edit';
 

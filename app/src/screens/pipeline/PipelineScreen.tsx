@@ -14,7 +14,7 @@ import {
   PAGE_SIZE,
   pipeline,
   type PipelineColumn,
-} from '../../projections/pipeline';
+} from '../../projections/jobs/pipeline';
 import { AttentionButton } from '../attention/AttentionButton';
 import { DeskBoard } from './DeskBoard';
 import { PhoneBoard } from './PhoneBoard';

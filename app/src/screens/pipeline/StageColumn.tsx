@@ -2,10 +2,10 @@ import { STAGE_LABELS } from '@vanbook/core/records/labels';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { OutOfSight, PagedList, Text } from '../../components/ui';
-import type { JobSummary } from '../../projections/jobCards';
-import type { PipelineColumn } from '../../projections/pipeline';
+import type { JobSummary } from '../../projections/jobs/jobCards';
+import type { PipelineColumn } from '../../projections/jobs/pipeline';
 import { radius, space, themedStyles } from '../../theme';
-import { syncNow } from '../../usecases/unsent';
+import { syncNow } from '../../usecases/device/unsent';
 
 export interface BoardProps {
   columns: PipelineColumn[];

@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { priceList } from '../../projections/prices';
+import { priceList } from '../../projections/billing/prices';
 import { edit, newId } from '../../usecases/edit';
 
 const schema = packageSchema

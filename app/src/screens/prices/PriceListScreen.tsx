@@ -15,7 +15,7 @@ import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useMoney } from '../../hooks/useMoney';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { priceList } from '../../projections/prices';
+import { priceList } from '../../projections/billing/prices';
 import { HourlyRules } from './HourlyRules';
 import { PriceSheet } from './PriceSheet';
 

@@ -2,11 +2,11 @@ import type { Line } from '@vanbook/core/records/billing';
 import { useEffect, useState, type ReactElement } from 'react';
 import { LinesEditor } from '../../components/billing/LinesEditor';
 import { PreviewButton } from '../../components/billing/PaperParts';
+import { saySent } from '../../components/billing/saySent';
 import {
   SendNotices,
   useWhyNotSend,
 } from '../../components/billing/SendNotices';
-import { saySent } from '../../components/billing/saySent';
 import { quoteName } from '../../components/billing/standing';
 import { RunningTotals } from '../../components/billing/Totals';
 import {
@@ -32,12 +32,12 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useToday } from '../../hooks/useNow';
-import type { QuoteDetail } from '../../projections/billing';
+import type { QuoteDetail } from '../../projections/billing/billing';
 import { asNewQuote, emailQuote } from '../../usecases/billing';
 import { edit } from '../../usecases/edit';
 import { DepositFields } from './DepositFields';
-import { EditingNotice } from './QuoteNotices';
 import { quoteContents, quoteFormSchema, type QuoteValues } from './quoteForm';
+import { EditingNotice } from './QuoteNotices';
 import { SavePackageSheet } from './QuoteSheets';
 
 interface QuoteEditorProps {

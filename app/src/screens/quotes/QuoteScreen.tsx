@@ -5,7 +5,10 @@ import { NoPermission, Page } from '../../components/ui';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { quoteDetail, type QuoteDetail } from '../../projections/billing';
+import {
+  quoteDetail,
+  type QuoteDetail,
+} from '../../projections/billing/billing';
 import { newId } from '../../usecases/edit';
 import { QuoteEditor } from './QuoteEditor';
 import { SentQuote } from './SentQuote';

@@ -8,11 +8,11 @@ import {
   PaperHeader,
   PreviewButton,
 } from '../../components/billing/PaperParts';
+import { saySent } from '../../components/billing/saySent';
 import {
   SendNotices,
   useWhyNotSend,
 } from '../../components/billing/SendNotices';
-import { saySent } from '../../components/billing/saySent';
 import { quoteName, quoteStanding } from '../../components/billing/standing';
 import {
   AmountRow,
@@ -29,7 +29,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
-import type { QuoteDetail } from '../../projections/billing';
+import type { QuoteDetail } from '../../projections/billing/billing';
 import { emailQuote } from '../../usecases/billing';
 import { edit } from '../../usecases/edit';
 import { AnswerNotice } from './QuoteNotices';

@@ -4,7 +4,7 @@ import { usualValidUntil } from '@vanbook/core/rules/quotes';
 import type { z } from 'zod';
 import { newLine, typedLinesSchema } from '../../components/billing/typedLines';
 import type { FormOf } from '../../components/forms';
-import type { QuoteDetail } from '../../projections/billing';
+import type { QuoteDetail } from '../../projections/billing/billing';
 import { now } from '../../usecases/edit';
 
 export const quoteFormSchema = quoteSchema

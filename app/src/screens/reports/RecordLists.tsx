@@ -17,8 +17,11 @@ import {
   countedJobs,
   countedPayments,
   countedQuotes,
-} from '../../projections/reportRecords';
-import { completedJobs, type ReportScope } from '../../projections/reports';
+} from '../../projections/reports/reportRecords';
+import {
+  completedJobs,
+  type ReportScope,
+} from '../../projections/reports/reports';
 import { OUTCOME_TONES } from './ReportCards';
 
 const PAGE_SIZE = 30;

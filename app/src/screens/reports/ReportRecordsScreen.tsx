@@ -23,7 +23,10 @@ import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps, StackRoutes } from '../../navigation/routes';
-import { reportFigures, type ReportScope } from '../../projections/reports';
+import {
+  reportFigures,
+  type ReportScope,
+} from '../../projections/reports/reports';
 import { CompletedList, JobList, PaymentList, QuoteList } from './RecordLists';
 
 type Figure = StackRoutes['ReportRecords']['figure'];

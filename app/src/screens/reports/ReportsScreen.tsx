@@ -16,7 +16,7 @@ import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import { useRemembered } from '../../hooks/useRemembered';
 import type { ScreenProps } from '../../navigation/routes';
-import { reportFigures } from '../../projections/reports';
+import { reportFigures } from '../../projections/reports/reports';
 import { periodChoiceSchema, periodOf, PeriodPicker } from './PeriodPicker';
 import {
   ConversionCard,

@@ -12,8 +12,8 @@ import {
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
-import { schedule } from '../../projections/schedule';
-import { syncNow } from '../../usecases/unsent';
+import { schedule } from '../../projections/crew/schedule';
+import { syncNow } from '../../usecases/device/unsent';
 import { ScheduledJob } from './ScheduledJob';
 
 export function MyScheduleScreen(): ReactElement {

@@ -7,7 +7,7 @@ import { WorkButton } from '../../components/jobs/WorkButton';
 import { RunningTime } from '../../components/site/RunningTime';
 import { Button, Card, Stack, Text } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { ScheduleEntry } from '../../projections/schedule';
+import type { ScheduleEntry } from '../../projections/crew/schedule';
 import { call, openInMaps } from '../../services/outsideApps';
 import { space } from '../../theme';
 

@@ -13,7 +13,7 @@ import {
 import { typedVolume } from '../../components/site/typedVolume';
 import { Split } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import { countItem } from '../../usecases/countItem';
+import { countItem } from '../../usecases/site/countItem';
 
 /** A counted item, or the beginnings of a custom one. */
 export type ItemDraft = Pick<SurveyItem, 'jobId' | 'room' | 'name'> &

@@ -6,8 +6,8 @@ import { DamageBadge } from '../../components/site/DamageBadge';
 import { Badge, Row, Section, Stack, Text } from '../../components/ui';
 import { useMoment } from '../../hooks/useDates';
 import { useProjection } from '../../hooks/useProjection';
-import { jobNotes } from '../../projections/jobDetail';
-import { jobPhotos } from '../../projections/photos';
+import { jobNotes } from '../../projections/jobs/jobDetail';
+import { jobPhotos } from '../../projections/site/photos';
 import { NoteDamageButton } from './NoteDamage';
 
 export function DamageNotes({

@@ -24,10 +24,10 @@ import { useBusiness } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { jobSummary } from '../../projections/jobCards';
-import { jobHours } from '../../projections/site';
-import { saveTypedBreak } from '../../usecases/breaks';
+import { jobSummary } from '../../projections/jobs/jobCards';
+import { jobHours } from '../../projections/site/site';
 import { edit, newId } from '../../usecases/edit';
+import { saveTypedBreak } from '../../usecases/site/breaks';
 import { TimesSheet, type TimesToCorrect } from './TimesSheet';
 
 const jobTimes = (

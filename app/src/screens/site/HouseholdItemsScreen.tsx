@@ -36,7 +36,10 @@ import {
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
-import { householdItems, itemsMatching } from '../../projections/household';
+import {
+  householdItems,
+  itemsMatching,
+} from '../../projections/site/household';
 import { edit, newId } from '../../usecases/edit';
 
 /** A listed item, or the beginnings of a new one. */

@@ -25,8 +25,8 @@ import {
 } from '../../components/ui';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { jobSummary } from '../../projections/jobCards';
-import { surveyItems } from '../../projections/site';
+import { jobSummary } from '../../projections/jobs/jobCards';
+import { surveyItems } from '../../projections/site/site';
 import { space } from '../../theme';
 import { edit } from '../../usecases/edit';
 import { NoteDamageButton } from './NoteDamage';

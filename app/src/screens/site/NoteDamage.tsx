@@ -12,9 +12,9 @@ import { PhotoButtons } from '../../components/photos/PhotoButtons';
 import { PickedPhotos } from '../../components/photos/PhotoGrid';
 import { Button, toast } from '../../components/ui';
 import { useProjection } from '../../hooks/useProjection';
-import { jobPhotos } from '../../projections/photos';
+import { jobPhotos } from '../../projections/site/photos';
 import type { PickedPhoto } from '../../services/photoPicker';
-import { noteDamage } from '../../usecases/photos';
+import { noteDamage } from '../../usecases/site/photos';
 
 // Neither answer is chosen beforehand: it decides who pays.
 const schema = z.object({

@@ -20,12 +20,12 @@ import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useOnShow } from '../../hooks/useOnShow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { jobNotes } from '../../projections/jobDetail';
-import { jobPhotos, type JobPhoto } from '../../projections/photos';
+import { jobNotes } from '../../projections/jobs/jobDetail';
+import { jobPhotos, type JobPhoto } from '../../projections/site/photos';
 import { space } from '../../theme';
 import { DARK } from '../../theme/palettes';
 import { CurrentTheme } from '../../theme/useTheme';
-import { deletePhoto } from '../../usecases/photos';
+import { deletePhoto } from '../../usecases/site/photos';
 
 function Caption({ photo }: { photo: JobPhoto }): ReactElement {
   const { timezone } = useBusiness();

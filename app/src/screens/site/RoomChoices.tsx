@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { FormSheet, TextField, useAppForm } from '../../components/forms';
 import { Chip, Row } from '../../components/ui';
 import { useProjection } from '../../hooks/useProjection';
-import { offeredItems } from '../../projections/household';
+import { offeredItems } from '../../projections/site/household';
 
 const schema = surveyItemSchema.pick({ room: true });
 

@@ -12,7 +12,7 @@ import {
 import { tradeWords } from '../../components/jobs/tradeWords';
 import { MenuRow, Section, type IconName } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import type { JobDetail } from '../../projections/jobDetail';
+import type { JobDetail } from '../../projections/jobs/jobDetail';
 import { edit } from '../../usecases/edit';
 
 interface PlaceProps {

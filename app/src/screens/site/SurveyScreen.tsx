@@ -23,8 +23,8 @@ import {
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { jobDetail } from '../../projections/jobDetail';
-import { surveyItems } from '../../projections/site';
+import { jobDetail } from '../../projections/jobs/jobDetail';
+import { surveyItems } from '../../projections/site/site';
 import { edit } from '../../usecases/edit';
 import { RoomChoices } from './RoomChoices';
 import { SurveyAccess } from './SurveyAccess';

@@ -11,7 +11,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
-import type { JobSummary } from '../../projections/jobCards';
+import type { JobSummary } from '../../projections/jobs/jobCards';
 import { edit } from '../../usecases/edit';
 import { StandingBadge } from './StandingBadge';
 

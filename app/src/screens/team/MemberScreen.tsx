@@ -7,7 +7,7 @@ import { Text, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { comingJobs, team } from '../../projections/team';
+import { comingJobs, team } from '../../projections/crew/team';
 import { edit } from '../../usecases/edit';
 import { MemberAccess } from './MemberAccess';
 import { MemberFields, memberFieldsSchema } from './MemberFields';

@@ -14,7 +14,7 @@ import { useDesk } from '../../hooks/useDesk';
 import { useNow } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { team } from '../../projections/team';
+import { team } from '../../projections/crew/team';
 import { edit } from '../../usecases/edit';
 import { StandingBadge } from './StandingBadge';
 

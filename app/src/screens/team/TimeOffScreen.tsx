@@ -20,7 +20,7 @@ import { useJobDates } from '../../hooks/useDates';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { timeOff, type TimeOff } from '../../projections/team';
+import { timeOff, type TimeOff } from '../../projections/crew/team';
 import { edit } from '../../usecases/edit';
 import { TimeOffSheet } from './TimeOffSheet';
 

@@ -16,7 +16,7 @@ import { Split } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useToday } from '../../hooks/useNow';
 import { useProjection } from '../../hooks/useProjection';
-import { team } from '../../projections/team';
+import { team } from '../../projections/crew/team';
 import { edit, newId } from '../../usecases/edit';
 
 const schema = z.object({

@@ -14,7 +14,7 @@ import {
 import { typedVolume } from '../../components/site/typedVolume';
 import { askToConfirm, Button, counted } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import { openBookings } from '../../projections/vehicles';
+import { openBookings } from '../../projections/crew/vehicles';
 import { edit, newId, read } from '../../usecases/edit';
 
 const MOST_LITRES = 1_000_000;

@@ -10,7 +10,7 @@ import {
 } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
-import { allVehicles } from '../../projections/vehicles';
+import { allVehicles } from '../../projections/crew/vehicles';
 import { VehicleSheet } from './VehicleSheet';
 
 interface FleetProps {

@@ -1,0 +1,136 @@
+import type { Job, Stage } from '@vanbook/core/records/jobs';
+import type { Member, Vehicle } from '@vanbook/core/records/team';
+import { bookedOn, isAbsent } from '@vanbook/core/rules/availability';
+import {
+  daysCovered,
+  periodOfSpan,
+  spanOfPeriod,
+  touches,
+  type JobDates,
+  type Period,
+} from '@vanbook/core/rules/calendar';
+import { groupedBy } from '@vanbook/core/rules/grouping';
+import { earlier } from '@vanbook/core/rules/zones';
+import { jobsAroundCondition } from '../../repositories/cachedRows';
+import type { Reader } from '../../repositories/Reader';
+import { CUSTOMER_NAME, GOES_ON_JOBS } from '../conditions';
+import { allMembers } from './members';
+
+/** A job, or someone's time off. */
+export interface CalendarEntry extends JobDates {
+  id: string;
+  start: string;
+  days: Period;
+  /** The customer, or the member who is away. */
+  name: string;
+  /** The job's title, or the reason for the time off. */
+  title: string;
+  /** Time off has none. */
+  stage?: Stage;
+  route: string;
+  crew: Member[];
+  vehicles: Vehicle[];
+  unassigned?: boolean;
+  needsCover?: boolean;
+}
+
+export interface Diary {
+  /** By their start. */
+  entries: CalendarEntry[];
+  /** Those who go out on jobs, and anyone else who has an entry. */
+  members: Member[];
+  vehicles: Vehicle[];
+}
+
+type DatedJob = Pick<Job, 'id' | 'title' | 'stage' | 'end' | 'completedAt'> & {
+  start: string;
+  ongoing: 0 | 1;
+  customerName: string | null;
+  fromPlace: string | null;
+  toPlace: string | null;
+};
+
+const placeAt = (column: string): string =>
+  `(SELECT coalesce(nullif(suburb, ''), line) FROM addresses WHERE id = ${column})`;
+
+export async function diary(
+  { sql, rows, records }: Reader,
+  period: Period,
+  zone: string,
+  today: string,
+): Promise<Diary> {
+  const span = spanOfPeriod(period, zone);
+  const [around, bounds] = jobsAroundCondition(span);
+  const jobs = await sql<DatedJob>(
+    `SELECT id, title, stage, start, "end", ongoing, completedAt, ${CUSTOMER_NAME},
+       ${placeAt('fromAddressId')} AS fromPlace, ${placeAt('toAddressId')} AS toPlace
+     FROM jobs WHERE ${around} AND NOT lost`,
+    bounds,
+  );
+  const since = jobs.reduce(
+    (first, job) => earlier(first, job.start),
+    span.start,
+  );
+  const [team, fleet, timeOff, bookings, workers] = await Promise.all([
+    allMembers({ rows }),
+    rows('vehicles', '(SELECT usesVehicles FROM businesses) ORDER BY name'),
+    rows('unavailabilities', '"end" > ?', [since]),
+    bookedOn(
+      records,
+      jobs.map(job => job.id),
+    ),
+    sql<{ id: string }>(`SELECT id FROM members WHERE ${GOES_ON_JOBS}`),
+  ]);
+  const bookingsOf = groupedBy(bookings, 'jobId');
+
+  const work = jobs.flatMap(
+    ({ customerName, fromPlace, toPlace, ...row }): CalendarEntry | [] => {
+      const job = { ...row, ongoing: !!row.ongoing, lost: false };
+      const days = daysCovered(job, zone, today);
+      if (!days) return [];
+      const isBooked = ({ id }: { id: string }): boolean =>
+        bookingsOf(job.id).some(booking => booking.id === id);
+      const crew = team.filter(isBooked);
+      return {
+        ...job,
+        days,
+        name: customerName ?? job.title,
+        route: [fromPlace, toPlace].filter(Boolean).join(' to '),
+        crew,
+        vehicles: fleet.filter(isBooked),
+        unassigned: !crew.length && !job.completedAt,
+        needsCover: crew.some(member => isAbsent(job, member, timeOff, zone)),
+      };
+    },
+  );
+  const leave = timeOff
+    .filter(away => away.start < span.end)
+    .map(({ memberId, reason, ...away }): CalendarEntry => {
+      const crew = team.filter(({ id }) => id === memberId);
+      return {
+        ...away,
+        ongoing: false,
+        days: periodOfSpan(away, zone),
+        name: crew[0]?.name ?? '',
+        title: reason,
+        route: '',
+        crew,
+        vehicles: [],
+      };
+    });
+
+  const entries = [...work, ...leave]
+    .filter(entry => touches(entry.days, period))
+    .sort((a, b) => (a.start + a.id < b.start + b.id ? -1 : 1));
+  const listed = new Set(
+    [
+      ...workers,
+      ...entries.flatMap(({ crew, vehicles }) => [...crew, ...vehicles]),
+    ].map(({ id }) => id),
+  );
+  return {
+    entries,
+    members: team.filter(({ id }) => listed.has(id)),
+    vehicles: fleet.filter(({ id, active }) => active || listed.has(id)),
+  };
+}

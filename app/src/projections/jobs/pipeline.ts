@@ -1,0 +1,98 @@
+import { STAGES, type Stage } from '@vanbook/core/records/jobs';
+import { IN_LIST } from '../../repositories/cachedRows';
+import type { Reader } from '../../repositories/Reader';
+import { allOf, oneOf, type Condition } from '../conditions';
+import { fewCustomers, wordConditions } from '../customers/customerSearch';
+import { jobCards, jobCardsFor, type JobSummary } from './jobCards';
+
+export interface PipelineColumn {
+  stage: Stage;
+  count: number;
+  cards: JobSummary[];
+}
+
+export interface Enquiry extends JobSummary {
+  /** Its first note: what the customer wrote or said. */
+  message?: string;
+}
+
+export const PAGE_SIZE = 12;
+
+// Naming every stage lets the index give the order.
+const ANY_LOST = `lost = 1 AND stage ${oneOf(STAGES)}`;
+
+/** Booked work comes in the order in which it will be done, and the rest with the latest change first. */
+const orderIn = (stage: Stage): string =>
+  stage === 'confirmed' ? 'start' : 'updatedAt DESC';
+
+/** `limits` holds the columns that have been scrolled past their first page. */
+export async function pipeline(
+  reader: Reader,
+  limits: Partial<Record<Stage, number>>,
+): Promise<PipelineColumn[]> {
+  const columns = await reader.sql<{
+    stage: Stage;
+    count: number;
+    ids: string;
+  }>(
+    STAGES.map(stage => {
+      const inColumn = `FROM jobs WHERE lost = 0 AND stage = '${stage}'`;
+      return `SELECT '${stage}' AS stage, (SELECT count(*) ${inColumn}) AS count,
+        (SELECT json_group_array(id) FROM (SELECT id ${inColumn} ORDER BY ${orderIn(stage)} LIMIT ?)) AS ids`;
+    }).join(' UNION ALL '),
+    STAGES.map(stage => limits[stage] ?? PAGE_SIZE),
+  );
+  const ids = columns.flatMap((column): string[] => JSON.parse(column.ids));
+  const cards = await jobCardsFor(reader, ids);
+  return columns.map(({ stage, count }) => ({
+    stage,
+    count,
+    cards: cards.filter(({ job }) => job.stage === stage),
+  }));
+}
+
+export async function openEnquiries(
+  reader: Reader,
+  limit: number,
+): Promise<Enquiry[]> {
+  const cards = await jobCards(
+    reader,
+    "lost = 0 AND stage = 'enquiry' ORDER BY createdAt, id LIMIT ?",
+    [limit],
+  );
+  const notes = await reader.rows(
+    'notes',
+    `jobId ${IN_LIST} ORDER BY createdAt`,
+    [JSON.stringify(cards.map(({ job }) => job.id))],
+  );
+  return cards.map(card => ({
+    ...card,
+    message: notes.find(note => note.jobId === card.job.id)?.body,
+  }));
+}
+
+async function lostBy(reader: Reader, text: string): Promise<Condition> {
+  const words = await wordConditions(reader, text);
+  if (!words.length) return [ANY_LOST];
+  const [found, ...parameters] = allOf(words);
+  const ids = await fewCustomers(reader, [found, ...parameters]);
+  // The plus keeps SQLite from going through every lost job.
+  return ids
+    ? [`+lost = 1 AND customerId ${IN_LIST}`, ids]
+    : [
+        `${ANY_LOST} AND (SELECT ${found} FROM customers WHERE id = jobs.customerId)`,
+        ...parameters,
+      ];
+}
+
+export async function lostJobs(
+  reader: Reader,
+  text: string,
+  limit: number,
+): Promise<JobSummary[]> {
+  const [condition, ...parameters] = await lostBy(reader, text);
+  return jobCards(reader, `${condition} ORDER BY updatedAt DESC LIMIT ?`, [
+    ...parameters,
+    limit,
+  ]);
+}

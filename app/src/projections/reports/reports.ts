@@ -1,0 +1,145 @@
+import type { Shift } from '@vanbook/core/exports/reportTables';
+import type { Payment, Quote } from '@vanbook/core/records/billing';
+import type { Break } from '@vanbook/core/records/jobs';
+import { spanOfPeriod, type Period } from '@vanbook/core/rules/calendar';
+import { minutesWorked } from '@vanbook/core/rules/hours';
+import { sum } from '@vanbook/core/rules/money';
+import { quoteStatusOn } from '@vanbook/core/rules/quotes';
+import {
+  JOB_STANDING_LABELS,
+  QUOTE_OUTCOME_LABELS,
+  slicesOf,
+  type JobStanding,
+  type ReportFigures,
+  type Workload,
+} from '@vanbook/core/rules/reports';
+import type { Reader } from '../../repositories/Reader';
+import { CUSTOMER_NAME, jobsWithin } from '../conditions';
+import { allMembers } from '../crew/members';
+
+export interface ReportScope {
+  period: Period;
+  zone: string;
+  today: string;
+}
+
+interface CompletedJob extends Omit<Shift, 'memberName'> {
+  id: string;
+  memberIds: string[];
+}
+
+/** A condition on `payments`. Money moved between invoices was counted when it first came in. */
+export const REVENUE_BETWEEN = "paidOn BETWEEN ? AND ? AND kind != 'moved'";
+
+export const JOB_STANDING = "iif(lost, 'lost', stage)";
+
+/** In the order in which they were completed. */
+export async function completedJobs(
+  { sql }: Reader,
+  { period, zone }: ReportScope,
+): Promise<CompletedJob[]> {
+  const { start, end } = spanOfPeriod(period, zone);
+  const jobs = await sql<
+    Omit<CompletedJob, 'memberIds' | 'minutes'> & {
+      crew: string;
+      pauses: string;
+    }
+  >(
+    `SELECT id, title, startedAt, completedAt, ${CUSTOMER_NAME},
+       (SELECT json_group_array(memberId) FROM assignments WHERE jobId = jobs.id) AS crew,
+       (SELECT json_group_array(json_object('start', start, 'end', "end")) FROM breaks WHERE jobId = jobs.id) AS pauses
+     FROM jobs WHERE completedAt >= ? AND completedAt < ? ORDER BY completedAt`,
+    [start, end],
+  );
+  return jobs.map(({ crew, pauses, ...job }) => ({
+    ...job,
+    memberIds: JSON.parse(crew) as string[],
+    minutes: minutesWorked(job, JSON.parse(pauses) as Break[], job.completedAt),
+  }));
+}
+
+export async function shiftsWorked(
+  reader: Reader,
+  scope: ReportScope,
+): Promise<Shift[]> {
+  const jobs = await completedJobs(reader, scope);
+  const team = await allMembers(reader);
+  return team.flatMap(({ id, name }) =>
+    jobs
+      .filter(job => job.memberIds.includes(id))
+      .map(job => ({ ...job, memberName: name })),
+  );
+}
+
+const workloadOf = (jobs: readonly CompletedJob[]): Workload => ({
+  jobs: jobs.length,
+  minutes: sum(jobs.map(job => job.minutes)),
+});
+
+/** Every label's key gets a count, in the labels' order. */
+function tally<K extends string, R extends { count: number }>(
+  labels: Record<K, string>,
+  rows: readonly R[],
+  keyOf: (row: R) => K,
+): Record<K, number> {
+  const counts = Object.fromEntries(
+    Object.keys(labels).map(key => [key, 0]),
+  ) as Record<K, number>;
+  for (const row of rows) counts[keyOf(row)] += row.count;
+  return counts;
+}
+
+export async function reportFigures(
+  reader: Reader,
+  scope: ReportScope,
+): Promise<ReportFigures> {
+  const { sql } = reader;
+  const { period, zone, today } = scope;
+  const span = spanOfPeriod(period, zone);
+  const [within, bounds] = jobsWithin(span);
+  const [takings, jobs, quotes, completed, team] = await Promise.all([
+    sql<Pick<Payment, 'paidOn' | 'amountCents'>>(
+      `SELECT paidOn, sum(amountCents) AS amountCents FROM payments WHERE ${REVENUE_BETWEEN} GROUP BY paidOn`,
+      [period.first, period.last],
+    ),
+    sql<{ standing: JobStanding; count: number }>(
+      `SELECT ${JOB_STANDING} AS standing, count(*) AS count FROM jobs WHERE ${within} GROUP BY 1`,
+      bounds,
+    ),
+    sql<Pick<Quote, 'status' | 'validUntil'> & { count: number }>(
+      'SELECT status, validUntil, count(*) AS count FROM quotes WHERE firstSentAt >= ? AND firstSentAt < ? GROUP BY 1, 2',
+      [span.start, span.end],
+    ),
+    completedJobs(reader, scope),
+    allMembers(reader),
+  ]);
+  const takenIn = ({ first, last }: Period): number =>
+    sum(
+      takings
+        .filter(({ paidOn }) => paidOn >= first && paidOn <= last)
+        .map(day => day.amountCents),
+    );
+
+  return {
+    period,
+    revenueCents: takenIn(period),
+    revenue: slicesOf(period).map(slice => ({
+      ...slice,
+      cents: takenIn(slice),
+    })),
+    jobs: tally(JOB_STANDING_LABELS, jobs, row => row.standing),
+    quotes: tally(QUOTE_OUTCOME_LABELS, quotes, row =>
+      quoteStatusOn(row, today),
+    ),
+    completed: workloadOf(completed),
+    members: team
+      .flatMap(({ id, name, colour, role, active, authUserId }) => {
+        const work = workloadOf(
+          completed.filter(job => job.memberIds.includes(id)),
+        );
+        const onTheCrew = role === 'crew' && active && !!authUserId;
+        return work.jobs || onTheCrew ? { id, name, colour, ...work } : [];
+      })
+      .sort((a, b) => b.jobs - a.jobs || b.minutes - a.minutes),
+  };
+}
