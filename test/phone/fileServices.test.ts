@@ -141,7 +141,7 @@ test('a spreadsheet arrives byte for byte and leaves no copy, or is null when ca
 });
 
 test('a document reaches the share sheet under its own name, and leaves no second copy', async () => {
-  const { sharePdf } = load('usecases/sharePdf');
+  const { sharePdf } = load('usecases/documents/sharePdf');
   await sharePdf({
     title: 'Job sheet',
     reference: 'Zoë <A/C>',

@@ -10,11 +10,11 @@ test('a note and a photo left unsent by a closed app go out in the background', 
   const { jobId } = await addJob(owner);
   const phone = new Phone();
   phone.boot();
-  const { startApp, requestCode, signIn } = load('usecases/session');
+  const { startApp, requestCode, signIn } = load('usecases/account/session');
   await startApp();
   await requestCode(server.url, owner.email);
   await signIn(server.url, owner.email, await server.mail.code(owner.email));
-  await load('usecases/unsent').syncNow();
+  await load('usecases/device/unsent').syncNow();
 
   phone.network.switchTo('none');
   phone.camera.next = [await aPicture()];

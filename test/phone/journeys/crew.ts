@@ -114,7 +114,7 @@ test('with the camera denied, a hint leads to Settings and a photo comes from th
 test("a push channel's message raises a notification, whose tap opens the job", async () => {
   const message = { jobId, title: 'Job moved', body: 'Now at 10:00' };
   const channel = new ScriptedPushChannel([message]);
-  load('usecases/notices').listenForNotices(channel);
+  load('usecases/device/notices').listenForNotices(channel);
 
   channel.emitNext();
   await app.screen.findByLabelText('Notices, 1 new');
