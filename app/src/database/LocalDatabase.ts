@@ -8,6 +8,7 @@ const WRITTEN_TABLE =
   /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) "?(\w+)/;
 
 const LONGEST_GIVING_WAY_MS = 2000;
+const BULK_COMMIT_MS = 2000;
 const ALL_TURNS = 64;
 
 /** The device's database. Queries wait for a transaction to end, so a screen never sees half of one. */
@@ -16,7 +17,8 @@ export class LocalDatabase {
   private readonly turns = new Semaphore(ALL_TURNS);
   private readonly listeners = new Set<ChangeListener>();
   private readonly sqlite: Sqlite;
-  private readonly pragmas = new Map<string, string>();
+  /** Set while a transaction is open, which it may stay between bulk writes. */
+  private begunAt?: number;
   private queriesAsked = 0;
 
   private constructor(sqlite: Sqlite) {
@@ -62,8 +64,9 @@ export class LocalDatabase {
   }
 
   /**
-   * `durable` waits for the disk. What came from the server need not, since it can be pulled again. `bulk` says that
-   * more large writes follow: the log may then grow, so that a page which each of them touches is copied back once.
+   * `durable` waits for the disk. What came from the server need not, since it can be pulled again. A run of `bulk`
+   * writes shares its commits, since each would otherwise rewrite most of every index. They show at once, but a crash
+   * or a failure takes back the last two seconds of them.
    */
   async transaction<T>(
     work: (sql: Sql) => Promise<T>,
@@ -77,14 +80,19 @@ export class LocalDatabase {
       return execute(sql, parameters);
     };
     const result = await this.turns.runExclusive(async () => {
-      await this.set('synchronous', durable ? 'FULL' : 'NORMAL');
-      await this.set('wal_autocheckpoint', bulk ? '16000' : '1000');
-      await execute('BEGIN');
       try {
+        if (!bulk) await this.commit();
+        if (this.begunAt === undefined) {
+          await execute(`PRAGMA synchronous = ${durable ? 'FULL' : 'NORMAL'}`);
+          await execute('BEGIN');
+          this.begunAt = Date.now();
+        }
         const answer = await work(noting);
-        await execute('COMMIT');
+        if (!bulk || Date.now() - this.begunAt > BULK_COMMIT_MS)
+          await this.commit();
         return answer;
       } catch (error) {
+        this.begunAt = undefined;
         // On a full disk SQLite has already rolled back.
         await execute('ROLLBACK').catch(() => {});
         throw error;
@@ -102,12 +110,15 @@ export class LocalDatabase {
   }
 
   close(): Promise<void> {
-    return this.turns.runExclusive(() => this.sqlite.close(), ALL_TURNS);
+    return this.turns.runExclusive(
+      () => this.commit().finally(() => this.sqlite.close()),
+      ALL_TURNS,
+    );
   }
 
-  private async set(pragma: string, value: string): Promise<void> {
-    if (this.pragmas.get(pragma) === value) return;
-    await this.sqlite.execute(`PRAGMA ${pragma} = ${value}`);
-    this.pragmas.set(pragma, value);
+  private async commit(): Promise<void> {
+    if (this.begunAt === undefined) return;
+    await this.sqlite.execute('COMMIT');
+    this.begunAt = undefined;
   }
 }

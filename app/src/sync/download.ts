@@ -89,7 +89,7 @@ export async function storePage(
       await writeState(sql, 'cursor', { epoch, version, seq, progress });
       return true;
     },
-    { bulk: page.more },
+    { bulk: page.more && !page.reset },
   );
   if (news.length) onNews?.(news);
   return covered;

@@ -30,7 +30,7 @@ async function forEachGathered(
 function rowsIn<T extends Table>(page: RowChanges, table: T): Row<T>[] {
   const packed = page.packed?.[table];
   return [
-    ...(page.changes[table] ?? []),
+    ...((page.changes[table] ?? []) as Row<T>[]),
     ...(packed ? unpackRows(table, packed) : []),
   ];
 }

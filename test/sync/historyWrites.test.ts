@@ -27,3 +27,18 @@ test('a screen’s queries all run before the next page of history is stored', a
   await Promise.all([history(), screen()]);
   expect(order).toEqual(['page', 'query', 'query', 'query', 'page']);
 });
+
+test('an edit that is refused between two pages of history takes back neither', async () => {
+  const database = await LocalDatabase.open(openNodeSqlite());
+  const add = (id: string) => sql =>
+    sql('INSERT INTO notes (id) VALUES (?)', [id]);
+  await database.transaction(add('first'), { bulk: true });
+  await expect(
+    database.transaction(add('first'), { durable: true }),
+  ).rejects.toThrow('UNIQUE');
+  await database.transaction(add('second'), { bulk: true });
+  expect(await database.query('SELECT id FROM notes')).toEqual([
+    { id: 'first' },
+    { id: 'second' },
+  ]);
+});
