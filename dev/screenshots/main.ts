@@ -17,6 +17,7 @@ const WINDOWS = {
   phone: { width: 390, height: 784 },
 };
 const STILL_MS = 700;
+const PATIENCE_MS = 120_000;
 
 /** Opens a screen, and waits until it shows this text and has stopped changing. */
 type Camera = (path: string, text: string) => Promise<Shot>;
@@ -41,6 +42,7 @@ async function openCamera(
     density: DENSITY,
     timezone: 'Australia/Sydney',
   });
+  app.page.setDefaultTimeout(PATIENCE_MS);
   await app.page.setViewportSize(WINDOWS[device]);
   // The crew's first screen offers notifications.
   if (device === 'phone') await app.button('Not now').click();

@@ -78,7 +78,7 @@ test('a crew member is invited, and joins', async () => {
 
   await crew.signIn(CREW);
   await crew.text('No jobs yet').waitFor();
-  await office.button(/Cal Carter Crew$/).waitFor();
+  await office.button(/Cal Carter Crew · \S+$/).waitFor();
 });
 
 test('the quote is accepted, and the job confirmed and assigned', async () => {
