@@ -46,6 +46,11 @@ function statusAfter(
     : 'troubled';
 }
 
+const explain = (failure: Error): string =>
+  failure instanceof Refusal || failure instanceof Unreachable
+    ? failure.message
+    : 'This device could not store what the server sent. Check that it has free space.';
+
 function showRefusal({
   id,
   refusal,
@@ -107,7 +112,7 @@ export async function startDevice(
     onContact: failure =>
       useConnection.setState({
         status: statusAfter(failure, hasSignal),
-        problem: failure?.message,
+        problem: failure && explain(failure),
       }),
     onNews: changes => newsListeners.forEach(listener => listener(changes)),
     onEditRefused: showRefusal,
