@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { Refusal, refuse } from '@vanbook/core/engine/Refusal';
@@ -22,8 +23,16 @@ import type { NumberedRow } from './importWorker.ts';
 type Placed = Placing & { row: NumberedRow };
 
 const ROWS_IN_ANSWER = 100;
-/** Another call takes several turns of the event loop, and would otherwise wait for a chunk at each. */
-const PAUSE_MS = 2;
+const MOST_PAUSES = 50;
+
+/** Waits until the server has had nothing to do. Another call takes several turns, and would wait for a chunk at each. */
+async function giveWay(): Promise<void> {
+  const start = performance.eventLoopUtilization();
+  for (let pauses = 0; pauses < MOST_PAUSES; pauses++) {
+    await sleep(2);
+    if (performance.eventLoopUtilization(start).idle >= 1) return;
+  }
+}
 
 /** Decides what each row comes to, and enters that in the answer. */
 async function placeRows(
@@ -130,7 +139,7 @@ export class CustomerImport {
             ),
         );
       }
-      await sleep(PAUSE_MS);
+      await giveWay();
     }
     answer.problems.sort((a, b) => a.row - b.row);
     return importAnswerSchema.parse(answer);
