@@ -18,6 +18,9 @@ export default defineConfig({
     execArgv: ['--import', '@oxc-node/core/register'],
     // Tests spend much of their time waiting on servers, so two cores can carry two files.
     maxWorkers: Math.max(2, availableParallelism() - 1),
+    // Loading the server takes longer than most files' tests do, so a worker loads it once.
+    isolate: false,
+    restoreMocks: true,
     expect: { poll: { timeout: 10_000, interval: 25 } },
     projects: [
       project('unit', ['{core,server,app}/src/**/*.test.ts'], 30),
