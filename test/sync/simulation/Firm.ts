@@ -10,10 +10,11 @@ import { selectUploads } from '../../../app/src/repositories/photoUploads.ts';
 import { readState } from '../../../app/src/repositories/state.ts';
 import { OperationRunner } from '../../../server/src/sync/OperationRunner.ts';
 import type { Rows } from '../../support/api.ts';
-import { furnish } from '../../support/furnish.ts';
+import { furnish, SMALL_JPEG } from '../../support/furnish.ts';
 import { inOrder, rowsOn } from '../../support/heldRows.ts';
 import { checkBusiness, checkCrewView } from '../../support/invariants.ts';
 import { openTeam } from '../../support/openSession.ts';
+import { postPhoto } from '../../support/photos.ts';
 import { restorePoint } from '../../support/restorePoint.ts';
 import type { TestServer } from '../../support/server.ts';
 import { NothingToPick, type Dice } from './Dice.ts';
@@ -70,6 +71,8 @@ export class Firm {
         args: { jobId: job.id, memberId: team[3].memberId },
       })),
     );
+    const photo = await postPhoto(owner, started.id, SMALL_JPEG);
+    expect(photo.status).toBe(200);
     for (const person of team) {
       const handset = new Handset(this.server, person);
       handset.network.onAnswer = (request, response) =>
