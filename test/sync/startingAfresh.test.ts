@@ -30,12 +30,10 @@ async function addManyCustomers() {
   const ids = Array.from({ length: 4500 }, () => randomUUID());
   for (let from = 0; from < ids.length; from += 500) {
     await owner.ops(
-      ids
-        .slice(from, from + 500)
-        .map(id => ({
-          type: 'customer.create',
-          args: { id, name: 'Old customer' },
-        })),
+      ids.slice(from, from + 500).map(id => ({
+        type: 'customer.create',
+        args: { id, name: 'Old customer' },
+      })),
     );
   }
   return ids;
@@ -137,14 +135,12 @@ test('someone moved from the office to the crew loses the money and the other jo
   const desk = await syncedPhone(office);
   desk.courier.start();
   await owner.must('member.update', { id: office.memberId, role: 'crew' });
-  await expect
-    .poll(desk.rows)
-    .toMatchObject({
-      jobs: [{ id: jobId }],
-      quotes: [],
-      invoices: [],
-      messages: [],
-    });
+  await expect.poll(desk.rows).toMatchObject({
+    jobs: [{ id: jobId }],
+    quotes: [],
+    invoices: [],
+    messages: [],
+  });
   expect(
     await desk.replica.database.query('SELECT * FROM rescuedRows'),
   ).toEqual([]);

@@ -8,9 +8,7 @@ interface Fetched<T> {
 }
 
 /** Something that only the server knows. It is asked again when the connection comes or goes. `ask` must not change. */
-export function useFetched<T>(
-  ask: () => Promise<T>,
-): Fetched<T> & {
+export function useFetched<T>(ask: () => Promise<T>): Fetched<T> & {
   reload: () => Promise<void>;
   setAnswer: (answer: T) => void;
 } {
