@@ -34,10 +34,11 @@ async function handOver(): Promise<void> {
 
 async function holdLock(signal?: AbortSignal): Promise<boolean> {
   const held = await new Promise<boolean>((resolve, reject) => {
-    const holdForGood = (): Promise<never> => new Promise(() => resolve(true));
-    navigator.locks
-      .request(LOCK, { signal }, holdForGood)
-      .catch(error => (signal?.aborted ? resolve(false) : reject(error)));
+    // The signal is not passed on, because Chromium can miss an abort that comes just after the request.
+    signal?.addEventListener('abort', () => resolve(false));
+    const holdIfWanted = (): Promise<never> | undefined =>
+      signal?.aborted ? undefined : new Promise(() => resolve(true));
+    navigator.locks.request(LOCK, holdIfWanted).catch(reject);
   });
   if (!held) return false;
   tabs.onmessage = handOver;
