@@ -149,7 +149,9 @@ export class ServerClient {
     // A file may come from a cache, with the date on which it was first sent.
     if (!request.responseType) {
       const offset = Date.parse(response.headers.date) - Date.now();
-      this.clockOffset = Math.abs(offset) > CLOCK_TOLERANCE_MS ? offset : 0;
+      // Following every small difference would let a later edit bear an earlier time.
+      if (Math.abs(offset - this.clockOffset) > CLOCK_TOLERANCE_MS)
+        this.clockOffset = offset;
     }
     return response;
   }
