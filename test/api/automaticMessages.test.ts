@@ -55,6 +55,97 @@ async function goTo(instant: string) {
   await settled();
 }
 
+describe('telling the customer of a change', () => {
+  const FRIDAY = '2027-03-11T21:00:00.000Z';
+  const SATURDAY = '2027-03-12T21:00:00.000Z';
+  async function confirmed() {
+    const { jobId } = await book();
+    await settled();
+    return jobId;
+  }
+
+  test('waits to be asked, and then gives the latest date once, however often it was moved or asked', async () => {
+    const id = await confirmed();
+    await owner.must('job.update', { id, start: FRIDAY });
+    await owner.must('job.update', { id, start: SATURDAY });
+    await settled();
+    expect(gateway.to(phone)).toHaveLength(1);
+
+    await owner.must('job.tellCustomer', { id });
+    await owner.must('job.tellCustomer', { id });
+    await settled();
+    await owner.must('job.tellCustomer', { id });
+    await settled();
+    expect(gateway.to(phone).slice(1)).toEqual([
+      'Hi Priya Nair, your booking with Kestrel Removals is now on Saturday 13 March 2027 at 08:00.',
+    ]);
+    expect(server.mail.to(email, /is now on Saturday/)).toHaveLength(1);
+    expect(await reminders()).toMatchObject([
+      { status: 'queued', sendAt: FRIDAY },
+      { status: 'queued', sendAt: FRIDAY },
+    ]);
+  });
+
+  test('sends nothing for a job that was moved back, or was never confirmed to them', async () => {
+    const id = await confirmed();
+    await owner.must('job.update', { id, start: FRIDAY });
+    await owner.must('job.update', { id, start: START });
+    await owner.must('job.tellCustomer', { id });
+    const quoted = await book({ stage: 'quoted' });
+    await owner.must('job.markLost', { id: quoted.jobId });
+    await owner.must('job.tellCustomer', { id: quoted.jobId });
+    expect(await messagesOf(owner, 'date_change')).toEqual([]);
+    expect(await messagesOf(owner, 'cancellation')).toEqual([]);
+  });
+
+  test('by phone logs the call and sends nothing, unless the job has moved again', async () => {
+    const id = await confirmed();
+    await owner.must('job.update', { id, start: FRIDAY });
+    const call = { id, byPhone: true };
+    expect(
+      await owner.op('job.tellCustomer', { ...call, start: SATURDAY }),
+    ).toMatchObject({ status: 422, code: 'changed_again' });
+    await owner.must('job.tellCustomer', { ...call, start: FRIDAY });
+    await owner.must('job.tellCustomer', { id });
+    expect(await messagesOf(owner, 'date_change')).toMatchObject([
+      { channel: 'phone', status: 'sent', jobStart: FRIDAY },
+    ]);
+  });
+
+  test('sends a cancellation in the owner’s words, and the date again after a reopening', async () => {
+    const id = await confirmed();
+    const wording = { kind: 'cancellation', body: 'Off, {customer}.' } as const;
+    await owner.must('template.save', { ...wording, channel: 'email' });
+    const off = { ...wording, enabled: false };
+    await owner.must('template.save', { ...off, channel: 'sms' });
+    expect(
+      await owner.op('template.save', { ...off, channel: 'email' }),
+    ).toMatchObject({ code: 'always_on' });
+
+    await owner.must('job.markLost', { id });
+    await owner.must('job.tellCustomer', { id });
+    await settled();
+    const mail = await server.mail.next(email, /cancelled/);
+    expect(mail.text).toContain('Off, Priya Nair.');
+    expect(gateway.to(phone)).toHaveLength(1);
+
+    await owner.must('job.reopen', { id });
+    await owner.must('job.tellCustomer', { id });
+    await server.mail.next(email, /is now on Wednesday 10 March/);
+  });
+
+  test('drops a cancellation that has not gone when the job is reopened', async () => {
+    const args = { id: await confirmed() };
+    await owner.ops(
+      ['job.markLost', 'job.tellCustomer', 'job.reopen'].map(type => ({
+        type,
+        args,
+      })),
+    );
+    expect(await messagesOf(owner, 'cancellation')).toEqual([]);
+  });
+});
+
 describe('a confirmation', () => {
   test('goes on both channels as one entry, in the business’s zone, with replies to the business', async () => {
     await book();

@@ -10,6 +10,7 @@ import { anEmail, type Client } from '../support/api.ts';
 import { addJob } from '../support/apiBuilders.ts';
 import { startBrowserRig, type BrowserRig } from '../support/browser.ts';
 import { messagesOf, queueSettled } from '../support/messages.ts';
+import { sydney } from '../support/sydney.ts';
 
 // 09:00 in Sydney, and 10:00 the next day.
 const NOW = '2027-02-28T22:00:00Z';
@@ -55,6 +56,57 @@ test('a queued reminder is one entry for both channels, and can be cancelled', a
   await expect.poll(() => messagesOf(owner, 'reminder')).toEqual([]);
   expect(app.errors).toEqual([]);
 });
+
+test('a moved or cancelled job needs attention until its customer is told', async () => {
+  const email = anEmail();
+  const { jobId: id } = await addJob(owner, {
+    stage: 'confirmed',
+    start: sydney('03-10 08:00'),
+    customer: { email },
+  });
+  await queueSettled(rig.server, owner);
+  await owner.must('job.update', { id, start: sydney('03-12 09:00') });
+  const app = await visit('attention');
+  await app.text(/Customer not told · 1/i).waitFor();
+  await app.button('Open: Test Family').click();
+  await app.text(/still expect you on Wed 10 Mar, 08:00/).waitFor();
+  await app.button('Send new date').click();
+  await rig.server.mail.next(email, /is now on Friday 12 March/);
+  await queueSettled(rig.server, owner);
+  expect(await app.text('The customer has not been told').count()).toBe(0);
+
+  await owner.must('job.markLost', { id });
+  await app.text(/still expect you on Fri 12 Mar, 09:00/).waitFor();
+  await app.button('Told by phone').click();
+  await app.text('Told that the job is cancelled.').waitFor();
+  expect(await app.button('Send cancellation').count()).toBe(0);
+  expect(app.errors).toEqual([]);
+});
+
+test.each(['quote', 'invoice'] as const)(
+  'a refused %s says so on its own screen, where the address is corrected',
+  async paper => {
+    const [wrong, right] = [anEmail(), anEmail()];
+    rig.server.mail.reject = address => (address === wrong ? 550 : undefined);
+    const { jobId, quoteId, invoiceId } = await addJob(owner, {
+      stage: paper === 'quote' ? 'quoted' : 'completed',
+      customer: { email: wrong },
+    });
+    if (invoiceId) await owner.must('invoice.send', { id: invoiceId });
+    const app = await visit(
+      invoiceId ? `invoices/${invoiceId}` : `jobs/${jobId}/quote/${quoteId}`,
+    );
+    const warning = app.text(`The email did not reach ${wrong}`);
+    await warning.waitFor();
+    await app.button('Change email').click();
+    await app.field('Email').fill(right);
+    await app.button('Save email').click();
+    await app.button('Retry').click();
+    await rig.server.mail.next(right, new RegExp(`^${paper}`, 'i'));
+    await warning.waitFor({ state: 'detached' });
+    expect(app.errors).toEqual([]);
+  },
+);
 
 test('a job’s log shows a failure, retries it, and takes a call by hand', async () => {
   const email = anEmail();

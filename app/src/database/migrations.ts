@@ -47,8 +47,8 @@ const FIRST_TABLES: Record<string, string> = {
   payments: 'invoiceId amountCents paidOn method kind correctsId createdAt',
   retiredNumbers: 'parentType number actorName createdAt',
   messages: `businessId groupId customerId memberId jobId aboutId authorId
-    channel direction kind status recipient subject body sendAt dueAt
-    sentAt attempts providerId error`,
+    channel direction kind status recipient subject body jobStart sendAt
+    dueAt sentAt attempts providerId error`,
 };
 
 const FIRST_INDEXES: Record<string, string[]> = {

@@ -128,3 +128,22 @@ export const messageById = (
   { records }: Reader,
   id: string | null,
 ): Promise<Message | undefined> => records.get('messages', id);
+
+export const jobMessages = (
+  { records }: Reader,
+  jobId: string,
+): Promise<Message[]> => records.find('messages', 'jobId', [jobId]);
+
+/** The newest email that carried a quote or invoice. */
+export async function lastEmailOf(
+  { rows }: Reader,
+  jobId: string,
+  paperId: string,
+): Promise<Message | undefined> {
+  const [message] = await rows(
+    'messages',
+    "jobId = ? AND aboutId = ? AND kind IN ('quote', 'invoice') ORDER BY sendAt DESC LIMIT 1",
+    [jobId, paperId],
+  );
+  return message;
+}

@@ -1,7 +1,8 @@
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { ArgsOf } from '@vanbook/core/operations/catalogue';
+import type { Job } from '@vanbook/core/records/jobs';
 import type { Message } from '@vanbook/core/records/messages';
-import { editTogether } from './edit';
+import { edit, editTogether } from './edit';
 
 /** Queues again those that can still go, and says how many. If none can, it throws the first one's reason. */
 export const retryMessages = (messages: readonly Message[]): Promise<number> =>
@@ -21,6 +22,12 @@ export const cancelMessages = (messages: readonly Message[]): Promise<void> =>
   editTogether(async run => {
     for (const { id } of messages) await run('message.cancel', { id });
   });
+
+export const tellCustomer = (
+  { id, start, lost }: Job,
+  how: { byPhone?: boolean } = {},
+): Promise<void> =>
+  edit('job.tellCustomer', { ...how, id, start: lost ? null : start });
 
 export const saveMessageSettings = (
   templates: readonly ArgsOf<'template.save'>[],

@@ -44,7 +44,7 @@ export async function planFollowUp(context: Context, job: Job): Promise<void> {
   );
 }
 
-/** Queues, moves and cancels the confirmation, reminder and follow-up of each job that changed. */
+/** Queues, moves and cancels the customer's messages about each job that changed. */
 export async function planBookingMessages(
   context: Context,
   changes: readonly Change[],
@@ -57,7 +57,11 @@ export async function planBookingMessages(
       if (stages.includes('quoted')) await planConfirmation(context, after);
       if (differIn(['stage', 'lost', 'start'], before, after))
         await planReminder(context, after);
+      if (after.stage !== 'confirmed')
+        cancel(context, await scheduleOf(context, after, 'date_change'));
     }
+    if (before.lost && !after.lost)
+      cancel(context, await scheduleOf(context, after, 'cancellation'));
     if (before.completedAt !== after.completedAt)
       await planFollowUp(context, after);
     if (after.lost && !before.lost) {

@@ -74,7 +74,13 @@ export async function writeMessages(
       recipient,
       ...(!recipient && { status: 'failed', error: NO_CONTACT, dueAt: null }),
     };
-    if (differIn(['status', 'recipient', 'subject', 'body'], stored, written))
+    if (
+      differIn(
+        ['status', 'recipient', 'subject', 'body', 'jobStart'],
+        stored,
+        written,
+      )
+    )
       records.put('messages', stored, written);
   }
 }

@@ -3,13 +3,24 @@ import { defineOperation, OFFICE, OWNER } from '../engine/defineOperation.ts';
 import { deriveId } from '../engine/deriveId.ts';
 import { refuse } from '../engine/Refusal.ts';
 import * as field from '../records/fields.ts';
-import { messageSchema, templateSchema } from '../records/messages.ts';
+import {
+  CHANNELS,
+  messageSchema,
+  templateSchema,
+} from '../records/messages.ts';
+import { untoldChange } from '../rules/bookingNews.ts';
 import { readPhone } from '../rules/contacts.ts';
 import { LIMITS } from '../rules/limits.ts';
 import { factsOf, recipientOf, whyOutOfDate } from '../rules/messageFacts.ts';
 import { exampleText } from '../rules/messageText.ts';
-import { isAutomatic } from '../rules/templates.ts';
-import { earlier, later } from '../rules/zones.ts';
+import { optionalChannelsOf, wordingFor } from '../rules/templates.ts';
+import {
+  dayOf,
+  earlier,
+  formatInstant,
+  later,
+  startOfDay,
+} from '../rules/zones.ts';
 import { requireCustomer } from './steps/customerSteps.ts';
 import { addMessage, requireWording } from './steps/messageSteps.ts';
 
@@ -64,6 +75,60 @@ export const logMessage = defineOperation({
   },
 });
 
+/** Tells the customer that their job has been moved or cancelled. With nothing to tell it does nothing, so asking twice sends once. */
+export const tellCustomer = defineOperation({
+  type: 'job.tellCustomer',
+  args: z.object({
+    id: field.id,
+    /** They have been told by phone, so the call is logged and nothing is sent. */
+    byPhone: z.boolean().optional(),
+    /** The start that staff meant to give them, or null for a cancellation. */
+    start: field.instant.nullable().optional(),
+  }),
+  roles: OFFICE,
+  async apply(context, { id, byPhone, start }) {
+    const { records, business, now } = context;
+    const { timezone } = business;
+    const job = await records.require('jobs', id);
+    const messages = await records.find('messages', 'jobId', [id]);
+    const midnight = startOfDay(dayOf(now, timezone), timezone);
+    const change = untoldChange(job, messages, midnight);
+    if (!change) return;
+    const booked = job.lost ? null : job.start;
+    if (start !== undefined && start !== booked) {
+      throw refuse(
+        'changed_again',
+        'The job has changed again since, and the customer has not been told.',
+      );
+    }
+    const { kind } = change;
+    // It takes the place of an earlier try, which might otherwise go as well.
+    records.remove(
+      'messages',
+      messages.filter(one => one.kind === kind && one.status !== 'sent'),
+    );
+    const about = { kind, jobId: id, customerId: job.customerId };
+    if (byPhone) {
+      addMessage(context, {
+        ...about,
+        channel: 'phone',
+        body: booked
+          ? `Told that the job is now on ${formatInstant(booked, timezone)}.`
+          : 'Told that the job is cancelled.',
+        jobStart: job.start,
+        status: 'sent',
+        sentAt: now,
+        dueAt: null,
+      });
+      return;
+    }
+    const templates = await records.all('templates');
+    for (const channel of CHANNELS)
+      if (wordingFor(templates, kind, channel).enabled)
+        addMessage(context, { ...about, channel });
+  },
+});
+
 const wording = templateSchema.pick({ kind: true, channel: true, body: true });
 
 /** There is one row for each kind and channel, which keeps the id that it was first given. */
@@ -76,14 +141,14 @@ export const saveTemplate = defineOperation({
   roles: OWNER,
   async apply({ records, business }, { id, enabled, ...template }) {
     requireWording(template);
-    if (enabled === false && !isAutomatic(template.kind)) {
+    const { kind, channel } = template;
+    if (enabled === false && !optionalChannelsOf(kind).includes(channel)) {
       throw refuse(
         'always_on',
         'This email goes only when someone sends it, so it cannot be switched off.',
         'enabled',
       );
     }
-    const { kind, channel } = template;
     const before = (await records.all('templates')).find(
       one => one.kind === kind && one.channel === channel,
     );

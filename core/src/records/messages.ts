@@ -8,6 +8,8 @@ export const TEMPLATE_KINDS = [
   'confirmation',
   'reminder',
   'follow_up',
+  'date_change',
+  'cancellation',
   'receipt',
   'quote_nudge',
   'invoice_reminder',
@@ -44,6 +46,8 @@ export const messageSchema = z.object({
   recipient: z.string(),
   subject: z.string(),
   body: field.longText,
+  /** Its job's start when it was written, which shows what the customer expects after the job has moved. */
+  jobStart: field.instant.nullable(),
   sendAt: field.instant,
   /** When the queue next tries it: later than `sendAt` during a wait or a backoff. Null unless queued. */
   dueAt: field.instant.nullable(),

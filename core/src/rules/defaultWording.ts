@@ -58,6 +58,22 @@ export const DEFAULT_WORDING: Record<TemplateKind, Wording> = {
     ),
     sms: 'Hi {customer}, thank you for choosing {business}. If anything was not right, please call us and we will look into it.',
   },
+  date_change: {
+    subject: 'Your booking with {business} is now on {date}',
+    email: letter(
+      'Your booking has changed. We will now come to {address} on {date} at {time}.',
+      'If that does not suit, just reply to this email.',
+    ),
+    sms: 'Hi {customer}, your booking with {business} is now on {date} at {time}.',
+  },
+  cancellation: {
+    subject: 'Your booking with {business} is cancelled',
+    email: letter(
+      'Your booking has been cancelled, so we will not be coming to {address}.',
+      'If you did not expect this, or would like another date, just reply to this email.',
+    ),
+    sms: 'Hi {customer}, your booking with {business} has been cancelled. If you did not expect this, please call us.',
+  },
   quote_nudge: {
     subject: 'Any questions about quote {number}?',
     email: letter(

@@ -90,6 +90,8 @@ const bookingGone: Check = ({ job }, now) =>
 const OUT_OF_DATE: Partial<Record<Message['kind'], Check>> = {
   confirmation: bookingGone,
   reminder: bookingGone,
+  date_change: bookingGone,
+  cancellation: ({ job }) => !job?.lost && 'The job has been reopened.',
   follow_up: ({ job }) => !job?.completedAt && 'The job is not completed.',
   quote: ({ quote }) =>
     (!quote || quote.status === 'draft') &&

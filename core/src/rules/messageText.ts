@@ -6,6 +6,7 @@ import {
   type TemplateKind,
 } from '../records/messages.ts';
 import type { Member } from '../records/team.ts';
+import { isBookingNews } from './bookingNews.ts';
 import { formatAddress } from './contacts.ts';
 import { minorDigits } from './currencies.ts';
 import { DEFAULT_WORDING } from './defaultWording.ts';
@@ -16,7 +17,8 @@ import { formatMoney } from './money.ts';
 import { fillTemplate, wordingFor, type Fillings } from './templates.ts';
 import { addDays, dayOf, formatInstant, instantAt } from './zones.ts';
 
-type MessageText = Pick<Message, 'subject' | 'body'>;
+type MessageText = Pick<Message, 'subject' | 'body'> &
+  Partial<Pick<Message, 'jobStart'>>;
 
 const whenFillings = (
   start: string | null | undefined,
@@ -94,12 +96,15 @@ export function textOf(
   facts: MessageFacts,
   templates: readonly Template[],
 ): MessageText {
-  const { message, business, member } = facts;
+  const { message, business, member, job } = facts;
   if (message.kind === 'invitation' && member)
     return invitationText(business, member);
   const kind = TEMPLATE_KINDS.find(one => one === message.kind);
   if (!kind || message.channel === 'phone')
     return { subject: message.subject, body: message.body };
   const { body } = wordingFor(templates, kind, message.channel);
-  return fill(kind, body, fillingsOf(facts));
+  return {
+    ...fill(kind, body, fillingsOf(facts)),
+    jobStart: (isBookingNews(message) && job?.start) || null,
+  };
 }

@@ -22,12 +22,17 @@ type Wording = Pick<Template, 'body' | 'enabled'>;
 const BRACES = /\{+([^{}]*)\}+/g;
 const nameIn = (braced: string): string => braced.trim().toLowerCase();
 
-/** Staff send the other kinds themselves, by email only, so those cannot be switched off. */
-export const isAutomatic = (kind: TemplateKind): boolean =>
-  'sms' in DEFAULT_WORDING[kind];
+export const carriesDocument = (kind: TemplateKind): boolean =>
+  !('sms' in DEFAULT_WORDING[kind]);
 
 export const channelsOf = (kind: TemplateKind): readonly Channel[] =>
-  isAutomatic(kind) ? CHANNELS : ['email'];
+  carriesDocument(kind) ? ['email'] : CHANNELS;
+
+/** The channels that can be switched off. What staff send themselves always goes by email. */
+export function optionalChannelsOf(kind: TemplateKind): readonly Channel[] {
+  if (carriesDocument(kind)) return [];
+  return kind === 'date_change' || kind === 'cancellation' ? ['sms'] : CHANNELS;
+}
 
 /** The owner's template, or else the default. */
 export const wordingFor = (

@@ -75,13 +75,14 @@ export class Claims {
       sent.businessId,
       THE_SERVER,
       async (run, records) => {
-        const { id, recipient, subject, body, providerId } = sent;
+        const { id, recipient, subject, body, jobStart, providerId } = sent;
         const stored = await records.get('messages', id);
         if (stored)
           records.update('messages', stored, {
             recipient,
             subject,
             body,
+            jobStart,
             providerId,
           });
         else {

@@ -105,6 +105,7 @@ export const OPERATION_ROWS: { [T in OperationType]: Row<T> } = {
       signature: 'M1 1L9 9',
     }),
   ],
+  'job.tellCustomer': [OFFICE, r => ({ id: r.cancelled.id })],
   'job.unassign': [
     OFFICE,
     r => ({ jobId: r.confirmed.id, memberId: r.crewId }),

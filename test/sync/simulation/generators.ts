@@ -185,6 +185,10 @@ export const GENERATORS: {
     ...idOf(d.pick(v.jobs, job => job.lost)),
     unassignClashes: d.oneIn(2),
   }),
+  'job.tellCustomer': (d, v) => ({
+    ...idOf(d.pick(v.jobs, job => job.stage === 'confirmed')),
+    byPhone: d.oneIn(2),
+  }),
   'job.setStage'(d, v) {
     const { id, stage, version } = d.pick(
       v.jobs,

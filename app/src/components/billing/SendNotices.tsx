@@ -1,11 +1,15 @@
+import type { Invoice, Quote } from '@vanbook/core/records/billing';
 import type { Customer } from '@vanbook/core/records/customers';
 import * as field from '@vanbook/core/records/fields';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { useOnline } from '../../hooks/useOnline';
+import { useProjection } from '../../hooks/useProjection';
 import { useServerStatus } from '../../hooks/useServerStatus';
+import { lastEmailOf } from '../../projections/messages';
 import { edit } from '../../usecases/edit';
 import { EmailField, FormSheet, useAppForm } from '../forms';
+import { retry } from '../messages/FailureActions';
 import { Callout } from '../ui';
 
 const schema = z.object({ email: field.email });
@@ -18,7 +22,7 @@ export function useWhyNotSend(customer: Customer | undefined): string | false {
     : 'Add an email first';
 }
 
-function AddEmailSheet({
+function EmailSheet({
   customer,
   onClose,
 }: {
@@ -27,7 +31,7 @@ function AddEmailSheet({
 }): ReactElement {
   const form = useAppForm({
     schema,
-    defaults: { email: '' },
+    defaults: { email: customer.email },
     async onSubmit({ email }) {
       await edit('customer.update', { id: customer.id, email });
       onClose();
@@ -36,7 +40,7 @@ function AddEmailSheet({
   return (
     <FormSheet
       form={form}
-      title="Add email"
+      title={customer.email ? 'Change email' : 'Add email'}
       subtitle={customer.name}
       submitLabel="Save email"
       onClose={onClose}
@@ -57,25 +61,56 @@ export function NoMailWarning(): ReactElement | null {
   );
 }
 
+function Undelivered({
+  paper,
+  onChangeEmail,
+}: {
+  paper: Quote | Invoice;
+  onChangeEmail: () => void;
+}): ReactElement | null {
+  const message = useProjection(lastEmailOf, paper.jobId, paper.id);
+  const noMail = useServerStatus()?.mailSetUp === false;
+  if (!message?.error || noMail) return null;
+  const failed = message.status === 'failed';
+  return (
+    <Callout
+      tone={failed ? 'danger' : 'warning'}
+      title={`The email ${failed ? 'did not reach' : 'has not yet reached'} ${message.recipient || 'the customer'}`}
+      message={message.error}
+      actions={[
+        failed && { label: 'Retry', onPress: () => retry([message]) },
+        { label: 'Change email', onPress: onChangeEmail },
+      ]}
+    />
+  );
+}
+
 /** What stands between an email and the customer, with the way to mend it. */
 export function SendNotices({
   customer,
+  sent,
 }: {
   customer: Customer | undefined;
+  /** The quote or invoice, whose last email may have failed. */
+  sent?: Quote | Invoice;
 }): ReactElement {
-  const [adding, setAdding] = useState(false);
+  const [editing, setEditing] = useState(false);
+  const editEmail = (): void => setEditing(true);
   return (
     <>
       {customer && !customer.email && (
         <Callout
           icon="mail-outline"
           message="They have no email address yet."
-          actions={[{ label: 'Add email', onPress: () => setAdding(true) }]}
+          actions={[{ label: 'Add email', onPress: editEmail }]}
         />
       )}
+      {!!customer?.email && !!sent?.sentAt && (
+        <Undelivered paper={sent} onChangeEmail={editEmail} />
+      )}
       <NoMailWarning />
-      {customer && adding && (
-        <AddEmailSheet customer={customer} onClose={() => setAdding(false)} />
+      {customer && editing && (
+        <EmailSheet customer={customer} onClose={() => setEditing(false)} />
       )}
     </>
   );

@@ -14,6 +14,8 @@ export const KIND_LABELS: Record<
   confirmation: 'Confirmation',
   reminder: 'Reminder',
   follow_up: 'Follow-up',
+  date_change: 'Change of date',
+  cancellation: 'Cancellation',
   quote_nudge: 'Quote nudge',
   invoice_reminder: 'Overdue reminder',
   invitation: 'Invitation',
@@ -39,11 +41,12 @@ export const titleOf = ({ kind, channel, direction }: Message): string =>
     ? `${CHANNEL_WORDS[channel].label} ${direction === 'in' ? 'from' : 'to'} customer`
     : KIND_LABELS[kind];
 
-export function progressOf({ status, error }: Message): {
+export function progressOf({ status, error, channel }: Message): {
   word: string;
   tone: Tone;
 } {
-  if (status === 'sent') return { word: 'sent', tone: 'success' };
+  if (status === 'sent')
+    return { word: channel === 'phone' ? 'logged' : 'sent', tone: 'success' };
   if (status === 'queued')
     return error
       ? { word: 'retrying', tone: 'warning' }

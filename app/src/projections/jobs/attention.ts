@@ -1,3 +1,4 @@
+import { untoldChange } from '@vanbook/core/rules/bookingNews';
 import { sum } from '@vanbook/core/rules/money';
 import { totalOf } from '@vanbook/core/rules/reports';
 import { addDays, startOfDay } from '@vanbook/core/rules/zones';
@@ -15,6 +16,7 @@ const EXPIRED_WITHIN_DAYS = 7;
 export type JobConcern =
   | 'cover'
   | 'crew'
+  | 'untold'
   | 'unconfirmed'
   | 'stale'
   | 'expiring'
@@ -49,6 +51,30 @@ async function jobsNeedingCover(reader: Reader): Promise<string[]> {
   return cards.flatMap(({ job, absent }) => (absent.length ? job.id : []));
 }
 
+/** The query only narrows the search, to jobs that are lost or have been given more than one date. */
+async function jobsWithUntoldChange(
+  { rows, records }: Reader,
+  midnight: string,
+): Promise<string[]> {
+  const jobs = await rows(
+    'jobs',
+    `lost IN (0, 1) AND stage IN ('quoted', 'confirmed') AND start >= ? AND EXISTS (
+       SELECT 1 FROM messages WHERE jobId = jobs.id AND sentAt IS NOT NULL AND jobStart IS NOT NULL
+         AND (lost OR jobStart != start OR kind = 'cancellation'))
+     ORDER BY start`,
+    [midnight],
+  );
+  const messages = await records.find(
+    'messages',
+    'jobId',
+    jobs.map(({ id }) => id),
+  );
+  return jobs.flatMap(job => {
+    const its = messages.filter(({ jobId }) => jobId === job.id);
+    return untoldChange(job, its, midnight) ? job.id : [];
+  });
+}
+
 export async function concerns(
   reader: Reader,
   today: string,
@@ -70,6 +96,7 @@ export async function concerns(
     crew: ids(
       "lost = 0 AND stage = 'confirmed' AND NOT EXISTS (SELECT 1 FROM assignments WHERE jobId = jobs.id) ORDER BY start",
     ),
+    untold: jobsWithUntoldChange(reader, midnight),
     unconfirmed: ids(
       `${UNBOOKED} AND ${ACCEPTED} ORDER BY start IS NULL, start`,
     ),

@@ -31,6 +31,7 @@ const MORE_ROWS = 25;
 const TITLES: Record<JobConcern, string> = {
   cover: 'Needs cover',
   crew: 'No crew',
+  untold: 'Customer not told',
   unconfirmed: 'Accepted, not confirmed',
   stale: 'Enquiries waiting',
   expiring: 'Quotes running out',
@@ -68,6 +69,10 @@ export function JobConcerns({
   }: JobSummary): [detail: string, fix: Action] {
     const dates = datesOf(job);
     const assign = { label: 'Assign', onPress: () => onAssign(job.id) };
+    const open = {
+      label: 'Open',
+      onPress: () => navigation.navigate('Job', { jobId: job.id }),
+    };
     const toQuote = (): void =>
       navigation.navigate('Quote', { jobId: job.id, quoteId: quote?.id });
     switch (concern) {
@@ -78,6 +83,8 @@ export function JobConcerns({
         ];
       case 'crew':
         return [dates, assign];
+      case 'untold':
+        return [job.lost ? 'Cancelled' : `Now ${dates}`, open];
       case 'unconfirmed':
         return [
           dates,
@@ -98,10 +105,7 @@ export function JobConcerns({
       case 'unfinished':
         return [
           `${dates}\n${job.startedAt ? 'Still in progress' : 'Never started'}`,
-          {
-            label: 'Open',
-            onPress: () => navigation.navigate('Job', { jobId: job.id }),
-          },
+          open,
         ];
       case 'uninvoiced':
         return [

@@ -81,7 +81,7 @@ export function InvoiceNotices({
         />
       )}
       {(!invoice.sentAt || invoice.status !== 'paid') && (
-        <SendNotices customer={customer} />
+        <SendNotices customer={customer} sent={invoice} />
       )}
     </>
   );

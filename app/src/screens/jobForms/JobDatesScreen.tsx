@@ -46,8 +46,8 @@ function DatesForm({
       <DateFields form={form} jobId={job.id} optional={optional} />
       {job.stage === 'confirmed' && !job.lost && (
         <Text variant="small" colour="muted">
-          The crew are told of a change, and the reminder moves with it. The
-          customer gets no new confirmation.
+          The crew are told of a change, and the reminder moves with it. You
+          choose whether to tell the customer.
         </Text>
       )}
     </FormPage>

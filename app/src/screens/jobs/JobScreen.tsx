@@ -21,6 +21,7 @@ import { JobCustomer, JobInstructions, JobPlaces } from './JobFacts';
 import { JobHeader } from './JobHeader';
 import { JobMenu } from './JobMenu';
 import { JobNotes } from './JobNotes';
+import { TellCustomer } from './TellCustomer';
 import { useNextStep } from './useNextStep';
 import { WhichQuoteSheet } from './WhichQuoteSheet';
 
@@ -90,6 +91,7 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
       header={
         <>
           <JobHeader detail={detail} onAssign={assign} />
+          <TellCustomer job={job} customer={detail.customer} />
           <TruckWarning
             jobId={job.id}
             onChange={() => setAssigning('vehicles')}

@@ -6,7 +6,10 @@ import {
   type TemplateKind,
 } from '@vanbook/core/records/messages';
 import { DEFAULT_WORDING } from '@vanbook/core/rules/defaultWording';
-import { isAutomatic } from '@vanbook/core/rules/templates';
+import {
+  carriesDocument,
+  optionalChannelsOf,
+} from '@vanbook/core/rules/templates';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -66,7 +69,13 @@ function SendingSection({
       )}
       {on && (
         <Stack gap="none">
-          <SwitchField form={form} name="email.enabled" label="Send by email" />
+          {optionalChannelsOf(kind).includes('email') && (
+            <SwitchField
+              form={form}
+              name="email.enabled"
+              label="Send by email"
+            />
+          )}
           <SwitchField form={form} name="sms.enabled" label="Send by SMS" />
         </Stack>
       )}
@@ -103,7 +112,7 @@ function TemplateEditor({
 
   return (
     <FormPage
-      title={`${KIND_LABELS[kind]}${isAutomatic(kind) ? '' : ' email'}`}
+      title={`${KIND_LABELS[kind]}${carriesDocument(kind) ? ' email' : ''}`}
       width="detail"
       form={form}
       submitLabel="Save"
@@ -111,14 +120,14 @@ function TemplateEditor({
       <Columns
         side={<WordingPreview kind={kind} channel={channel} body={body} />}
       >
-        {isAutomatic(kind) && <SendingSection form={form} kind={kind} />}
+        {!carriesDocument(kind) && <SendingSection form={form} kind={kind} />}
         <Section
           title="Wording"
           action={
             body !== usual && { label: 'Use the default', onPress: restore }
           }
         >
-          {isAutomatic(kind) && (
+          {!carriesDocument(kind) && (
             <Segmented
               label="Channel"
               options={CHANNEL_OPTIONS}

@@ -1,7 +1,7 @@
 import type { TemplateKind } from '@vanbook/core/records/messages';
 import {
+  carriesDocument,
   channelsOf,
-  isAutomatic,
   wordingFor,
 } from '@vanbook/core/rules/templates';
 import type { ReactElement } from 'react';
@@ -20,6 +20,7 @@ import { isOff, whenItGoes } from './timings';
 
 const GROUPS: Record<string, TemplateKind[]> = {
   'Around each job': ['confirmation', 'reminder', 'follow_up'],
+  'When plans change': ['date_change', 'cancellation'],
   Chasing: ['quote_nudge', 'invoice_reminder'],
   'Emails that you send': ['quote', 'invoice', 'receipt'],
 };
@@ -46,7 +47,7 @@ export function TemplatesScreen({
         label={KIND_LABELS[kind]}
         detail={whenItGoes(business, kind)}
         trailing={
-          isAutomatic(kind) && (
+          !carriesDocument(kind) && (
             <Badge
               label={channels || 'Off'}
               tone={channels ? 'success' : 'neutral'}

@@ -49,6 +49,12 @@ export const TIMINGS: Partial<Record<TemplateKind, Timing>> = {
   },
 };
 
+const OCCASIONS: Partial<Record<TemplateKind, string>> = {
+  confirmation: 'When a job is confirmed',
+  date_change: 'Offered when a confirmed job is moved',
+  cancellation: 'Offered when a confirmed job is cancelled',
+};
+
 export const isOff = (business: Business, kind: TemplateKind): boolean => {
   const timing = TIMINGS[kind];
   return !!timing && business[timing.setting] === null;
@@ -57,10 +63,7 @@ export const isOff = (business: Business, kind: TemplateKind): boolean => {
 /** "24 hours before the job starts". */
 export function whenItGoes(business: Business, kind: TemplateKind): string {
   const timing = TIMINGS[kind];
-  if (!timing)
-    return kind === 'confirmation'
-      ? 'When a job is confirmed'
-      : `Goes with the ${kind}’s PDF and link`;
+  if (!timing) return OCCASIONS[kind] ?? `Goes with the ${kind}’s PDF and link`;
   const wait = business[timing.setting];
   return wait === null
     ? (timing.chasing?.label ?? '')

@@ -28,6 +28,7 @@ export const EDIT_TITLES: Partial<Record<OperationType, string>> = {
   'job.reopen': 'Reopen a job',
   'job.setStage': 'Change a job’s stage',
   'job.signOff': 'Take a signature',
+  'job.tellCustomer': 'Tell a customer of a change',
   'job.unassign': 'Take someone off a job',
   'job.unassignVehicle': 'Take a vehicle off a job',
   'job.update': 'Edit a job',

@@ -139,7 +139,9 @@ export function SentQuote({
             detail={dates.filter(Boolean).join(' · ')}
           />
           <AnswerNotice quote={quote} job={job} />
-          {status !== 'accepted' && <SendNotices customer={customer} />}
+          {status !== 'accepted' && (
+            <SendNotices customer={customer} sent={quote} />
+          )}
         </>
       }
       footer={

@@ -39,6 +39,7 @@ export function addMessage(
     recipient: '',
     subject: '',
     body: '',
+    jobStart: null,
     sendAt: now,
     dueAt: now,
     sentAt: null,

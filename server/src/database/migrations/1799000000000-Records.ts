@@ -124,8 +124,8 @@ const OUTLINES: Record<string, TableOutline> = {
   retiredNumbers: synced('parentType number actorName createdAt'),
   messages: synced(
     `groupId customerId? memberId? jobId? aboutId? authorId? channel
-      direction kind status recipient subject body sendAt dueAt? sentAt?
-      attempts:bigint providerId? error?`,
+      direction kind status recipient subject body jobStart? sendAt dueAt?
+      sentAt? attempts:bigint providerId? error?`,
     [
       'businessId jobId?',
       'businessId customerId?',
