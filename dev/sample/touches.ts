@@ -12,15 +12,19 @@ type Moment = keyof JobStory['times'];
 
 export const note =
   (
-    after: Moment,
+    near: Moment,
     body: string,
     scenes: Scene[] = [],
     damage: Note['damage'] = null,
   ): Touch =>
   ({ diary, firm, times, leader, jobId }, camera) =>
     diary.at(
-      addMinutes(times[after], damage ? 12 : 8),
-      ['started', 'completed'].includes(after) ? leader : firm.office,
+      // At the end of a job, notes are made before the customer signs.
+      addMinutes(
+        times[near],
+        (damage ? 12 : 8) - (near === 'completed' ? 25 : 0),
+      ),
+      ['started', 'completed'].includes(near) ? leader : firm.office,
       async run => {
         const id = diary.dice.id();
         await run('note.add', { id, jobId, body, damage });
