@@ -4,8 +4,9 @@ import {
 } from '@react-native-vector-icons/ionicons/static';
 import { memo, type ReactElement } from 'react';
 import { useTheme, type Colour, type Tone } from '../../theme';
+import { VanIcon } from './VanIcon';
 
-export type IconName = IoniconsIconName;
+export type IconName = IoniconsIconName | 'van';
 
 interface IconProps {
   name: IconName;
@@ -26,12 +27,14 @@ export const Icon = memo(
     tint,
   }: IconProps): ReactElement => {
     const { colours, tones } = useTheme();
+    const color = tint ?? (tone ? tones[tone].text : colours[colour]);
+    if (name === 'van') return <VanIcon size={size} color={color} />;
     return (
       <Ionicons
         aria-hidden
         name={name}
         size={size}
-        color={tint ?? (tone ? tones[tone].text : colours[colour])}
+        color={color}
         style={{ width: size, lineHeight: size }}
       />
     );

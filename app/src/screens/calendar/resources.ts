@@ -24,7 +24,7 @@ export const resourcesOf = ({ members, vehicles }: Diary): Resource[] => [
   ...vehicles.map(({ id, name }): Resource => ({
     value: id,
     label: name,
-    icon: 'bus-outline',
+    icon: 'van',
     holds: entry => entry.vehicles.some(vehicle => vehicle.id === id),
   })),
 ];

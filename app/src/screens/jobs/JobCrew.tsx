@@ -50,7 +50,7 @@ export function JobCrew({
         {vehicles.map(vehicle => (
           <Row key={vehicle.id}>
             <View style={styles.mark}>
-              <Icon name="bus-outline" size={22} />
+              <Icon name="van" size={22} />
             </View>
             <Text weight="medium" style={styles.name}>
               {vehicle.name}

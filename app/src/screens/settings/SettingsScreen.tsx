@@ -68,7 +68,7 @@ const GROUPS: Record<string, Setting[]> = {
     },
     {
       screen: 'Vehicles',
-      icon: 'bus-outline',
+      icon: 'van',
       label: 'Vehicles',
       detail: 'Trucks and what they hold',
       when: 'usesVehicles',

@@ -29,7 +29,7 @@ function Fleet({ title, vehicles, onOpen }: FleetProps): ReactElement | null {
         return (
           <MenuRow
             key={vehicle.id}
-            icon="bus-outline"
+            icon="van"
             label={vehicle.name}
             detail={
               litres === undefined
@@ -53,7 +53,7 @@ export function VehiclesScreen(): ReactElement {
       {!vehicles && <Skeleton />}
       {vehicles?.length === 0 && (
         <EmptyState
-          icon="bus-outline"
+          icon="van"
           title="No vehicles yet"
           message="Add your trucks and vans to book them with the crew, and to see which are free."
           action={add}
