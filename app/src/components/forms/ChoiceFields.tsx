@@ -4,20 +4,17 @@ import { Chip, Row, type Option } from '../ui';
 import {
   Field,
   PickerBox,
-  useField,
-  type FieldProps,
+  usePickerField,
   type Labelled,
+  type PickerFieldProps,
 } from './Field';
 import { OptionSheet } from './OptionSheet';
 
 interface Choices<T> {
   options: readonly Option<T>[];
-  /** Follows a choice that the person made, to fill in other fields. */
-  onChoose?: (value: T) => void;
 }
 
-interface SelectProps<T> extends Labelled {
-  options: readonly Option<T>[];
+interface SelectProps<T> extends Labelled, Choices<T> {
   value: T;
   onChange: (value: T) => void;
   placeholder?: string;
@@ -55,35 +52,18 @@ export function Select<T>({
   );
 }
 
-export function SelectField<T, In extends FieldValues, Out>({
-  form,
-  name,
-  onChoose,
-  ...select
-}: FieldProps<In, Out> & Choices<T> & { placeholder?: string }): ReactElement {
-  const { value, onChange, error } = useField<T, In, Out>(form, name);
-  return (
-    <Select
-      {...select}
-      value={value}
-      error={error}
-      onChange={chosen => {
-        onChange(chosen);
-        onChoose?.(chosen);
-      }}
-    />
-  );
+export function SelectField<T, In extends FieldValues, Out>(
+  props: PickerFieldProps<T, In, Out> & Choices<T> & { placeholder?: string },
+): ReactElement {
+  return <Select {...props} {...usePickerField(props)} />;
 }
 
 /** One of a few, all in view. */
 export function ChipsField<T, In extends FieldValues, Out>({
-  form,
-  name,
   options,
-  onChoose,
   ...field
-}: FieldProps<In, Out> & Choices<T>): ReactElement {
-  const { value, onChange, error } = useField<T, In, Out>(form, name);
+}: PickerFieldProps<T, In, Out> & Choices<T>): ReactElement {
+  const { value, onChange, error } = usePickerField(field);
   return (
     <Field {...field} error={error}>
       <Row wrap role="radiogroup" aria-label={field.label}>
@@ -94,10 +74,7 @@ export function ChipsField<T, In extends FieldValues, Out>({
             label={option.label}
             icon={option.icon}
             selected={option.value === value}
-            onPress={() => {
-              onChange(option.value);
-              onChoose?.(option.value);
-            }}
+            onPress={() => onChange(option.value)}
           />
         ))}
       </Row>

@@ -6,9 +6,9 @@ import { Button, Sheet } from '../ui';
 import {
   Field,
   PickerBox,
-  useField,
-  type FieldProps,
+  usePickerField,
   type Labelled,
+  type PickerFieldProps,
 } from './Field';
 import { MonthGrid, type DayLimits } from './MonthGrid';
 
@@ -81,29 +81,8 @@ export function DayPicker({
   );
 }
 
-export function DayField<In extends FieldValues, Out>({
-  form,
-  name,
-  onChoose,
-  ...picker
-}: FieldProps<In, Out> &
-  DayOptions & {
-    /** Follows a choice that the person made, to fill in other fields. */
-    onChoose?: (day: string | null) => void;
-  }): ReactElement {
-  const { value, onChange, error } = useField<string | null, In, Out>(
-    form,
-    name,
-  );
-  return (
-    <DayPicker
-      {...picker}
-      value={value}
-      error={error}
-      onChange={day => {
-        onChange(day);
-        onChoose?.(day);
-      }}
-    />
-  );
+export function DayField<In extends FieldValues, Out>(
+  props: PickerFieldProps<string | null, In, Out> & DayOptions,
+): ReactElement {
+  return <DayPicker {...props} {...usePickerField(props)} />;
 }

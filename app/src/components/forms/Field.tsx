@@ -55,6 +55,35 @@ export function useField<T, In extends FieldValues, Out>(
   };
 }
 
+export interface PickerFieldProps<
+  T,
+  In extends FieldValues,
+  Out,
+> extends FieldProps<In, Out> {
+  /** Follows a choice that the person made, to fill in other fields. */
+  onChoose?: (value: T) => void;
+}
+
+/** Ties a picker to one of a form's values. */
+export function usePickerField<T, In extends FieldValues, Out>({
+  form,
+  name,
+  onChoose,
+}: PickerFieldProps<T, In, Out>): Pick<
+  Binding<T>,
+  'value' | 'onChange' | 'error'
+> {
+  const { value, onChange, error } = useField<T, In, Out>(form, name);
+  return {
+    value,
+    error,
+    onChange(chosen) {
+      onChange(chosen);
+      onChoose?.(chosen);
+    },
+  };
+}
+
 /** Enter submits a form in a browser. On a phone that key puts the keyboard away, unless it is labelled Send. */
 export const submitOnEnter = (
   form: FormStatus,

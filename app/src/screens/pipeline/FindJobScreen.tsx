@@ -1,16 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { JobCard } from '../../components/jobs/JobCard';
-import {
-  EmptyState,
-  ListPage,
-  PagedList,
-  SearchField,
-  Text,
-} from '../../components/ui';
-import { usePagedProjection } from '../../hooks/usePagedProjection';
+import { Text } from '../../components/ui';
 import type { JobSummary } from '../../projections/jobs/jobCards';
 import { findJobs } from '../../projections/jobs/jobSearch';
-import { PAGE_SIZE } from '../../projections/jobs/pipeline';
+import { JobSearchPage } from './JobSearchPage';
 
 function renderJob(summary: JobSummary): ReactElement {
   const numbers = [summary.quote?.number, summary.invoice?.number]
@@ -28,32 +21,18 @@ function renderJob(summary: JobSummary): ReactElement {
 }
 
 export function FindJobScreen(): ReactElement {
-  const [text, setText] = useState('');
-  const cards = usePagedProjection(findJobs, PAGE_SIZE, text);
   return (
-    <ListPage
-      toolbar={
-        <SearchField
-          autoFocus
-          label="Search jobs"
-          placeholder="Customer, quote or invoice"
-          value={text}
-          onChange={setText}
-        />
-      }
-    >
-      <PagedList
-        {...cards}
-        keyOf={({ job }) => job.id}
-        renderItem={renderJob}
-        empty={
-          <EmptyState
-            icon="search-outline"
-            title={text.trim() ? 'Nothing matches' : 'Any job, at any stage'}
-            message="Type a customer’s name, phone, email or suburb, or a quote or invoice number."
-          />
-        }
-      />
-    </ListPage>
+    <JobSearchPage
+      autoFocus
+      projection={findJobs}
+      renderJob={renderJob}
+      placeholder="Customer, quote or invoice"
+      empty={{
+        icon: 'search-outline',
+        title: 'Any job, at any stage',
+        message:
+          'Type a customer’s name, phone, email or suburb, or a quote or invoice number.',
+      }}
+    />
   );
 }

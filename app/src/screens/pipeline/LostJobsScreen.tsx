@@ -1,17 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { JobCard } from '../../components/jobs/JobCard';
 import { reopenJob } from '../../components/jobs/reopenJob';
-import {
-  Button,
-  EmptyState,
-  ListPage,
-  PagedList,
-  SearchField,
-  Text,
-} from '../../components/ui';
-import { usePagedProjection } from '../../hooks/usePagedProjection';
+import { Button, Text } from '../../components/ui';
 import type { JobSummary } from '../../projections/jobs/jobCards';
-import { lostJobs, PAGE_SIZE } from '../../projections/jobs/pipeline';
+import { lostJobs } from '../../projections/jobs/pipeline';
+import { JobSearchPage } from './JobSearchPage';
 
 const renderLostJob = (summary: JobSummary): ReactElement => (
   <JobCard
@@ -36,31 +29,16 @@ const renderLostJob = (summary: JobSummary): ReactElement => (
 );
 
 export function LostJobsScreen(): ReactElement {
-  const [text, setText] = useState('');
-  const cards = usePagedProjection(lostJobs, PAGE_SIZE, text);
   return (
-    <ListPage
-      toolbar={
-        <SearchField
-          label="Search"
-          placeholder="Name, phone, email or suburb"
-          value={text}
-          onChange={setText}
-        />
-      }
-    >
-      <PagedList
-        {...cards}
-        keyOf={({ job }) => job.id}
-        renderItem={renderLostJob}
-        empty={
-          <EmptyState
-            icon="archive-outline"
-            title={text ? 'Nothing matches' : 'Nothing lost or cancelled'}
-            message="Jobs that fall through are kept here, and can be reopened."
-          />
-        }
-      />
-    </ListPage>
+    <JobSearchPage
+      projection={lostJobs}
+      renderJob={renderLostJob}
+      placeholder="Name, phone, email or suburb"
+      empty={{
+        icon: 'archive-outline',
+        title: 'Nothing lost or cancelled',
+        message: 'Jobs that fall through are kept here, and can be reopened.',
+      }}
+    />
   );
 }

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import {
+  EmptyState,
+  ListPage,
+  PagedList,
+  SearchField,
+  type IconName,
+} from '../../components/ui';
+import { usePagedProjection } from '../../hooks/usePagedProjection';
+import type { JobSummary } from '../../projections/jobs/jobCards';
+import type { findJobs } from '../../projections/jobs/jobSearch';
+import { PAGE_SIZE } from '../../projections/jobs/pipeline';
+
+interface JobSearchPageProps {
+  projection: typeof findJobs;
+  renderJob: (summary: JobSummary) => ReactElement;
+  placeholder: string;
+  autoFocus?: boolean;
+  /** Its title gives way to "Nothing matches" once something is typed. */
+  empty: { icon: IconName; title: string; message: string };
+}
+
+export function JobSearchPage({
+  projection,
+  renderJob,
+  empty,
+  ...search
+}: JobSearchPageProps): ReactElement {
+  const [text, setText] = useState('');
+  const cards = usePagedProjection(projection, PAGE_SIZE, text);
+  return (
+    <ListPage
+      toolbar={
+        <SearchField
+          {...search}
+          label="Search jobs"
+          value={text}
+          onChange={setText}
+        />
+      }
+    >
+      <PagedList
+        {...cards}
+        keyOf={({ job }) => job.id}
+        renderItem={renderJob}
+        empty={
+          <EmptyState
+            {...empty}
+            title={text.trim() ? 'Nothing matches' : empty.title}
+          />
+        }
+      />
+    </ListPage>
+  );
+}
