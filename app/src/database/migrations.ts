@@ -24,7 +24,7 @@ const FIRST_TABLES: Record<string, string> = {
   addresses: 'customerId label line suburb postcode lat lng',
   jobs: `businessId customerId title stage lost lostAt lostReason source
     fromAddressId toAddressId start end ongoing wasOngoing wasInvoiced instructions
-    startedAt completedAt formerMemberIds createdAt updatedAt version`,
+    startedAt completedAt crewChanges createdAt updatedAt version`,
   assignments: 'jobId memberId',
   vehicleAssignments: 'jobId vehicleId',
   notes: 'jobId authorId body damage createdAt',

@@ -4,6 +4,7 @@ import { notFound, refuse } from '../engine/Refusal.ts';
 import * as field from '../records/fields.ts';
 import { breakSchema } from '../records/jobs.ts';
 import { addMinutes } from '../rules/zones.ts';
+import { settleClashes } from './steps/bookingSteps.ts';
 import {
   changeJob,
   mayWorkOn,
@@ -46,9 +47,10 @@ export const correctTimes = defineOperation({
     id: field.id,
     startedAt: field.instant.optional(),
     completedAt: field.instant.optional(),
+    unassignClashes: z.boolean().optional(),
   }),
   roles: EVERYONE,
-  async apply(context, { id, ...times }) {
+  async apply(context, { id, unassignClashes, ...times }) {
     const job = await requireJob(context, id);
     if (!job.startedAt) throw refuse('not_started', 'Start the job first.');
     if (times.completedAt && !job.completedAt) {
@@ -61,5 +63,12 @@ export const correctTimes = defineOperation({
     }
     const corrected = changeJob(context, job, times);
     requireOrder(corrected.startedAt, corrected.completedAt, 'completedAt');
+    // Finishing early freed its crew, who may have been booked again since.
+    if ((corrected.completedAt ?? '') > (job.completedAt ?? '')) {
+      await settleClashes(context, corrected, {
+        unassignClashes,
+        allowTimeOff: true,
+      });
+    }
   },
 });

@@ -98,7 +98,7 @@ export const createJob = defineOperation({
         instructions: '',
         startedAt: null,
         completedAt: null,
-        formerMemberIds: [],
+        crewChanges: [],
         createdAt: at,
         updatedAt: at,
         version: 1,

@@ -37,8 +37,10 @@ export const jobSchema = z.object({
   instructions: field.longText,
   startedAt: field.instant.nullable(),
   completedAt: field.instant.nullable(),
-  /** Those taken off the job, whose queued notes and photos still belong on it. */
-  formerMemberIds: z.array(field.id),
+  /** Who was taken off it, or put on it late. Hours are shared out by this, and notes still taken from those who left. */
+  crewChanges: z.array(
+    z.object({ memberId: field.id, at: field.instant, joined: z.boolean() }),
+  ),
   createdAt: field.instant,
   updatedAt: field.instant,
   /** Rises with each change of stage, lost or dates. */

@@ -176,7 +176,7 @@ const HIDDEN_FROM_CREW: Blanks = {
       ? {}
       : { authUserId: null, email: '', phone: '', invitedAt: null },
   customers: () => ({ notes: '', tags: [] }),
-  jobs: () => ({ lostReason: '', formerMemberIds: [] }),
+  jobs: () => ({ lostReason: '', crewChanges: [] }),
 };
 
 const HIDDEN: Record<Role, Blanks> = {

@@ -1,7 +1,8 @@
 import type { Shift } from '@vanbook/core/exports/reportTables';
 import type { Payment, Quote } from '@vanbook/core/records/billing';
-import type { Break } from '@vanbook/core/records/jobs';
 import { spanOfPeriod, type Period } from '@vanbook/core/rules/calendar';
+import { minutesByMember, type WorkedJob } from '@vanbook/core/rules/crewHours';
+import { groupedBy } from '@vanbook/core/rules/grouping';
 import { minutesWorked } from '@vanbook/core/rules/hours';
 import { sum } from '@vanbook/core/rules/money';
 import { quoteStatusOn } from '@vanbook/core/rules/quotes';
@@ -25,7 +26,8 @@ export interface ReportScope {
 
 interface CompletedJob extends Omit<Shift, 'memberName'> {
   id: string;
-  memberIds: string[];
+  /** The minutes of each member who worked on it, by id. */
+  shares: Record<string, number>;
 }
 
 /** A condition on `payments`. Money moved between invoices was counted when it first came in. */
@@ -35,28 +37,53 @@ export const JOB_STANDING = "iif(lost, 'lost', stage)";
 
 /** In the order in which they were completed. */
 export async function completedJobs(
-  { sql }: Reader,
+  { sql, rows }: Reader,
   { period, zone }: ReportScope,
 ): Promise<CompletedJob[]> {
   const { start, end } = spanOfPeriod(period, zone);
-  const jobs = await sql<
-    Omit<CompletedJob, 'memberIds' | 'minutes'> & {
-      crew: string;
-      pauses: string;
-    }
-  >(
-    `SELECT id, title, startedAt, completedAt, ${CUSTOMER_NAME},
-       (SELECT json_group_array(memberId) FROM assignments WHERE jobId = jobs.id) AS crew,
-       (SELECT json_group_array(json_object('start', start, 'end', "end")) FROM breaks WHERE jobId = jobs.id) AS pauses
-     FROM jobs WHERE completedAt >= ? AND completedAt < ? ORDER BY completedAt`,
-    [start, end],
-  );
-  return jobs.map(({ crew, pauses, ...job }) => ({
-    ...job,
-    memberIds: JSON.parse(crew) as string[],
-    minutes: minutesWorked(job, JSON.parse(pauses) as Break[], job.completedAt),
-  }));
+  const completed = 'jobs WHERE completedAt >= ? AND completedAt < ?';
+  const [jobs, timeOff] = await Promise.all([
+    sql<
+      Omit<CompletedJob, 'shares' | 'minutes'> &
+        Record<'crew' | 'crewChanges' | 'pauses', string>
+    >(
+      `SELECT id, title, startedAt, completedAt, crewChanges, ${CUSTOMER_NAME},
+         (SELECT json_group_array(memberId) FROM assignments WHERE jobId = jobs.id) AS crew,
+         (SELECT json_group_array(json_object('start', start, 'end', "end")) FROM breaks WHERE jobId = jobs.id) AS pauses
+       FROM ${completed} ORDER BY completedAt`,
+      [start, end],
+    ),
+    rows(
+      'unavailabilities',
+      `"end" > (SELECT min(startedAt) FROM ${completed}) AND start < ?`,
+      [start, end, end],
+    ),
+  ]);
+  const timeOffOf = groupedBy(timeOff, 'memberId');
+  return jobs.map(({ crew, crewChanges, pauses, ...job }) => {
+    const worked: WorkedJob = {
+      startedAt: job.startedAt,
+      completedAt: job.completedAt,
+      memberIds: JSON.parse(crew),
+      crewChanges: JSON.parse(crewChanges),
+      breaks: JSON.parse(pauses),
+    };
+    return {
+      ...job,
+      minutes: minutesWorked(job, worked.breaks, job.completedAt),
+      shares: minutesByMember(worked, timeOffOf),
+    };
+  });
 }
+
+/** Those on which the member worked, each with the member's own minutes. */
+export const workedBy = (
+  memberId: string,
+  jobs: readonly CompletedJob[],
+): CompletedJob[] =>
+  jobs
+    .filter(job => memberId in job.shares)
+    .map(job => ({ ...job, minutes: job.shares[memberId] ?? 0 }));
 
 export async function shiftsWorked(
   reader: Reader,
@@ -65,9 +92,7 @@ export async function shiftsWorked(
   const jobs = await completedJobs(reader, scope);
   const team = await allMembers(reader);
   return team.flatMap(({ id, name }) =>
-    jobs
-      .filter(job => job.memberIds.includes(id))
-      .map(job => ({ ...job, memberName: name })),
+    workedBy(id, jobs).map(job => ({ ...job, memberName: name })),
   );
 }
 
@@ -134,9 +159,7 @@ export async function reportFigures(
     completed: workloadOf(completed),
     members: team
       .flatMap(({ id, name, colour, role, active, authUserId }) => {
-        const work = workloadOf(
-          completed.filter(job => job.memberIds.includes(id)),
-        );
+        const work = workloadOf(workedBy(id, completed));
         const onTheCrew = role === 'crew' && active && !!authUserId;
         return work.jobs || onTheCrew ? { id, name, colour, ...work } : [];
       })

@@ -20,6 +20,7 @@ import {
 } from '../../projections/reports/reportRecords';
 import {
   completedJobs,
+  workedBy,
   type ReportScope,
 } from '../../projections/reports/reports';
 import { OUTCOME_TONES } from './ReportCards';
@@ -108,9 +109,7 @@ export function CompletedList({ scope, only }: ListProps): ReactElement {
   const jobs = useProjection(completedJobs, scope);
   return (
     <PagedList
-      items={jobs
-        ?.filter(job => !only || job.memberIds.includes(only))
-        .reverse()}
+      items={jobs && (only ? workedBy(only, jobs) : [...jobs]).reverse()}
       keyOf={job => job.id}
       empty={NOTHING}
       renderItem={job => (

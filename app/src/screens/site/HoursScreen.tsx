@@ -6,6 +6,7 @@ import {
 } from '@vanbook/core/rules/hours';
 import { clockOf, formatInstant, moveByDays } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
+import { offerToUnassign } from '../../components/jobs/offerToUnassign';
 import { OvernightWarning } from '../../components/site/OvernightWarning';
 import { BreakButton } from '../../components/site/RunningTime';
 import { NotHere } from '../../components/states/NotHere';
@@ -39,11 +40,12 @@ const jobTimes = (
   start,
   end,
   onSave: times =>
-    edit('job.correctTimes', {
+    offerToUnassign('Save and unassign', unassignClashes => edit('job.correctTimes', {
       id,
+      unassignClashes,
       ...(times.start && { startedAt: times.start }),
       ...(times.end && { completedAt: times.end }),
-    }),
+    })),
 });
 
 const breakTimes = (pause: Break): TimesToCorrect => ({

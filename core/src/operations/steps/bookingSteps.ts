@@ -60,13 +60,21 @@ async function refuseClashes(
   });
 }
 
+function recordCrewChange(
+  { records }: Context,
+  job: Job,
+  change: Job['crewChanges'][number],
+): void {
+  records.update('jobs', job, { crewChanges: [...job.crewChanges, change] });
+}
+
 /** Booking someone who is already on the job changes nothing. */
 export async function book(
   context: Context,
   jobId: string,
   bookable: Bookable,
 ): Promise<void> {
-  const { records, business } = context;
+  const { records, business, at } = context;
   const job = await records.require('jobs', jobId);
   const { name, active } = await rowOf(context, bookable);
   const booked = await bookedOn(records, [jobId]);
@@ -83,7 +91,12 @@ export async function book(
 
   const row = { id: deriveId('assignment', jobId, bookable.id), jobId };
   if (bookable.kind === 'member') {
-    records.put('assignments', undefined, { ...row, memberId: bookable.id });
+    const memberId = bookable.id;
+    records.put('assignments', undefined, { ...row, memberId });
+    // Its planned start counts too, since the crew may have started it with no signal.
+    const late = job.startedAt || (job.start && job.start < at);
+    if (late || job.crewChanges.some(change => change.memberId === memberId))
+      recordCrewChange(context, job, { memberId, at, joined: true });
   } else {
     records.put('vehicleAssignments', undefined, {
       ...row,
@@ -93,21 +106,20 @@ export async function book(
 }
 
 export async function release(
-  { records }: Context,
+  context: Context,
   jobId: string,
   { kind, id }: Bookable,
+  at = context.at,
 ): Promise<void> {
+  const { records } = context;
   const job = await records.require('jobs', jobId);
   const table = kind === 'member' ? 'assignments' : 'vehicleAssignments';
   const rows = (await records.find(table, 'jobId', [jobId])).filter(
     row => ('memberId' in row ? row.memberId : row.vehicleId) === id,
   );
   records.remove(table, rows);
-  if (kind === 'member' && rows.length && !job.formerMemberIds.includes(id)) {
-    records.update('jobs', job, {
-      formerMemberIds: [...job.formerMemberIds, id],
-    });
-  }
+  if (kind === 'member' && rows.length)
+    recordCrewChange(context, job, { memberId: id, at, joined: false });
 }
 
 interface ClashPolicy {
@@ -123,10 +135,22 @@ export async function settleClashes(
   job: Job,
   policy: ClashPolicy,
 ): Promise<void> {
-  const { records, business } = context;
+  const { records, business, actor, at } = context;
   const booked = await bookedOn(records, [job.id]);
   const all = await clashesWith(records, booked, job, business.timezone);
   const clashes = all.filter(clash => clash.job || !policy.allowTimeOff);
+  if (clashes.length && actor.role === 'crew') {
+    // Crew may neither learn of the other job nor take anyone off this one.
+    throw new Refusal(409, {
+      code: 'booked_elsewhere',
+      message:
+        'By then, someone or something on this job was booked on another. Ask the office to correct it.',
+    });
+  }
   if (!policy.unassignClashes) await refuseClashes(context, clashes);
-  for (const clash of clashes) await release(context, job.id, clash);
+  const startOf = (clash: Commitment): string =>
+    (clash.job ?? clash.unavailability).start ?? '';
+  // Whoever went on from a finished job keeps the hours that they had worked on it.
+  for (const clash of clashes.sort((a, b) => (startOf(a) < startOf(b) ? -1 : 1)))
+    await release(context, job.id, clash, job.completedAt ? startOf(clash) : at);
 }

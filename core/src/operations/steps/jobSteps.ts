@@ -32,7 +32,7 @@ export async function requireJobWorkedOn(
   id: string,
 ): Promise<Job> {
   const job = await context.records.require('jobs', id);
-  return job.formerMemberIds.some(former => former === context.actor.id)
+  return job.crewChanges.some(({ memberId }) => memberId === context.actor.id)
     ? job
     : requireJob(context, id);
 }

@@ -67,7 +67,7 @@ const OUTLINES: Record<string, TableOutline> = {
       fromAddressId? toAddressId? start? end? ongoing:boolean
       wasOngoing:boolean
      wasInvoiced:boolean instructions startedAt? completedAt?
-      formerMemberIds createdAt updatedAt version:bigint`,
+      crewChanges createdAt updatedAt version:bigint`,
     ['businessId customerId', 'businessId end start', 'businessId ongoing'],
   ),
   assignments: synced('jobId memberId', [
