@@ -112,6 +112,17 @@ test('email wins over phone, and a matched customer’s details are never replac
   ]);
 });
 
+test('phones still match after the business’s country is corrected', async () => {
+  const owner = await server.signUp({ country: 'US' });
+  await addCustomer(owner, { name: 'Local', phone: '0491 570 006' });
+  await addCustomer(owner, { name: 'American', phone: '(202) 555-0123' });
+  await owner.must('business.update', { country: 'AU' });
+  const { rows } = ok(
+    await postCustomerFile(owner, 'Name,Phone\nA,+61491570006\nB,+12025550123\n'),
+  );
+  expect(rows.map(row => row.matches)).toEqual(['Local', 'American']);
+});
+
 test('columns can be set by hand, and without names nothing is imported', async () => {
   const owner = await server.signUp();
   const file = 'Wer,Quelle\nAda,Flyer\n';

@@ -7,9 +7,11 @@ import { writeHistory } from './history.ts';
 import { writeMessages } from './messageContents.ts';
 import { applyMessageSettings } from './messageSettings.ts';
 import { giveNumbers } from './numbers.ts';
+import { rereadPhones } from './phoneKeys.ts';
 
 const STEPS = [
   giveNumbers,
+  rereadPhones,
   writeHistory,
   planBookingMessages,
   planChasing,

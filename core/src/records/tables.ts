@@ -51,10 +51,10 @@ export const byTable = <V>(make: (table: Table) => V): Record<Table, V> =>
     V
   >;
 
-/** The fields besides `id` by which operations find rows. The server and the device both index them. */
+/** The fields besides `id` by which operations find rows. Each is indexed wherever it is used. */
 export const LOOKUPS = {
   unavailabilities: ['memberId'],
-  customers: ['email', 'phoneKey'],
+  customers: ['businessId', 'email', 'phoneKey'],
   addresses: ['customerId'],
   jobs: ['customerId'],
   assignments: ['jobId', 'memberId'],
