@@ -334,3 +334,21 @@ test('a save that arrives after its quote was deleted does not bring it back', a
     404,
   );
 });
+
+test('a quote is not sent once its last valid day has passed, unless it was accepted', async () => {
+  server.clock.set('2027-03-10T12:58:00Z');
+  const quote = { validUntil: '2027-03-10' };
+  const sent = await addJob(owner, { stage: 'quoted', quote });
+  const accepted = await addJob(owner, { stage: 'confirmed', quote });
+  const { jobId } = await addJob(owner);
+  const draftId = await addQuote(owner, jobId, quote);
+  server.clock.advance({ minutes: 2 });
+
+  for (const id of [draftId, sent.quoteId])
+    expect(await owner.post(`/quotes/${id}/send`, {})).toMatchObject({
+      status: 422,
+      body: { code: 'in_the_past', field: 'validUntil' },
+    });
+  expect((await owner.row('jobs', jobId)).stage).toBe('enquiry');
+  await owner.must('quote.send', { id: accepted.quoteId });
+});

@@ -13,8 +13,9 @@ import * as field from '../records/fields.ts';
 import { mayQuote } from '../rules/crewRights.ts';
 import { percentOf } from '../rules/money.ts';
 import { particularsOf, surveyToPrint } from '../rules/particulars.ts';
-import { usualValidUntil } from '../rules/quotes.ts';
+import { quoteStatusOn, usualValidUntil } from '../rules/quotes.ts';
 import { lostRefusal } from '../rules/stages.ts';
+import { dayOf } from '../rules/zones.ts';
 import { changeJob, mayWorkOn, requireJob } from './steps/jobSteps.ts';
 import {
   linesOf,
@@ -196,13 +197,20 @@ export const sendQuote = defineOperation({
     const resurveyed =
       quote.particulars &&
       JSON.stringify(survey) !== JSON.stringify(particulars.survey);
-    records.update('quotes', quote, {
+    const sent = records.update('quotes', quote, {
       ...(quote.status !== 'accepted' && { ...UNDECIDED, status: 'sent' }),
       sentAt: now,
       firstSentAt: quote.firstSentAt ?? now,
       particulars: { ...particulars, survey },
       revision: quote.revision + (resurveyed ? 1 : 0),
     });
+    if (quoteStatusOn(sent, dayOf(now, business.timezone)) === 'expired') {
+      throw refuse(
+        'in_the_past',
+        'Its last valid day has passed. Choose a later one.',
+        'validUntil',
+      );
+    }
     if (job.stage === 'enquiry') changeJob(context, job, { stage: 'quoted' });
   },
 });

@@ -33,7 +33,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useToday } from '../../hooks/useNow';
 import type { QuoteDetail } from '../../projections/billing/billing';
-import { asNewQuote, emailQuote } from '../../usecases/billing';
+import { asNewQuote } from '../../usecases/billing';
 import { edit } from '../../usecases/edit';
 import { DepositFields } from './DepositFields';
 import { quoteContents, quoteFormSchema, type QuoteValues } from './quoteForm';
@@ -100,7 +100,7 @@ export function QuoteEditor({
   }, [outcome, navigation]);
 
   async function send(values: QuoteValues): Promise<void> {
-    await emailQuote({ ...values, id, revision: await save(values) }, today);
+    await edit('quote.send', { id, revision: await save(values) });
     void saySent('Quote', customer);
     setOutcome('sent');
   }

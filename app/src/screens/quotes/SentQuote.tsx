@@ -30,7 +30,6 @@ import { useBusiness } from '../../hooks/useBusiness';
 import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../hooks/useNow';
 import type { QuoteDetail } from '../../projections/billing/billing';
-import { emailQuote } from '../../usecases/billing';
 import { edit } from '../../usecases/edit';
 import { AnswerNotice } from './QuoteNotices';
 import { DeclineSheet, ExtendSheet } from './QuoteSheets';
@@ -79,9 +78,7 @@ export function SentQuote({
     label: 'Send again',
     disabledReason: whyNotSend,
     async onPress() {
-      await (status === 'accepted'
-        ? edit('quote.send', seen)
-        : emailQuote(quote, today));
+      await edit('quote.send', seen);
       void saySent('Quote', customer);
     },
   };
