@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { Claims } from '../../server/src/messaging/Claims.ts';
 import { MessageQueue } from '../../server/src/messaging/MessageQueue.ts';
 import { anEmail, type Client } from '../support/api.ts';
@@ -197,6 +197,38 @@ test('only one claim on a message succeeds, and it goes after all if the claiman
   server.clock.advance({ seconds: 20 });
   await queueSettled(server, owner);
   expect(gateway.all).toHaveLength(1);
+});
+
+test('a server that dies before recording what it sent repeats no text, and repeats an email under the same Message-ID', async () => {
+  const succeed = vi.spyOn(server.app.get(Claims), 'succeed').mockResolvedValue();
+  const [byEmail, bySms] = [await send('email'), await send('sms')];
+  await waitFor('both to go', () => succeed.mock.calls.length === 2);
+  await server.restart();
+  server.clock.advance({ seconds: 20 });
+  await queueSettled(server, owner);
+  expect(gateway.all).toHaveLength(1);
+  expect(await failureOf(bySms)).toMatchObject({
+    status: 'failed',
+    error: expect.stringContaining('Retry only if it did not arrive'),
+  });
+  const { providerId } = await owner.row('messages', byEmail);
+  expect(server.mail.to(email).map(mail => mail.messageId)).toEqual([providerId, providerId]);
+
+  await owner.must('message.retry', { id: bySms });
+  await queueSettled(server, owner);
+  expect(gateway.all).toHaveLength(2);
+});
+
+test('a text that the gateway takes without answering is not sent again', async () => {
+  const patience = new AbortController();
+  vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(patience.signal);
+  const held = holdGateway();
+  const id = await send('sms');
+  await waitFor('the call', () => held.calls);
+  patience.abort(new DOMException('Timed out', 'TimeoutError'));
+  expect(await failureOf(id)).toMatchObject({ status: 'failed', dueAt: null });
+  held.release();
+  await waitFor('the text', () => gateway.all.length);
 });
 
 test('with the mail server down for an hour and a restart meanwhile, each message that is still due arrives once', async () => {

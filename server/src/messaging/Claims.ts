@@ -11,6 +11,9 @@ import type { Undelivered } from './Undelivered.ts';
 export const CLAIM_SECONDS = 20;
 export const THE_SERVER = { name: 'Vanbook' };
 
+/** A text's `providerId` from just before the gateway is called until its answer has been recorded. */
+export const HANDED_OVER = 'awaiting the gateway';
+
 export type MessageKey = Pick<Message, 'businessId' | 'id'>;
 
 /**
@@ -49,6 +52,10 @@ export class Claims {
     return this.change(claimed, { dueAt: this.claimEnd() });
   }
 
+  handOver(claimed: Message): Promise<void> {
+    return this.change(claimed, { providerId: HANDED_OVER });
+  }
+
   fail(
     claimed: Message,
     { nature, message: error }: Undelivered,
@@ -60,6 +67,7 @@ export class Claims {
       status: dueAt ? 'queued' : 'failed',
       dueAt,
       error,
+      providerId: null,
     });
   }
 

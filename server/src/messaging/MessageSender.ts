@@ -12,10 +12,10 @@ import { Clock } from '../config/Clock.ts';
 import { logFailure } from '../config/log.ts';
 import { repeat } from '../config/repeat.ts';
 import { Ledger } from '../sync/Ledger.ts';
-import { CLAIM_SECONDS, Claims, type MessageKey } from './Claims.ts';
+import { CLAIM_SECONDS, Claims, HANDED_OVER, type MessageKey } from './Claims.ts';
 import { MessageMail } from './MessageMail.ts';
 import { SmsGateway } from './SmsGateway.ts';
-import { Undelivered } from './Undelivered.ts';
+import { mayHaveGone, Undelivered } from './Undelivered.ts';
 
 function asUndelivered(error: unknown): Undelivered {
   if (error instanceof Undelivered) return error;
@@ -69,6 +69,9 @@ export class MessageSender {
 
   /** Text and contact details are read now, not when it was queued. */
   private async send(claimed: Message): Promise<Message> {
+    // An email goes again, since its Message-ID lets a mailbox drop the copy. A text has nothing of the kind.
+    if (claimed.providerId === HANDED_OVER)
+      throw mayHaveGone('The server stopped while it was sending this.');
     const { facts, templates } = await this.ledger.read(
       claimed.businessId,
       async records => ({
@@ -94,6 +97,7 @@ export class MessageSender {
         ...message,
         providerId: await this.mail.send(facts.business, message),
       };
+    await this.claims.handOver(claimed);
     await this.gateway.send(message.recipient, message.body);
     return message;
   }

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { Settings } from '../config/Settings.ts';
 import { smsRequests } from './smsRequest.ts';
-import { Undelivered } from './Undelivered.ts';
+import { mayHaveGone, Undelivered } from './Undelivered.ts';
 
+/** Longer than fetch waits for a connection, so the gateway has the request by then. */
 const TIMEOUT_MS = 30_000;
 
 @Injectable()
@@ -26,8 +27,10 @@ export class SmsGateway {
       );
     const answer = await fetch(this.requestFor(to, text), {
       signal: AbortSignal.timeout(TIMEOUT_MS),
-    }).catch(() => {
-      throw new Undelivered('passing', 'The SMS gateway could not be reached.');
+    }).catch((error: Error) => {
+      throw error.name === 'TimeoutError'
+        ? mayHaveGone('The SMS gateway did not answer.')
+        : new Undelivered('passing', 'The SMS gateway could not be reached.');
     });
     // Its body is not passed on, since it may repeat the request, password and all.
     await answer.body?.cancel().catch(() => {});

@@ -7,3 +7,7 @@ export class Undelivered extends Error {
     super(message);
   }
 }
+
+/** Whether to risk sending it twice is left to the office. */
+export const mayHaveGone = (why: string): Undelivered =>
+  new Undelivered('permanent', `${why} Retry only if it did not arrive.`);
