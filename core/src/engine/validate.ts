@@ -62,9 +62,11 @@ export function validate<S extends z.ZodType>(
   schema: S,
   value: unknown,
 ): z.output<S> {
-  const result = schema.safeParse(value, { error: plainWords });
+  // Zod is slower, and leaves more garbage, when it is given options.
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const issue = result.error.issues[0] as z.core.$ZodIssue;
+  const { error } = schema.safeParse(value, { error: plainWords });
+  const issue = error?.issues[0] as z.core.$ZodIssue;
   throw new Refusal(400, {
     code: 'invalid',
     message: issue.message,

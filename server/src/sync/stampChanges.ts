@@ -59,7 +59,7 @@ export async function stampChanges(
       table,
       () => new Map<string, Stamped>(),
     );
-    getOrMake(rows, row.after.id, () => ({ ...row, rev: nextRev(table) }));
+    getOrMake(rows, row.after.id, () => ({ rev: nextRev(table), ...row }));
   };
   const bury = (tableName: Table, rowId: string, audience: string): void => {
     const { businessId } = counter;
