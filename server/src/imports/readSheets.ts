@@ -6,6 +6,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import readWorkbook from 'read-excel-file/universal';
+import { garbledWord } from './garbledWord.ts';
 import {
   best,
   filledIn,
@@ -24,9 +25,6 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 const MOST_UNZIPPED_BYTES = 250e6;
-/** What becomes of the accents in Excel's "CSV (Macintosh)" and "CSV (MS-DOS)", which pass for Windows-1252. */
-const GARBLED_WORD =
-  /[A-Za-z]{0,30}[a-z][\x80-\x9f\ufffd‚ƒ„†‡ˆ‰‹‘˜›ŠŒŽŸ][a-z]{0,30}/;
 
 export const tooLarge = (): Refusal =>
   new Refusal(413, {
@@ -75,10 +73,10 @@ function readCsv(bytes: Buffer): Sheet {
   const text = iconv.decode(bytes, encoding);
   if (/^\s*(%PDF|BEGIN:VCARD|<[?!a-z]|[[{]\s*["{])|\0\0[^\0\s,;"]/i.test(text))
     throw unreadable();
-  const garbled = !encoding.startsWith('UTF') && GARBLED_WORD.exec(text);
+  const garbled = !encoding.startsWith('UTF') && garbledWord(text);
   if (garbled) {
     throw unreadable(
-      `This file’s text encoding garbles accented letters, as in “${garbled[0]}”. Save it as “CSV UTF-8” or .xlsx, and try again.`,
+      `This file’s text encoding cannot be told for certain, so “${garbled}” may be garbled. Save it as “CSV UTF-8” or .xlsx, and try again.`,
     );
   }
   // The separator is the one that reveals known headings or, with none, splits the most rows.
