@@ -150,9 +150,9 @@ test('a long file is saved in parts, between which a colleague’s edit lands', 
   );
   const file = `Name,Email\n${rows.join('\n')}`;
   const counts = { added: 2500, updated: 0, unchanged: 500, skipped: 0 };
-  expect(
-    ok(await postCustomerFile(owner, file, '?dryRun=true')).counts,
-  ).toEqual(counts);
+  const preview = ok(await postCustomerFile(owner, file, '?dryRun=true'));
+  expect(preview.counts).toEqual(counts);
+  expect(preview.rows.map(row => `${row.name},${row.email}`)).toEqual(rows.slice(0, 100));
 
   const commits: number[] = [];
   let edited: Promise<string> | undefined;

@@ -71,7 +71,7 @@ export class AddressBook {
       .filter(entry => !exact || !this.listedApart.has(entry.id));
     const match = same ?? matchCustomer(alike, row);
     if (!match) {
-      this.enter({ ...row, addresses: [...addresses], createdAt: this.now });
+      this.enter({ createdAt: this.now, ...row, addresses: [...addresses] });
       return { outcome: 'added', customerId: id, addresses };
     }
     // This very row made the customer, so whatever now differs in those details was corrected since.

@@ -31,7 +31,7 @@ export class CustomerFiles implements OnApplicationShutdown {
     // Its memory is free again before the rows are saved.
     idleTimeout: 1000,
     resourceLimits: {
-      maxOldGenerationSizeMb: 1024,
+      maxOldGenerationSizeMb: 512,
       maxYoungGenerationSizeMb: 12,
     },
   }).on('error', error => logFailure('An import thread', error));

@@ -17,12 +17,12 @@ import { Clock } from '../config/Clock.ts';
 import { Ledger } from '../sync/Ledger.ts';
 import { OperationRunner } from '../sync/OperationRunner.ts';
 import { AddressBook, type Placing } from './AddressBook.ts';
+import { rowsIn, type NumberedRow } from './chunks.ts';
 import { CustomerFiles } from './CustomerFiles.ts';
-import type { NumberedRow } from './importWorker.ts';
 
 type Placed = Placing & { row: NumberedRow };
+type Tally = ImportAnswer & { lastShownRow: number };
 
-const ROWS_IN_ANSWER = 100;
 const MOST_PAUSES = 50;
 
 /** Waits until the server has had nothing to do. Another call takes several turns, and would wait for a chunk at each. */
@@ -39,7 +39,7 @@ async function placeRows(
   book: AddressBook,
   source: RecordSource,
   rows: readonly NumberedRow[],
-  answer: ImportAnswer,
+  answer: Tally,
 ): Promise<Placed[]> {
   await book.load(source, rows);
   return rows.flatMap(row => {
@@ -47,9 +47,9 @@ async function placeRows(
       const placing = book.place(row);
       const { outcome, matches } = placing;
       answer.counts[outcome]++;
-      if (answer.rows.length < ROWS_IN_ANSWER)
+      if (row.row <= answer.lastShownRow)
         answer.rows.push({ ...row, outcome, matches });
-      return { ...placing, row };
+      return { row, ...placing };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       answer.counts.skipped++;
@@ -73,7 +73,7 @@ async function save(
   }
   // Ids that rise keep a customer's addresses in the file's order.
   const added = placed.flatMap(({ customerId, addresses }) =>
-    addresses.map(address => ({ ...address, id: v7(), customerId })),
+    addresses.map(address => ({ id: v7(), customerId, ...address })),
   );
   // One query now answers the look-up that each operation makes.
   await source.find(
@@ -110,7 +110,7 @@ export class CustomerImport {
     if (!dryRun && !hasNames(file.columns))
       throw refuse('no_name_column', NO_NAME_COLUMN);
 
-    const answer: ImportAnswer = {
+    const answer: Tally = {
       ...file,
       dryRun,
       counts: { added: 0, updated: 0, unchanged: 0, skipped },
@@ -122,7 +122,7 @@ export class CustomerImport {
     // A preview saves nothing, so one book must remember all its rows.
     const preview = dryRun && openBook();
     for (const chunk of chunks) {
-      const rows = JSON.parse(chunk) as NumberedRow[];
+      const rows = rowsIn(chunk);
       if (preview) {
         await this.ledger.read(businessId, records =>
           placeRows(preview, records, rows, answer),
@@ -141,7 +141,8 @@ export class CustomerImport {
       }
       await giveWay();
     }
-    answer.problems.sort((a, b) => a.row - b.row);
+    for (const list of [answer.rows, answer.problems])
+      list.sort((a, b) => a.row - b.row);
     return importAnswerSchema.parse(answer);
   }
 }

@@ -3,6 +3,7 @@ import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import { rowsIn } from './chunks.ts';
 import { readCustomerFile } from './importWorker.ts';
 
 const HEADINGS = ['Name', 'Phone', 'Email', 'Street', 'Suburb', 'Postcode'];
@@ -31,7 +32,7 @@ async function read(file, options = {}): Promise<any> {
     ...options,
   });
   if ('status' in result) return { ...result.body, status: result.status };
-  const rows = result.chunks.flatMap(chunk => JSON.parse(chunk));
+  const rows = result.chunks.flatMap(rowsIn).sort((a, b) => a.row - b.row);
   const lines = rows.map(({ name, phone, email, addresses }) =>
     [
       name,
@@ -131,6 +132,37 @@ describe('the same customers, however the file was saved', () => {
       );
       expect((await read(file, { columns })).lines).toEqual(EXPECTED);
     }
+  });
+});
+
+describe('text that is not Unicode', () => {
+  const saved = (name, encoding) =>
+    read(iconv.encode(csv({}, [HEADINGS, ROWS[1], [name]]), encoding));
+
+  test.each([
+    ['Zoë Marchetti', 'macroman'],
+    ['Ana García', 'macroman'],
+    ['Luis López', 'macroman'],
+    ['Émile Roy', 'macroman'],
+    ['Björn Holm', 'macroman'],
+    ['“Big” Jim', 'macroman'],
+    ['ZOË ROY', 'macroman'],
+    ['Siobhán Kelly', 'cp850'],
+    ['João Gonçalves', 'cp850'],
+  ])('%s is read from Windows-1252, and refused from %s', async (name, other) => {
+    expect((await saved(name, 'win1252')).rows[1].name).toBe(name);
+    expect((await saved(name, other)).message).toMatch(/encoding.*UTF-8/);
+  });
+
+  test.each([
+    ['Иван Петров', 'win1251'],
+    ['Ли', 'win1251'],
+    ['Jan Dvořák', 'win1250'],
+    ['Νίκος', 'win1253'],
+    ['Can Doğan', 'win1254'],
+    ['王芳', 'gbk'],
+  ])('%s is refused from %s', async (name, encoding) => {
+    expect((await saved(name, encoding)).message).toMatch(/encoding.*UTF-8/);
   });
 });
 

@@ -9,6 +9,7 @@ import {
   type ImportChoices,
   type ImportColumn,
 } from '@vanbook/core/protocol/imports';
+import { toChunks, type NumberedRow } from './chunks.ts';
 import {
   best,
   findHeadings,
@@ -16,7 +17,7 @@ import {
   TOP_ROWS,
   type SheetRow,
 } from './layout.ts';
-import { customerReader, type CustomerRow } from './readCustomer.ts';
+import { customerReader } from './readCustomer.ts';
 import { likeness, readSheets, tooLarge } from './readSheets.ts';
 
 export interface FileToRead extends ImportChoices {
@@ -24,19 +25,18 @@ export interface FileToRead extends ImportChoices {
   country: string;
 }
 
-export type NumberedRow = CustomerRow & { row: number };
-
 interface ReadRows extends Pick<ImportAnswer, 'problems'> {
-  /** Each is the JSON of some `NumberedRow`s, so that the main thread need not unpack them all at once. */
-  chunks: string[];
+  chunks: Uint8Array[];
+  /** The number of the last row that the answer shows. */
+  lastShownRow: number;
   skipped: number;
 }
 
 export type ReadFile = ReadRows &
   Pick<ImportAnswer, 'sheets' | 'sheet' | 'columns'>;
 
-/** Few enough that saving them holds up nobody. */
-const ROWS_PER_CHUNK = 50;
+const ROWS_SHOWN = 100;
+const ROWS_CHUNKED_AT_ONCE = 5000;
 
 function readRows(
   rows: readonly SheetRow[],
@@ -44,8 +44,9 @@ function readRows(
   country: string,
 ): ReadRows {
   const readCustomer = customerReader(columns, country);
-  const read: ReadRows = { chunks: [], problems: [], skipped: 0 };
-  const chunk: NumberedRow[] = [];
+  const read: ReadRows = { chunks: [], lastShownRow: 0, problems: [], skipped: 0 };
+  const customers: NumberedRow[] = [];
+  let count = 0;
   for (const { row, cells } of rows) {
     try {
       if (cells.slice(columns.length).some(cell => cell.trim())) {
@@ -56,15 +57,16 @@ function readRows(
       }
       const { customer, problems } = readCustomer(cells);
       for (const message of problems) read.problems.push({ row, message });
-      if (chunk.push({ ...customer, row }) === ROWS_PER_CHUNK)
-        read.chunks.push(JSON.stringify(chunk.splice(0)));
+      if (++count <= ROWS_SHOWN) read.lastShownRow = row;
+      if (customers.push({ row, ...customer }) === ROWS_CHUNKED_AT_ONCE)
+        read.chunks.push(...toChunks(customers.splice(0)));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       read.skipped++;
       read.problems.push({ row, message: `Left out. ${error.message}` });
     }
   }
-  if (chunk.length) read.chunks.push(JSON.stringify(chunk));
+  read.chunks.push(...toChunks(customers));
   return read;
 }
 
@@ -109,6 +111,7 @@ async function readFile(file: FileToRead): Promise<ReadFile> {
       ? readRows(rows, columns, file.country)
       : {
           chunks: [],
+          lastShownRow: 0,
           skipped: rows.length,
           problems: [{ row: headings?.row ?? 1, message: NO_NAME_COLUMN }],
         }),

@@ -82,13 +82,19 @@ function readCustomer(
   country: string,
 ): { customer: CustomerRow; problems: string[] } {
   const exact = !!ownId;
-  const [typedPhone = ''] = cellsFor('phone');
+  const phones = cellsFor('phone');
+  const [typedPhone = ''] = phones;
   const phone =
     exact &&
     field.optionalPhone.safeParse(typedPhone).success &&
     !ROUNDED_NUMBER.test(typedPhone)
-      ? { value: typedPhone, notes: [], problems: [] }
-      : readPhones(cellsFor('phone'), country);
+      ? {
+          value: typedPhone,
+          key: phoneKey(typedPhone, country),
+          notes: [],
+          problems: [],
+        }
+      : readPhones(phones, country);
   const email = readEmails(cellsFor('email'));
   const contact = email.value || phone.value;
   const problems = [...phone.problems, ...email.problems];
@@ -128,10 +134,10 @@ function readCustomer(
   };
   const identity = [details.name, phone.value, email.value, addresses[0]];
   const customer = validate(rowSchema, {
-    ...details,
     id: ownId ?? deriveId('import', JSON.stringify(identity).toLowerCase()),
-    phoneKey: phoneKey(phone.value, country),
+    phoneKey: phone.key,
     exact,
+    ...details,
   });
   return { customer, problems };
 }
@@ -152,13 +158,15 @@ export function customerReader(
   return cells => {
     const typedId = cells[idColumn]?.trim();
     const ownId = typedId ? field.id.safeParse(typedId).data : undefined;
-    const cellsFor: CellsFor = use =>
-      (byUse.get(use) ?? []).flatMap(({ index, heading }) => {
+    const cellsFor: CellsFor = use => {
+      const texts: string[] = [];
+      for (const { index, heading } of byUse.get(use) ?? []) {
         const cell = unguardFormula(cells[index] ?? '').trim();
         const text = ownId || !cell ? cell : tidy(cell);
-        if (!text) return [];
-        return use === 'extra' ? `${heading}: ${text}` : text;
-      });
+        if (text) texts.push(use === 'extra' ? `${heading}: ${text}` : text);
+      }
+      return texts;
+    };
     return readCustomer(cellsFor, ownId, country);
   };
 }

@@ -4,9 +4,14 @@ import { shorten } from '@vanbook/core/rules/shorten';
 import type { CountryCode } from 'libphonenumber-js/min';
 import usualMobiles from 'libphonenumber-js/mobile/examples';
 
-/** A customer has one phone and one email. Whatever else the cells hold is for the notes. */
-interface ReadContact {
+interface Sound {
   value: string;
+  /** The same for every spelling. */
+  key: string;
+}
+
+/** A customer has one phone and one email. Whatever else the cells hold is for the notes. */
+interface ReadContact extends Sound {
   notes: string[];
   problems: string[];
 }
@@ -15,21 +20,23 @@ interface ReadContact {
 export const ROUNDED_NUMBER = /^\d[.,]?\d*E\+?\d+$/i;
 const BETWEEN_VALUES = /:::|[;,|\n]| \/ | or /i;
 
-function soundPhone(typed: string, country: string): string | undefined {
+function soundPhone(typed: string, country: string): Sound | undefined {
   if (ROUNDED_NUMBER.test(typed)) return undefined;
   const phone = readPhone(typed.replace(/^(\d+)\.0+$/, '$1'), country);
   // The right length is enough, since the range may be newer than the library.
   const usualLength = usualMobiles[country as CountryCode]?.length;
   return phone &&
-    (phone.isValid() || phone.nationalNumber.length === usualLength)
-    ? phone.formatInternational()
+    (phone.nationalNumber.length === usualLength || phone.isValid())
+    ? { value: phone.formatInternational(), key: phone.number }
     : undefined;
 }
 
-const soundEmail = (typed: string): string | undefined =>
-  optionalEmail.safeParse(
+function soundEmail(typed: string): Sound | undefined {
+  const value = optionalEmail.safeParse(
     typed.normalize('NFKC').replace(/^[^<@]*<|^mailto:|[>.]$/gi, ''),
   ).data;
+  return value ? { value, key: value } : undefined;
+}
 
 const partsOf = (cell: string, between: RegExp): string[] =>
   cell
@@ -40,12 +47,13 @@ const partsOf = (cell: string, between: RegExp): string[] =>
 function firstSound(
   kind: 'phone' | 'email',
   parts: readonly string[],
-  read: (typed: string) => string | undefined,
+  read: (typed: string) => Sound | undefined,
 ): ReadContact {
-  const contact: ReadContact = { value: '', notes: [], problems: [] };
+  const contact: ReadContact = { value: '', key: '', notes: [], problems: [] };
   for (const typed of parts) {
-    const value = read(typed);
-    contact.value ||= value ?? '';
+    const { value = '', key = '' } = read(typed) ?? {};
+    contact.value ||= value;
+    contact.key ||= key;
     if (!value) {
       const fault = ROUNDED_NUMBER.test(typed)
         ? 'was rounded by a spreadsheet (format its column as text)'
@@ -67,7 +75,7 @@ export function readPhones(
   cells: readonly string[],
   country: string,
 ): ReadContact {
-  const read = (typed: string): string | undefined =>
+  const read = (typed: string): Sound | undefined =>
     soundPhone(typed, country);
   const parts = cells
     .map(cell =>
