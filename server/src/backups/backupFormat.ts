@@ -28,7 +28,7 @@ export interface Closing {
 }
 
 /** An array is a row of the table that was last headed. */
-export type Entry = Opening | Heading | unknown[] | Closing;
+type Entry = Opening | Heading | unknown[] | Closing;
 
 export class UnreadableBackup extends StartupError {}
 
@@ -37,9 +37,10 @@ const keyOf = (settings: Settings, salt: string): Buffer =>
 const keyCheckOf = (settings: Settings, salt: string): string =>
   settings.keyFor(`backup check ${salt}`).toString('hex', 0, 8);
 
+/** Takes the JSON of each entry, so that a database can write its rows' itself. */
 export async function* encodeBackup(
   settings: Settings,
-  pages: AsyncIterable<Entry[]>,
+  pages: AsyncIterable<string[]>,
 ): AsyncGenerator<Buffer> {
   const salt = randomBytes(16).toString('hex');
   const key = keyOf(settings, salt);
@@ -48,7 +49,7 @@ export async function* encodeBackup(
     const sealed = seal(
       key,
       String(frames++),
-      await promisify(gzip)(text, { level: 3 }),
+      await promisify(gzip)(text, { level: 3, chunkSize: FRAME_CHARACTERS / 4 }),
     );
     const length = Buffer.alloc(4);
     length.writeUInt32BE(sealed.length);
@@ -59,15 +60,19 @@ export async function* encodeBackup(
     `VANBOOK BACKUP ${VERSION} ${salt} ${keyCheckOf(settings, salt)}\n`,
   );
   let lines = '';
+  // One frame is compressed, on another thread, while the next is filled.
+  let previous: Promise<Buffer> | undefined;
   for await (const page of pages) {
-    for (const entry of page) {
+    for (const line of page) {
       if (lines.length >= FRAME_CHARACTERS) {
-        yield await frameOf(lines);
+        if (previous) yield await previous;
+        previous = frameOf(lines);
         lines = '';
       }
-      lines += `${JSON.stringify(entry)}\n`;
+      lines += `${line}\n`;
     }
   }
+  if (previous) yield await previous;
   yield await frameOf(lines);
 }
 
@@ -95,14 +100,14 @@ function keyFromHeader(
   return keyOf(settings, salt);
 }
 
-/** Gives the entries a frame at a time. It throws, at the latest at the end, if any byte was changed, added or lost. */
-export async function* decodeBackup(
+const damaged = (path: string): UnreadableBackup =>
+  new UnreadableBackup(`${path} is damaged or incomplete. Use another backup.`);
+
+/** Still compressed. Each is exactly as it was written, and in its place. */
+async function* framesOf(
   settings: Settings,
   path: string,
-): AsyncGenerator<Entry[]> {
-  const damaged = new UnreadableBackup(
-    `${path} is damaged or incomplete. Use another backup.`,
-  );
+): AsyncGenerator<Buffer> {
   const file = await open(path);
   try {
     const key = keyFromHeader(
@@ -111,26 +116,50 @@ export async function* decodeBackup(
       await readBytes(file, HEADER_BYTES),
     );
     const { size } = await file.stat();
-    for (let frame = 0, closed = false; !closed; frame++) {
+    for (let number = 0; ; number++) {
       const length = await readBytes(file, 4);
-      if (length.length < 4 || length.readUInt32BE() > size) throw damaged;
-      const packed = unseal(
-        key,
-        String(frame),
-        await readBytes(file, length.readUInt32BE()),
-      );
-      if (!packed) throw damaged;
-      const lines = (
-        await promisify(gunzip)(packed, { chunkSize: 2 * FRAME_CHARACTERS })
-      )
-        .toString()
-        .split('\n');
-      const entries = lines.slice(0, -1).map((line): Entry => JSON.parse(line));
-      closed = entries.some(entry => 'lostPhotos' in entry);
-      yield entries;
+      if (!length.length) return;
+      if (length.length < 4 || length.readUInt32BE() > size)
+        throw damaged(path);
+      const sealed = await readBytes(file, length.readUInt32BE());
+      const frame = unseal(key, String(number), sealed);
+      if (!frame) throw damaged(path);
+      yield frame;
     }
-    if ((await readBytes(file, 1)).length) throw damaged;
   } finally {
     await file.close();
   }
+}
+
+async function entriesIn(frame: Buffer): Promise<Entry[]> {
+  const text = await promisify(gunzip)(frame, {
+    chunkSize: 2 * FRAME_CHARACTERS,
+  });
+  const lines = text.toString().split('\n').slice(0, -1);
+  return lines.map((line): Entry => JSON.parse(line));
+}
+
+function requireClosing(path: string, last: readonly Entry[] = []): void {
+  if (!last.some(entry => 'lostPhotos' in entry)) throw damaged(path);
+}
+
+/** Gives the entries a frame at a time. It throws, at the latest at the end, if any byte was changed, added or lost. */
+export async function* decodeBackup(
+  settings: Settings,
+  path: string,
+): AsyncGenerator<Entry[]> {
+  let entries: Entry[] | undefined;
+  for await (const frame of framesOf(settings, path))
+    yield (entries = await entriesIn(frame));
+  requireClosing(path, entries);
+}
+
+/** Proves the same as decoding it would, without unpacking its rows. */
+export async function verifyBackup(
+  settings: Settings,
+  path: string,
+): Promise<void> {
+  let last: Buffer | undefined;
+  for await (const frame of framesOf(settings, path)) last = frame;
+  requireClosing(path, last && (await entriesIn(last)));
 }

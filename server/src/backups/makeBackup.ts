@@ -6,9 +6,9 @@ import { Database } from '../database/Database.ts';
 import { schemaOf, tablesOf } from '../database/schemaVersions.ts';
 import { writeDurably } from '../files/durableFiles.ts';
 import { PhotoFiles } from '../photos/PhotoFiles.ts';
-import { encodeBackup, type Entry } from './backupFormat.ts';
+import { encodeBackup, verifyBackup, type Closing, type Heading, type Opening } from './backupFormat.ts';
 import { backupName, type Occasion } from './backupNames.ts';
-import { contentsOf, photosOn, type Contents } from './readBackup.ts';
+import { emptyContents, type Contents } from './readBackup.ts';
 import { thinBackups } from './thinBackups.ts';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -29,43 +29,52 @@ const isDueForCheck = (storagePath: string, madeAt: string): boolean =>
     (Math.floor(Date.parse(madeAt) / DAY_MS) % 16).toString(16),
   );
 
-/** Every row of every table. Photos' files are copied as their rows go by. */
+const linesOf = (entry: Opening | Heading | Closing): string[] => [
+  JSON.stringify(entry),
+];
+
+/** Every row of every table, which it counts in `contents`. Photos' files are copied as their rows go by. */
 async function* entriesOf(
   settings: Settings,
-  database: Database,
+  { dialect }: Database,
   manager: EntityManager,
   { madeAt, signal }: Order,
-): AsyncGenerator<Entry[]> {
+  contents: Contents,
+): AsyncGenerator<string[]> {
   const schema = await schemaOf(manager);
-  yield [{ madeAt, schema }];
+  Object.assign(contents, { madeAt, schema });
+  yield linesOf({ madeAt, schema });
 
+  const { rowCounts, photos, lostPhotos } = contents;
   const originals = new PhotoFiles(settings);
   const copies = new PhotoFiles(settings, settings.backupDir);
-  const lostPhotos: string[] = [];
+  async function copy(photo: string): Promise<void> {
+    signal?.throwIfAborted();
+    photos.push(photo);
+    const trusted = !isDueForCheck(photo, madeAt) && (await copies.has(photo));
+    if (!trusted && !(await copies.obtain(photo, [originals])))
+      lostPhotos.push(photo);
+  }
+
   for (const table of new Set(['photos', ...(await tablesOf(schema))])) {
-    let columns: string[] | undefined;
-    for await (const page of database.dialect.scan(
+    const [first] = await manager.query(`SELECT * FROM "${table}" LIMIT 1`);
+    if (!first) continue;
+    const columns = Object.keys(first);
+    yield linesOf({ table, columns });
+    for await (const page of dialect.scan(
       manager,
-      `SELECT * FROM "${table}"`,
+      `SELECT ${dialect.jsonArray(columns)} AS "line" FROM "${table}"`,
       [],
     )) {
       signal?.throwIfAborted();
-      if (!columns) {
-        columns = Object.keys(page[0] as object);
-        yield [{ table, columns }];
-      }
-      const rows = page.map(Object.values);
-      for (const photo of photosOn({ table, columns, rows })) {
-        signal?.throwIfAborted();
-        const trusted =
-          !isDueForCheck(photo, madeAt) && (await copies.has(photo));
-        if (!trusted && !(await copies.obtain(photo, [originals])))
-          lostPhotos.push(photo);
-      }
-      yield rows;
+      const lines = (page as { line: string }[]).map(({ line }) => line);
+      for (const line of table === 'photos' ? lines : [])
+        await copy(JSON.parse(line)[columns.indexOf('storagePath')]);
+      rowCounts[table] = (rowCounts[table] ?? 0) + lines.length;
+      yield lines;
     }
   }
-  yield [{ lostPhotos }];
+  yield linesOf({ lostPhotos });
 }
 
 /** The server may be in use meanwhile. The file takes its name only once it has been read back whole. */
@@ -77,14 +86,12 @@ export async function makeBackup(
     settings.backupDir,
     backupName(order.madeAt, order.occasion),
   );
-  let contents!: Contents;
+  const contents = emptyContents();
   await Database.snapshot(settings, (database, manager) =>
     writeDurably(
       path,
-      encodeBackup(settings, entriesOf(settings, database, manager, order)),
-      async draft => {
-        contents = await contentsOf(settings, draft);
-      },
+      encodeBackup(settings, entriesOf(settings, database, manager, order, contents)),
+      draft => verifyBackup(settings, draft),
     ),
   );
   // Thinning now could remove the very backup that is about to be restored.

@@ -16,6 +16,14 @@ export interface Contents extends Opening, Closing {
   photos: string[];
 }
 
+export const emptyContents = (): Contents => ({
+  madeAt: '',
+  schema: [],
+  lostPhotos: [],
+  rowCounts: {},
+  photos: [],
+});
+
 /** The opening, pages of rows, then the closing. */
 export async function* readBackup(
   settings: Settings,
@@ -37,7 +45,7 @@ export async function* readBackup(
   }
 }
 
-export const photosOn = ({ table, columns, rows }: TablePage): string[] =>
+const photosOn = ({ table, columns, rows }: TablePage): string[] =>
   table === 'photos'
     ? rows.map(row => row[columns.indexOf('storagePath')] as string)
     : [];
@@ -47,13 +55,7 @@ export async function contentsOf(
   settings: Settings,
   path: string,
 ): Promise<Contents> {
-  const contents: Contents = {
-    madeAt: '',
-    schema: [],
-    lostPhotos: [],
-    rowCounts: {},
-    photos: [],
-  };
+  const contents = emptyContents();
   for await (const part of readBackup(settings, path)) {
     if ('rows' in part) {
       contents.rowCounts[part.table] =

@@ -28,10 +28,12 @@ export interface Dialect {
   anyOf(values: readonly string[]): [sql: string, parameter: unknown];
   /** The JSON text of an object, from its names and values in turn. */
   jsonObject(namedValues: string): string;
+  /** The JSON text of a list of these columns. */
+  jsonArray(columns: readonly string[]): string;
   /** An aggregate: one line of JSON, with a list of these columns for each row. */
   packed(columns: readonly string[]): string;
   insert(manager: EntityManager, write: BulkWrite): Promise<void>;
-  /** A query's rows, a page at a time, within a transaction. It takes the driver's own placeholders. */
+  /** A query's rows, a page at a time, within a snapshot. It takes the driver's own placeholders. */
   scan(
     manager: EntityManager,
     sql: string,

@@ -22,6 +22,7 @@ export const postgresDialect = (url: string): Dialect => ({
   },
   anyOf: values => ['= ANY(?)', values],
   jsonObject: namedValues => `json_build_object(${namedValues})::text`,
+  jsonArray: columns => `json_build_array(${quoted(columns)})::text`,
   packed: columns =>
     `'[' || string_agg(json_build_array(${quoted(columns)})::text, ',') || ']'`,
   async insert(manager, { table, columns, rows, suffix = '' }) {

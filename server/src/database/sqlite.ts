@@ -71,6 +71,7 @@ export function sqliteDialect(dataDir: string, key: string): Dialect {
       JSON.stringify(values),
     ],
     jsonObject: namedValues => `json_object(${namedValues})`,
+    jsonArray: columns => `json_array(${quoted(columns)})`,
     packed: columns => `json_group_array(json_array(${quoted(columns)}))`,
     async insert(manager, { table, columns, rows, suffix = '' }) {
       await manager.query(
@@ -81,6 +82,8 @@ export function sqliteDialect(dataDir: string, key: string): Dialect {
     },
     async *scan(manager, sql, parameters) {
       const connection: Sqlite.Database = await manager.queryRunner?.connect();
+      // It reads each page once, so a large cache would only hold memory.
+      connection.pragma('cache_size=-2048');
       const page: object[] = [];
       for (const row of connection.prepare(sql).iterate(parameters)) {
         if (page.push(row as object) === SCAN_ROWS) yield page.splice(0);
