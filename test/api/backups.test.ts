@@ -9,6 +9,7 @@ import {
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { Backups } from '../../server/src/backups/Backups.ts';
+import { JournalFiles } from '../../server/src/backups/JournalFiles.ts';
 import { contentsOf } from '../../server/src/backups/readBackup.ts';
 import { restoreBackup } from '../../server/src/backups/restoreBackup.ts';
 import { Settings } from '../../server/src/config/Settings.ts';
@@ -139,6 +140,20 @@ test('a photo is copied once, mended if its copy rots, and dropped with the last
   }
   expect(made('manual')).toHaveLength(5);
   expect(copies()).toEqual([]);
+});
+
+test('the journal makes up for a failed write, and is kept only as long as a backup needs it', async () => {
+  const journal = () => new JournalFiles(new Settings(server.env)).since('');
+  writeFileSync(folder, 'in the way');
+  await addJob(owner, { stage: 'quoted' });
+  await expect.poll(() => server.logs.join()).toContain('Writing the journal');
+  rmSync(folder);
+  await addJob(owner, { stage: 'quoted' });
+  await expect.poll(journal).toMatchObject([{ number: 'Q-0001' }, { number: 'Q-0002' }]);
+
+  server.clock.advance({ days: 1 });
+  for (let count = 0; count < 6; count++) await backups().makeNow();
+  expect(await journal()).toEqual([]);
 });
 
 test('a photo whose file is lost does not stop the backup, and the owner is told', async () => {

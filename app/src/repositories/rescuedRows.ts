@@ -1,26 +1,18 @@
-// Rows that a restored server lacks. This device may hold the only copy.
-import { TABLES, type Row, type Table } from '@vanbook/core/records/tables';
+// Rows that a restored server lacks, or holds in another state. This device may have the only copy.
+import type { Row, Table } from '@vanbook/core/records/tables';
 import type { RowsByTable } from '@vanbook/core/rules/crewScope';
 import type { Sql } from '../database/Sqlite';
-import { cachedRows } from './cachedRows';
 
-export async function rescueMissingRows(
+export async function rescueRows(
   sql: Sql,
   owner: string,
-  serverHas: (table: Table, id: string) => boolean,
+  table: Table,
+  rows: readonly Row[],
 ): Promise<void> {
-  for (const table of TABLES) {
-    const cached = await sql<{ id: string }>(`SELECT id FROM ${table}`);
-    const missing = cached
-      .map(row => row.id)
-      .filter(id => !serverHas(table, id));
-    const rows = await cachedRows(sql).find(table, 'id', missing);
-    if (!rows.length) continue;
-    await sql(
-      "INSERT OR REPLACE INTO rescuedRows SELECT ?, ?, value ->> 'id', value FROM json_each(?)",
-      [owner, table, JSON.stringify(rows)],
-    );
-  }
+  await sql(
+    "INSERT OR REPLACE INTO rescuedRows SELECT ?, ?, value ->> 'id', value FROM json_each(?)",
+    [owner, table, JSON.stringify(rows)],
+  );
 }
 
 export async function selectRescuedRows(

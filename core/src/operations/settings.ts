@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { defineOperation, OWNER } from '../engine/defineOperation.ts';
+import { defineOperation, OFFICE, OWNER } from '../engine/defineOperation.ts';
 import { refuse } from '../engine/Refusal.ts';
 import { businessSchema, logoSchema } from '../records/business.ts';
+import { givenNumberSchema, lostNumbers } from '../rules/lostNumbers.ts';
 
 export const updateBusiness = defineOperation({
   type: 'business.update',
@@ -46,5 +47,17 @@ export const setIntakeKey = defineOperation({
   internal: true,
   async apply({ records, business }, key) {
     records.update('businesses', business, key);
+  },
+});
+
+/** A device tells a restored server of numbers that were given after its backup, so that it does not give them again. */
+export const retireNumbers = defineOperation({
+  type: 'business.retireNumbers',
+  args: z.object({ numbers: z.array(givenNumberSchema).max(100_000) }),
+  roles: OFFICE,
+  async apply({ records, business, now }, { numbers }) {
+    const { retired, last } = lostNumbers(business, numbers, now);
+    for (const row of retired) records.put('retiredNumbers', undefined, row);
+    if (retired.length) records.update('businesses', business, last);
   },
 });

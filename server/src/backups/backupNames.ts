@@ -10,6 +10,8 @@ export const backupName = (madeAt: string, occasion: Occasion): string =>
 
 export const isBackupName = (name: string): boolean => NAME.test(name);
 
+export const dayOfBackup = (name: string): string => NAME.exec(name)?.[1] ?? '';
+
 /** Each keeps the newest backup in so many periods. Only periods that have one count, so downtime costs none. */
 const KEPT: { periods: number; periodOf(day: string, name: string): string }[] =
   [
@@ -30,7 +32,7 @@ export function surplusBackups(
     .reverse();
   const kept = KEPT.flatMap(({ periods, periodOf }) => {
     const periodsOfEach = newestFirst.map(name =>
-      periodOf(NAME.exec(name)?.[1] ?? '', name),
+      periodOf(dayOfBackup(name), name),
     );
     return newestFirst
       .filter(

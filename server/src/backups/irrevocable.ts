@@ -1,116 +1,73 @@
-import { deriveId } from '@vanbook/core/engine/deriveId';
-import { serialOf } from '@vanbook/core/exports/issuedInvoices';
-import type { RetiredNumber } from '@vanbook/core/records/billing';
-import type { Business } from '@vanbook/core/records/business';
-import { In, IsNull, Not, type EntityManager } from 'typeorm';
-import { RECORD_ENTITIES, type StoredRow } from '../database/entities.ts';
-import { SessionEntity, type Session } from '../database/entities/auth.ts';
+import { changesTo, differIn, type Change } from '@vanbook/core/engine/changes';
+import type { Member } from '@vanbook/core/records/team';
+import type { GivenNumber } from '@vanbook/core/rules/lostNumbers';
+import type { EntityManager } from 'typeorm';
+import type { Session } from '../database/entities/auth.ts';
 import { CURRENT_SCHEMA, schemaOf } from '../database/schemaVersions.ts';
 
-/** What a business has done that a restore must not undo, because people outside it already act on it. */
-interface Irrevocable {
-  business: Business;
-  numbers: Pick<RetiredNumber, 'parentType' | 'number'>[];
-  deactivatedIds: string[];
-  endedSessions: Session[];
-}
+/** Something that a restore must not undo, because people outside the business already act on it. */
+export type Irrevocable =
+  | ({ kind: 'number'; businessId: string } & GivenNumber)
+  | ({ kind: 'member' } & Pick<Member, 'businessId' | 'id' | 'role' | 'active'>)
+  | ({ kind: 'session' } & Pick<Session, 'id' | 'endedBecause'>)
+  | { kind: 'intakeKey'; businessId: string; intakeKey: string }
+  | {
+      kind: 'calendarLink';
+      businessId: string;
+      memberId: string;
+      secret: string | null;
+    };
 
-const { businesses, members, retiredNumbers } = RECORD_ENTITIES;
-
-/** From the data that is about to be replaced. Entities cannot read it if this version has never migrated it. */
-export async function readIrrevocable(
-  manager: EntityManager,
-): Promise<Irrevocable[]> {
-  if ((await schemaOf(manager)).length < CURRENT_SCHEMA.length) return [];
+/** Those among one commit's changes. */
+export function irrevocablesAmong(
+  businessId: string,
+  changes: readonly Change[],
+): Irrevocable[] {
   const found: Irrevocable[] = [];
-  for (const business of await manager.find(businesses)) {
-    const businessId = business.id;
-    const deactivated = await manager.findBy(members, {
-      businessId,
-      active: false,
-    });
-    found.push({
-      business,
-      numbers: await manager.sql`
-        SELECT 'quote' AS "parentType", "number" FROM "quotes" WHERE "businessId" = ${businessId}
-        UNION SELECT 'invoice', "number" FROM "invoices" WHERE "businessId" = ${businessId}
-        UNION SELECT "parentType", "number" FROM "retiredNumbers" WHERE "businessId" = ${businessId}`,
-      deactivatedIds: deactivated.map(({ id }) => id),
-      endedSessions: await manager.findBy(SessionEntity, {
-        businessId,
-        endedBecause: Not(IsNull()),
-      }),
-    });
+  for (const parentType of ['quote', 'invoice'] as const) {
+    for (const { before, after } of changesTo(changes, `${parentType}s`)) {
+      if (after?.number && !before?.number)
+        found.push({ kind: 'number', businessId, parentType, number: after.number });
+    }
+  }
+  for (const { after } of changesTo(changes, 'retiredNumbers')) {
+    if (!after) continue;
+    const { parentType, number } = after;
+    found.push({ kind: 'number', businessId, parentType, number });
+  }
+  for (const { before, after } of changesTo(changes, 'members')) {
+    if (!before || !after || !differIn(['role', 'active'], before, after)) continue;
+    const { id, role, active } = after;
+    found.push({ kind: 'member', businessId, id, role, active });
+  }
+  for (const { before, after } of changesTo(changes, 'businesses')) {
+    if (before && after && before.intakeKey !== after.intakeKey)
+      found.push({ kind: 'intakeKey', businessId, intakeKey: after.intakeKey });
   }
   return found;
 }
 
-async function retireLostNumbers(
-  manager: EntityManager,
-  { businessId, rev, ...restored }: StoredRow<'businesses'>,
-  { business, numbers }: Irrevocable,
-  now: string,
-): Promise<void> {
-  const last = {
-    quote: restored.lastQuoteNumber,
-    invoice: restored.lastInvoiceNumber,
-  };
-  for (const lost of numbers) {
-    if (serialOf(lost.number) <= last[lost.parentType]) continue;
-    await manager.insert(retiredNumbers, {
-      ...lost,
-      businessId,
-      id: deriveId('lost number', lost.number),
-      rev,
-      actorName: 'a restore from backup',
-      createdAt: now,
-    });
-  }
-  await manager.update(
-    businesses,
-    { businessId },
-    {
-      lastQuoteNumber: Math.max(last.quote, business.lastQuoteNumber),
-      lastInvoiceNumber: Math.max(last.invoice, business.lastInvoiceNumber),
-    },
-  );
-}
+const AS_STORED: [Irrevocable['kind'], string][] = [
+  ['number', `"businessId", 'quote' AS "parentType", "number" FROM "quotes"`],
+  ['number', `"businessId", 'invoice' AS "parentType", "number" FROM "invoices"`],
+  ['number', '"businessId", "parentType", "number" FROM "retiredNumbers"'],
+  ['member', '"businessId", "id", "role", "active" FROM "members"'],
+  ['session', '"id", "endedBecause" FROM "sessions" WHERE "endedBecause" IS NOT NULL'],
+  ['intakeKey', '"businessId", "intakeKey" FROM "businesses"'],
+  [
+    'calendarLink',
+    `m."businessId", m."id" AS "memberId", f."secret" FROM "members" m
+     LEFT JOIN "calendarFeeds" f ON f."businessId" = m."businessId" AND f."memberId" = m."id"`,
+  ],
+];
 
-/** Former owners stay active if whoever took over from them is not an owner in the backup. */
-async function keepOut(
+/** Those in data that is about to be replaced, which may be ahead of the journal. None, if this version has never migrated it. */
+export async function irrevocablesStored(
   manager: EntityManager,
-  { business, deactivatedIds, endedSessions }: Irrevocable,
-): Promise<void> {
-  const team = { businessId: business.id, active: true };
-  const anOwnerRemains = await manager.existsBy(members, {
-    ...team,
-    id: Not(In(deactivatedIds)),
-    role: 'owner',
-    authUserId: Not(IsNull()),
-  });
-  await manager.update(
-    members,
-    {
-      ...team,
-      id: In(deactivatedIds),
-      ...(!anOwnerRemains && { role: Not('owner') }),
-    },
-    { active: false },
-  );
-  for (const { id, endedBecause } of endedSessions)
-    await manager.update(SessionEntity, { id }, { endedBecause });
-}
-
-/** Every device pulls everything again after a restore, so these writes need no new revisions. */
-export async function reapplyIrrevocable(
-  manager: EntityManager,
-  irrevocable: Irrevocable,
-  now: string,
-): Promise<void> {
-  const { id, intakeKey } = irrevocable.business;
-  const restored = await manager.findOneBy(businesses, { id });
-  if (!restored) return;
-  await manager.update(businesses, { id }, { intakeKey });
-  await retireLostNumbers(manager, restored, irrevocable, now);
-  await keepOut(manager, irrevocable);
+): Promise<Irrevocable[]> {
+  if ((await schemaOf(manager)).length < CURRENT_SCHEMA.length) return [];
+  const found: Irrevocable[][] = [];
+  for (const [kind, rest] of AS_STORED)
+    found.push(await manager.query(`SELECT '${kind}' AS "kind", ${rest}`));
+  return found.flat();
 }

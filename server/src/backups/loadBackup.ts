@@ -1,3 +1,5 @@
+import { dirname } from 'node:path';
+import { restoredEpoch } from '@vanbook/core/protocol/restoredEpoch';
 import { LessThanOrEqual, type EntityManager } from 'typeorm';
 import type { Settings } from '../config/Settings.ts';
 import type { Database } from '../database/Database.ts';
@@ -12,9 +14,11 @@ import {
   tablesOf,
 } from '../database/schemaVersions.ts';
 import { newEpoch } from '../sync/stampChanges.ts';
-import { readIrrevocable, reapplyIrrevocable } from './irrevocable.ts';
+import { irrevocablesStored } from './irrevocable.ts';
+import { JournalFiles, type JournalEntry } from './JournalFiles.ts';
 import type { Backup } from './makeBackup.ts';
 import { readBackup } from './readBackup.ts';
+import { reapply } from './reapply.ts';
 
 const MAY_HAVE_GONE =
   'The server was restored from a backup, and may have sent this before then. Retry only if it did not arrive.';
@@ -26,7 +30,11 @@ async function catchUp(
   now: string,
 ): Promise<void> {
   // With a new epoch every device pulls everything again, so the changes below need no revisions.
-  await manager.updateAll(CounterEntity, { epoch: newEpoch() });
+  for (const counter of await manager.find(CounterEntity)) {
+    await manager.update(CounterEntity, counter.businessId, {
+      epoch: restoredEpoch(newEpoch(), counter),
+    });
+  }
   await manager.update(
     RECORD_ENTITIES.messages,
     { dueAt: LessThanOrEqual(now) },
@@ -40,6 +48,19 @@ async function catchUp(
   });
 }
 
+/** From beside the backup, and from the server's own backup folder. The oldest comes first. */
+async function journalSince(
+  settings: Settings,
+  { path, madeAt }: Backup,
+): Promise<JournalEntry[]> {
+  const journals = await Promise.all(
+    [...new Set([dirname(path), settings.backupDir])].map(folder =>
+      new JournalFiles(settings, folder).since(madeAt),
+    ),
+  );
+  return journals.flat().sort((a, b) => a.at.localeCompare(b.at));
+}
+
 /** Replaces every table with the backup's, and migrates them if it is an old one: all in one transaction. */
 export function loadBackup(
   database: Database,
@@ -48,7 +69,9 @@ export function loadBackup(
   now: string,
 ): Promise<void> {
   return database.transaction(async manager => {
-    const irrevocable = await readIrrevocable(manager);
+    const irrevocables = [
+...(await journalSince(settings, backup)),
+...(await irrevocablesStored(manager))];
     await dropSchema(manager);
     await migrateTo(manager, backup.schema);
     // A migration may put rows in its table.
@@ -59,7 +82,6 @@ export function loadBackup(
     }
     await migrateTo(manager, CURRENT_SCHEMA);
     await catchUp(manager, backup, now);
-    for (const each of irrevocable)
-      await reapplyIrrevocable(manager, each, now);
+    await reapply(manager, irrevocables, now);
   });
 }

@@ -8,10 +8,11 @@ import {
 } from '../files/durableFiles.ts';
 import { PhotoFiles } from '../photos/PhotoFiles.ts';
 import { UnreadableBackup } from './backupFormat.ts';
-import { isBackupName, surplusBackups, type Occasion } from './backupNames.ts';
+import { dayOfBackup, isBackupName, surplusBackups, type Occasion } from './backupNames.ts';
+import { JournalFiles } from './JournalFiles.ts';
 import { photosIn } from './readBackup.ts';
 
-/** Removes surplus backups, and the photos that only they held. What this key does not open is another server's, and stays. */
+/** Removes surplus backups, with the photos and journal that only they needed. What this key does not open is another server's, and stays. */
 export async function thinBackups(
   settings: Settings,
   occasion: Occasion,
@@ -34,11 +35,14 @@ export async function thinBackups(
 
   const surplus = surplusBackups(ours, occasion);
   if (!surplus.length) return;
-  for (const kept of ours.filter(name => !surplus.includes(name))) {
-    for (const photo of await photosIn(settings, pathOf(kept)))
+  const kept = ours.filter(name => !surplus.includes(name));
+  for (const name of kept) {
+    for (const photo of await photosIn(settings, pathOf(name)))
       unwanted.delete(photo);
   }
   for (const name of surplus) await rm(pathOf(name), { force: true });
   const copies = new PhotoFiles(settings, settings.backupDir);
   for (const photo of unwanted) await copies.remove(photo);
+  const [oldestDay = ''] = kept.map(dayOfBackup).sort();
+  await new JournalFiles(settings).removeBefore(oldestDay);
 }

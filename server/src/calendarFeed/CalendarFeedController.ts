@@ -10,6 +10,7 @@ import {
 } from '@nestjs/common';
 import type { CalendarFeedLink } from '@vanbook/core/protocol/calendarFeed';
 import { Caller, Public, type MemberCaller } from '../auth/Caller.ts';
+import { Journal } from '../backups/Journal.ts';
 import { Clock } from '../config/Clock.ts';
 import { Settings } from '../config/Settings.ts';
 import { Database } from '../database/Database.ts';
@@ -24,6 +25,7 @@ export class CalendarFeedController {
   constructor(
     private readonly database: Database,
     private readonly ledger: Ledger,
+    private readonly journal: Journal,
     private readonly settings: Settings,
     private readonly clock: Clock,
   ) {}
@@ -50,6 +52,7 @@ export class CalendarFeedController {
         'memberId',
       ]),
     );
+    this.journal.note({ kind: 'calendarLink', businessId, memberId, secret });
     return { url: this.urlOf(secret) };
   }
 
@@ -60,6 +63,7 @@ export class CalendarFeedController {
     await this.database.use(manager =>
       manager.delete(CalendarFeedEntity, { businessId, memberId }),
     );
+    this.journal.note({ kind: 'calendarLink', businessId, memberId, secret: null });
     return { url: null };
   }
 

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
+import { BackupsModule } from '../backups/BackupsModule.ts';
 import { CalendarFeedController } from './CalendarFeedController.ts';
 
-@Module({ controllers: [CalendarFeedController] })
+@Module({ imports: [BackupsModule], controllers: [CalendarFeedController] })
 export class CalendarFeedModule {}

@@ -69,8 +69,8 @@ export const restore: Command = {
     );
     const replaced = kept.backup ?? kept.folder;
     if (replaced) console.log(`What was there before is kept in ${replaced}`);
-    console.log(
-      'In Settings, check the team, and that the next quote and invoice numbers are past any that customers were sent.',
+    if (!kept.backup) console.log(
+      'If the server was used after this backup folder was copied, check the team and the next quote and invoice numbers in Settings.',
     );
   },
 };

@@ -52,6 +52,17 @@ export async function writeDurably(
   await flushFolder(dirname(path));
 }
 
+/** The text is on the disk when this resolves. */
+export async function appendDurably(path: string, text: string): Promise<void> {
+  await makeFolder(dirname(path));
+  const file = await open(path, 'a', 0o600);
+  await file
+    .appendFile(text)
+    .then(() => file.sync())
+    .finally(() => file.close());
+  await flushFolder(dirname(path));
+}
+
 /** For `.catch`: a file that is not there gives nothing. */
 export function ifMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;

@@ -36,6 +36,10 @@ export const OPERATION_ROWS: { [T in OperationType]: Row<T> } = {
     ON_THE_JOB,
     r => ({ id: r.pause, jobId: r.started.id, ...TIMES }),
   ],
+  'business.retireNumbers': [
+    ownBusiness(OFFICE),
+    () => ({ numbers: [{ parentType: 'quote', number: 'Q-0900' }] }),
+  ],
   'business.setIntakeKey': SERVER_ONLY,
   'business.setLogo': [
     ownBusiness(OWNER),

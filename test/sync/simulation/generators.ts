@@ -1,3 +1,4 @@
+import { paperNumber } from '@vanbook/core/rules/paperNumbers';
 import type { ArgsOf, OperationType } from '@vanbook/core/operations/catalogue';
 import { nextStage, previousStage } from '@vanbook/core/rules/stages';
 import { addDays, addMinutes } from '@vanbook/core/rules/zones';
@@ -80,6 +81,9 @@ export const GENERATORS: {
     jobId: d.pick(v.jobs, job => job.startedAt).id,
     start: v.now,
     end: d.pick([null, addMinutes(v.now, 20)]),
+  }),
+  'business.retireNumbers': (d, v) => ({
+    numbers: [{ parentType: 'quote', number: paperNumber('quotes', d.pick(v.businesses).lastQuoteNumber + 1) }],
   }),
   'business.setIntakeKey': (d, v) => ({
     intakeKey: v.businesses[0].id + d.below(1000),

@@ -3,6 +3,7 @@ import { Records } from '@vanbook/core/engine/Records';
 import { labelOf } from '@vanbook/core/engine/validate';
 import type { Business } from '@vanbook/core/records/business';
 import { TABLES, type Row, type Table } from '@vanbook/core/records/tables';
+import { lostFields } from '@vanbook/core/rules/lostFields';
 import { formatMoney } from '@vanbook/core/rules/money';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { Reader } from '../../repositories/Reader';
@@ -63,6 +64,13 @@ async function whereabouts(records: Records, row: Row): Promise<string[]> {
   return [customer?.name ?? '', job?.title ?? '', priced?.number ?? ''];
 }
 
+async function standingOnServer({ records }: Reader, table: Table, row: Row): Promise<string> {
+  const [restored] = await records.find(table, 'id', [row.id]);
+  if (!restored) return 'Missing';
+  const labels = lostFields(table, row, restored).map(field => labelOf([field]));
+  return labels.length ? `Differs in: ${labels.join(', ')}` : 'The same by now';
+}
+
 /** The rows that a restored server lacked, in words and then exactly as they were. */
 export async function rescuedTable(
   reader: Reader,
@@ -85,10 +93,11 @@ export async function rescuedTable(
       labelOf([table]),
       ...(await whereabouts(records, after)),
       detailsOf(after, business),
+      await standingOnServer(reader, table, after),
       JSON.stringify(after),
     ]);
   return {
-    columns: ['Kind', 'Customer', 'Job', 'Number', 'Details', 'Record'].map(
+    columns: ['Kind', 'Customer', 'Job', 'Number', 'Details', 'On the server', 'Record'].map(
       heading => ({ heading }),
     ),
     rows,

@@ -50,7 +50,7 @@ export function RescuedRecords({ counts }: { counts: Counts }): ReactElement {
     <Callout
       tone="warning"
       title="Some records are missing from the server"
-      message={`The server was restored from a backup that lacks ${summaryOf(counts)}. This device has kept a copy. Export it, and enter again what you still need.`}
+      message={`The server was restored from a backup that lacks ${summaryOf(counts)}, or the latest changes to them. This device has kept a copy. Export it, and enter again what you still need.`}
       actions={[
         {
           label: 'Export CSV',

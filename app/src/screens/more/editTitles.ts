@@ -6,6 +6,7 @@ export const EDIT_TITLES: Partial<Record<OperationType, string>> = {
   'address.save': 'Save an address',
   'break.remove': 'Remove a break',
   'break.save': 'Record a break',
+  'business.retireNumbers': 'Keep used numbers from being given again',
   'business.setLogo': 'Change the logo',
   'business.update': 'Change business settings',
   'customer.create': 'Add a customer',
