@@ -149,7 +149,9 @@ test('the journal makes up for a failed write, and is kept only as long as a bac
   await expect.poll(() => server.logs.join()).toContain('Writing the journal');
   rmSync(folder);
   await addJob(owner, { stage: 'quoted' });
-  await expect.poll(journal).toMatchObject([{ number: 'Q-0001' }, { number: 'Q-0002' }]);
+  await expect
+    .poll(journal)
+    .toMatchObject([{ number: 'Q-0001' }, { number: 'Q-0002' }]);
 
   server.clock.advance({ days: 1 });
   for (let count = 0; count < 6; count++) await backups().makeNow();

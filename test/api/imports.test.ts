@@ -118,7 +118,10 @@ test('phones still match after the business’s country is corrected', async () 
   await addCustomer(owner, { name: 'American', phone: '(202) 555-0123' });
   await owner.must('business.update', { country: 'AU' });
   const { rows } = ok(
-    await postCustomerFile(owner, 'Name,Phone\nA,+61491570006\nB,+12025550123\n'),
+    await postCustomerFile(
+      owner,
+      'Name,Phone\nA,+61491570006\nB,+12025550123\n',
+    ),
   );
   expect(rows.map(row => row.matches)).toEqual(['Local', 'American']);
 });
@@ -152,7 +155,9 @@ test('a long file is saved in parts, between which a colleague’s edit lands', 
   const counts = { added: 2500, updated: 0, unchanged: 500, skipped: 0 };
   const preview = ok(await postCustomerFile(owner, file, '?dryRun=true'));
   expect(preview.counts).toEqual(counts);
-  expect(preview.rows.map(row => `${row.name},${row.email}`)).toEqual(rows.slice(0, 100));
+  expect(preview.rows.map(row => `${row.name},${row.email}`)).toEqual(
+    rows.slice(0, 100),
+  );
 
   const commits: number[] = [];
   let edited: Promise<string> | undefined;

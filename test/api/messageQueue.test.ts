@@ -135,6 +135,21 @@ test('sending a quote again takes the place of its failed email', async () => {
   expect(await messagesOf(owner, 'quote')).toMatchObject([{ status: 'sent' }]);
 });
 
+test('a quote’s failed email is not retried once the quote has run out, or its job is lost', async () => {
+  server.mail.reject = address => (address === email ? 550 : undefined);
+  const validUntil = inMinutes(24 * 60).slice(0, 10);
+  const plan = { stage: 'quoted' as const, customer: { email } };
+  await addJob(owner, { ...plan, quote: { validUntil } });
+  const { jobId } = await addJob(owner, plan);
+  await queueSettled(server, owner);
+  await owner.must('job.markLost', { id: jobId });
+  server.clock.advance({ days: 3 });
+  const failed = await messagesOf(owner, 'quote');
+  expect(failed).toHaveLength(2);
+  for (const { id } of failed)
+    expect((await owner.op('message.retry', { id })).code).toBe('out_of_date');
+});
+
 test('with nothing set up a message fails and says so, and can be retried once there is', async () => {
   await server.restart({ SMTP_URL: undefined, SMS_URL: undefined });
   const ids = [await send('email'), await send('sms')];
@@ -200,7 +215,9 @@ test('only one claim on a message succeeds, and it goes after all if the claiman
 });
 
 test('a server that dies before recording what it sent repeats no text, and repeats an email under the same Message-ID', async () => {
-  const succeed = vi.spyOn(server.app.get(Claims), 'succeed').mockResolvedValue();
+  const succeed = vi
+    .spyOn(server.app.get(Claims), 'succeed')
+    .mockResolvedValue();
   const [byEmail, bySms] = [await send('email'), await send('sms')];
   await waitFor('both to go', () => succeed.mock.calls.length === 2);
   await server.restart();
@@ -212,7 +229,10 @@ test('a server that dies before recording what it sent repeats no text, and repe
     error: expect.stringContaining('Retry only if it did not arrive'),
   });
   const { providerId } = await owner.row('messages', byEmail);
-  expect(server.mail.to(email).map(mail => mail.messageId)).toEqual([providerId, providerId]);
+  expect(server.mail.to(email).map(mail => mail.messageId)).toEqual([
+    providerId,
+    providerId,
+  ]);
 
   await owner.must('message.retry', { id: bySms });
   await queueSettled(server, owner);

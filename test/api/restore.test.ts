@@ -54,7 +54,9 @@ function copyAway(path: string) {
   const copy = join(server.folder, 'elsewhere');
   cpSync(dirname(path), copy, { recursive: true });
   return async () => {
-    const { VANBOOK_DATA_DIR, DATABASE_URL } = await serverEnv(join(server.folder, 'new'));
+    const { VANBOOK_DATA_DIR, DATABASE_URL } = await serverEnv(
+      join(server.folder, 'new'),
+    );
     Object.assign(server.env, { VANBOOK_DATA_DIR, DATABASE_URL });
     await restore(join(copy, basename(path)), {});
   };
@@ -227,7 +229,11 @@ test('a device resyncs, delivers its unsent work and keeps what the server lost'
 });
 
 test('a device keeps a later edit to an older record, and one that was behind the backup keeps nothing', async () => {
-  const [edited, untouched, deleted] = [await addCustomer(owner), await addCustomer(owner), await addCustomer(owner)];
+  const [edited, untouched, deleted] = [
+    await addCustomer(owner),
+    await addCustomer(owner),
+    await addCustomer(owner),
+  ];
   const behind = await openDevice(server.url, await server.signIn(owner.email));
   await behind.courier.sync();
   await owner.must('customer.delete', { id: deleted });
@@ -236,16 +242,23 @@ test('a device keeps a later edit to an older record, and one that was behind th
   const ahead = await openDevice(server.url, owner);
   await ahead.courier.sync();
   await restore(path);
-  await ahead.edit(run => run('customer.update', { id: untouched, name: 'Unsent' }));
+  await ahead.edit(run =>
+    run('customer.update', { id: untouched, name: 'Unsent' }),
+  );
 
   await server.restart();
   await ahead.courier.sync();
   await behind.courier.sync();
   const [business] = (await owner.sync()).businesses;
   expect((await rescuedTable(ahead.replica.reader(), business)).rows).toEqual([
-    expect.arrayContaining([expect.stringContaining('Notes: Gate code 4417'), 'Differs in: Notes']),
+    expect.arrayContaining([
+      expect.stringContaining('Notes: Gate code 4417'),
+      'Differs in: Notes',
+    ]),
   ]);
-  expect((await rescuedTable(behind.replica.reader(), business)).rows).toEqual([]);
+  expect((await rescuedTable(behind.replica.reader(), business)).rows).toEqual(
+    [],
+  );
 });
 
 test.each(
@@ -257,40 +270,43 @@ test.each(
     },
     'after a lost disk': (path: string) => copyAway(path)(),
   }),
-)('a restore %s reuses no number and lets nobody back in', async (_name, recover) => {
-  const crew = await owner.invite('crew');
-  const demoted = await owner.invite('office');
-  const robbed = await owner.invite('crew');
-  const lostPhone = await server.signIn(owner.email);
-  const calendar = ok(await owner.post('/calendar-feed')).url;
-  await addJob(owner, { stage: 'confirmed' });
-  const path = await backUp();
-  await addJob(owner, { stage: 'confirmed' });
-  await owner.must('member.update', { id: crew.memberId, active: false });
-  await owner.must('member.update', { id: demoted.memberId, role: 'crew' });
-  for (const active of [false, true])
-    await owner.must('member.update', { id: robbed.memberId, active });
-  ok(await lostPhone.post('/auth/sign-out'));
-  const newCalendar = ok(await owner.post('/calendar-feed')).url;
-  const { intakeKey } = ok(await owner.post('/intake/key'));
+)(
+  'a restore %s reuses no number and lets nobody back in',
+  async (_name, recover) => {
+    const crew = await owner.invite('crew');
+    const demoted = await owner.invite('office');
+    const robbed = await owner.invite('crew');
+    const lostPhone = await server.signIn(owner.email);
+    const calendar = ok(await owner.post('/calendar-feed')).url;
+    await addJob(owner, { stage: 'confirmed' });
+    const path = await backUp();
+    await addJob(owner, { stage: 'confirmed' });
+    await owner.must('member.update', { id: crew.memberId, active: false });
+    await owner.must('member.update', { id: demoted.memberId, role: 'crew' });
+    for (const active of [false, true])
+      await owner.must('member.update', { id: robbed.memberId, active });
+    ok(await lostPhone.post('/auth/sign-out'));
+    const newCalendar = ok(await owner.post('/calendar-feed')).url;
+    const { intakeKey } = ok(await owner.post('/intake/key'));
 
-  await server.halt();
-  await recover(path);
-  await server.restart();
-  await addJob(owner, { stage: 'confirmed' });
-  const { businesses, invoices, retiredNumbers } = await owner.sync();
-  expect(numbers(invoices)).toEqual(['INV-0001', 'INV-0003']);
-  expect(numbers(retiredNumbers)).toEqual(['INV-0002', 'Q-0002']);
-  expect(businesses).toMatchObject([{ intakeKey }]);
-  expect((await owner.row('members', crew.memberId)).active).toBe(false);
-  expect((await owner.row('members', robbed.memberId)).active).toBe(true);
-  expect((await owner.row('members', demoted.memberId)).role).toBe('crew');
-  for (const phone of [crew, robbed])
-    expect((await phone.get('/sync')).body.code).toBe('deactivated');
-  expect((await lostPhone.get('/sync')).body.code).toBe('signed_out');
-  expect((await fetch(calendar)).status).toBe(404);
-  expect((await fetch(newCalendar)).status).toBe(200);
-});
+    await server.halt();
+    await recover(path);
+    await server.restart();
+    await addJob(owner, { stage: 'confirmed' });
+    const { businesses, invoices, retiredNumbers } = await owner.sync();
+    expect(numbers(invoices)).toEqual(['INV-0001', 'INV-0003']);
+    expect(numbers(retiredNumbers)).toEqual(['INV-0002', 'Q-0002']);
+    expect(businesses).toMatchObject([{ intakeKey }]);
+    expect((await owner.row('members', crew.memberId)).active).toBe(false);
+    expect((await owner.row('members', robbed.memberId)).active).toBe(true);
+    expect((await owner.row('members', demoted.memberId)).role).toBe('crew');
+    for (const phone of [crew, robbed])
+      expect((await phone.get('/sync')).body.code).toBe('deactivated');
+    expect((await lostPhone.get('/sync')).body.code).toBe('signed_out');
+    expect((await fetch(calendar)).status).toBe(404);
+    expect((await fetch(newCalendar)).status).toBe(200);
+  },
+);
 
 test('restored from an old copy of its backup folder, a server learns of later numbers from a device', async () => {
   const recover = copyAway(await backUp());

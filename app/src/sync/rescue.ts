@@ -1,6 +1,11 @@
 // What a device does for a restored server, before it swaps its own rows for the gathered ones.
 import { unpackRows } from '@vanbook/core/protocol/packedRows';
-import { byTable, TABLES, type Row, type Table } from '@vanbook/core/records/tables';
+import {
+  byTable,
+  TABLES,
+  type Row,
+  type Table,
+} from '@vanbook/core/records/tables';
 import { lostFields } from '@vanbook/core/rules/lostFields';
 import { lostNumbers, type GivenNumber } from '@vanbook/core/rules/lostNumbers';
 import { v7 as uuid } from 'uuid';

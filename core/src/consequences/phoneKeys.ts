@@ -9,7 +9,8 @@ export async function rereadPhones(
 ): Promise<void> {
   const before = changesTo(changes, 'businesses')[0]?.before;
   if (!before || before.country === country) return;
-  const isValid = (key: string): boolean => !!readPhone(key, country)?.isValid();
+  const isValid = (key: string): boolean =>
+    !!readPhone(key, country)?.isValid();
   for (const customer of await records.find('customers', 'businessId', [id])) {
     if (customer.phone.startsWith('+')) continue;
     const key = phoneKey(customer.phone, country);

@@ -12,7 +12,10 @@ export type GivenNumber = z.infer<typeof givenNumberSchema>;
 
 type LastNumbers = Pick<Business, 'lastQuoteNumber' | 'lastInvoiceNumber'>;
 
-const LAST = { quote: 'lastQuoteNumber', invoice: 'lastInvoiceNumber' } as const;
+const LAST = {
+  quote: 'lastQuoteNumber',
+  invoice: 'lastInvoiceNumber',
+} as const;
 
 /** Of numbers that were given, those that a restored business knows nothing of, and how far its counts must move on. */
 export function lostNumbers(

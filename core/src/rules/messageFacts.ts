@@ -74,10 +74,9 @@ export function recipientOf({
 }: MessageFacts): string {
   if (message.kind === 'test') return message.recipient;
   const { email = '', phone = '' } = customer ?? member ?? {};
-  // A customer's `phoneKey` may date from before the business's country was corrected.
   return message.channel === 'email'
     ? email
-    : phoneKey(phone, business.country);
+    : (customer?.phoneKey ?? phoneKey(phone, business.country));
 }
 
 type Check = (facts: MessageFacts, now: string) => string | false;
@@ -93,9 +92,15 @@ const OUT_OF_DATE: Partial<Record<Message['kind'], Check>> = {
   date_change: bookingGone,
   cancellation: ({ job }) => !job?.lost && 'The job has been reopened.',
   follow_up: ({ job }) => !job?.completedAt && 'The job is not completed.',
-  quote: ({ quote }) =>
-    (!quote || quote.status === 'draft') &&
-    'The quote has changed since. Send it again.',
+  quote({ business, job, quote }, now) {
+    if (!quote || quote.status === 'draft')
+      return 'The quote has changed since. Send it again.';
+    if (job?.lost) return 'The job has been lost or cancelled since.';
+    return (
+      quoteStatusOn(quote, dayOf(now, business.timezone)) === 'expired' &&
+      'The quote has expired since. Extend it first.'
+    );
+  },
   invoice: ({ invoice }) =>
     (!invoice || invoice.status === 'void') && 'The invoice has been voided.',
   quote_nudge: ({ business, job, quote }, now) =>

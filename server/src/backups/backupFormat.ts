@@ -49,7 +49,10 @@ export async function* encodeBackup(
     const sealed = seal(
       key,
       String(frames++),
-      await promisify(gzip)(text, { level: 3, chunkSize: FRAME_CHARACTERS / 4 }),
+      await promisify(gzip)(text, {
+        level: 3,
+        chunkSize: FRAME_CHARACTERS / 4,
+      }),
     );
     const length = Buffer.alloc(4);
     length.writeUInt32BE(sealed.length);

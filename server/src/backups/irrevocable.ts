@@ -27,7 +27,12 @@ export function irrevocablesAmong(
   for (const parentType of ['quote', 'invoice'] as const) {
     for (const { before, after } of changesTo(changes, `${parentType}s`)) {
       if (after?.number && !before?.number)
-        found.push({ kind: 'number', businessId, parentType, number: after.number });
+        found.push({
+          kind: 'number',
+          businessId,
+          parentType,
+          number: after.number,
+        });
     }
   }
   for (const { after } of changesTo(changes, 'retiredNumbers')) {
@@ -36,7 +41,8 @@ export function irrevocablesAmong(
     found.push({ kind: 'number', businessId, parentType, number });
   }
   for (const { before, after } of changesTo(changes, 'members')) {
-    if (!before || !after || !differIn(['role', 'active'], before, after)) continue;
+    if (!before || !after || !differIn(['role', 'active'], before, after))
+      continue;
     const { id, role, active } = after;
     found.push({ kind: 'member', businessId, id, role, active });
   }
@@ -49,10 +55,16 @@ export function irrevocablesAmong(
 
 const AS_STORED: [Irrevocable['kind'], string][] = [
   ['number', `"businessId", 'quote' AS "parentType", "number" FROM "quotes"`],
-  ['number', `"businessId", 'invoice' AS "parentType", "number" FROM "invoices"`],
+  [
+    'number',
+    `"businessId", 'invoice' AS "parentType", "number" FROM "invoices"`,
+  ],
   ['number', '"businessId", "parentType", "number" FROM "retiredNumbers"'],
   ['member', '"businessId", "id", "role", "active" FROM "members"'],
-  ['session', '"id", "endedBecause" FROM "sessions" WHERE "endedBecause" IS NOT NULL'],
+  [
+    'session',
+    '"id", "endedBecause" FROM "sessions" WHERE "endedBecause" IS NOT NULL',
+  ],
   ['intakeKey', '"businessId", "intakeKey" FROM "businesses"'],
   [
     'calendarLink',

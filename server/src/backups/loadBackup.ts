@@ -70,8 +70,9 @@ export function loadBackup(
 ): Promise<void> {
   return database.transaction(async manager => {
     const irrevocables = [
-...(await journalSince(settings, backup)),
-...(await irrevocablesStored(manager))];
+      ...(await journalSince(settings, backup)),
+      ...(await irrevocablesStored(manager)),
+    ];
     await dropSchema(manager);
     await migrateTo(manager, backup.schema);
     // A migration may put rows in its table.

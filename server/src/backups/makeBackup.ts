@@ -6,7 +6,13 @@ import { Database } from '../database/Database.ts';
 import { schemaOf, tablesOf } from '../database/schemaVersions.ts';
 import { writeDurably } from '../files/durableFiles.ts';
 import { PhotoFiles } from '../photos/PhotoFiles.ts';
-import { encodeBackup, verifyBackup, type Closing, type Heading, type Opening } from './backupFormat.ts';
+import {
+  encodeBackup,
+  verifyBackup,
+  type Closing,
+  type Heading,
+  type Opening,
+} from './backupFormat.ts';
 import { backupName, type Occasion } from './backupNames.ts';
 import { emptyContents, type Contents } from './readBackup.ts';
 import { thinBackups } from './thinBackups.ts';
@@ -90,7 +96,10 @@ export async function makeBackup(
   await Database.snapshot(settings, (database, manager) =>
     writeDurably(
       path,
-      encodeBackup(settings, entriesOf(settings, database, manager, order, contents)),
+      encodeBackup(
+        settings,
+        entriesOf(settings, database, manager, order, contents),
+      ),
       draft => verifyBackup(settings, draft),
     ),
   );

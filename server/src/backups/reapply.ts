@@ -36,11 +36,16 @@ async function settleTeam(
     return { member, role, active: member.active && !!active };
   });
   const anOwnerRemains = team.some(
-    ({ member, role, active }) => role === 'owner' && active && member.authUserId,
+    ({ member, role, active }) =>
+      role === 'owner' && active && member.authUserId,
   );
   for (const { member, role, active } of team) {
     if (member.role === 'owner' && !anOwnerRemains) continue;
-    await manager.update(members, { businessId, id: member.id }, { role, active });
+    await manager.update(
+      members,
+      { businessId, id: member.id },
+      { role, active },
+    );
   }
   // A lost phone stays out, even if its owner was let back in.
   for (const { id: memberId } of changes.filter(({ active }) => !active)) {
@@ -58,7 +63,9 @@ export async function reapply(
   irrevocables: readonly Irrevocable[],
   now: string,
 ): Promise<void> {
-  const ofKind = groupedBy(irrevocables, 'kind') as <K extends Irrevocable['kind']>(
+  const ofKind = groupedBy(irrevocables, 'kind') as <
+    K extends Irrevocable['kind'],
+  >(
     kind: K,
   ) => OfKind<K>;
   for (const { id, endedBecause } of ofKind('session'))
@@ -67,8 +74,15 @@ export async function reapply(
     await manager.update(businesses, { businessId }, { intakeKey });
   for (const { businessId, memberId, secret } of ofKind('calendarLink')) {
     await manager.delete(CalendarFeedEntity, { businessId, memberId });
-    if (secret && (await manager.existsBy(members, { businessId, id: memberId })))
-      await manager.insert(CalendarFeedEntity, { businessId, memberId, secret });
+    if (
+      secret &&
+      (await manager.existsBy(members, { businessId, id: memberId }))
+    )
+      await manager.insert(CalendarFeedEntity, {
+        businessId,
+        memberId,
+        secret,
+      });
   }
 
   const numbersOf = groupedBy(ofKind('number'), 'businessId');

@@ -8,7 +8,12 @@ import {
 } from '../files/durableFiles.ts';
 import { PhotoFiles } from '../photos/PhotoFiles.ts';
 import { UnreadableBackup } from './backupFormat.ts';
-import { dayOfBackup, isBackupName, surplusBackups, type Occasion } from './backupNames.ts';
+import {
+  dayOfBackup,
+  isBackupName,
+  surplusBackups,
+  type Occasion,
+} from './backupNames.ts';
 import { JournalFiles } from './JournalFiles.ts';
 import { photosIn } from './readBackup.ts';
 

@@ -63,7 +63,12 @@ export class CalendarFeedController {
     await this.database.use(manager =>
       manager.delete(CalendarFeedEntity, { businessId, memberId }),
     );
-    this.journal.note({ kind: 'calendarLink', businessId, memberId, secret: null });
+    this.journal.note({
+      kind: 'calendarLink',
+      businessId,
+      memberId,
+      secret: null,
+    });
     return { url: null };
   }
 

@@ -69,8 +69,9 @@ export const restore: Command = {
     );
     const replaced = kept.backup ?? kept.folder;
     if (replaced) console.log(`What was there before is kept in ${replaced}`);
-    if (!kept.backup) console.log(
-      'If the server was used after this backup folder was copied, check the team and the next quote and invoice numbers in Settings.',
-    );
+    if (!kept.backup)
+      console.log(
+        'If the server was used after this backup folder was copied, check the team and the next quote and invoice numbers in Settings.',
+      );
   },
 };

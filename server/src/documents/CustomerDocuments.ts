@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { buildDocument } from '@vanbook/core/documents/buildDocument';
 import type { Html } from '@vanbook/core/documents/html';
-import { fullTitle, withLogo } from '@vanbook/core/documents/printable';
+import { withLogo } from '@vanbook/core/documents/printable';
 import { toHtml } from '@vanbook/core/documents/toHtml';
 import { Clock } from '../config/Clock.ts';
 import { Ledger } from '../sync/Ledger.ts';
@@ -9,7 +9,6 @@ import { CustomerLinks, type CustomerKind } from './CustomerLinks.ts';
 import { PdfPress, type PdfFile } from './PdfPress.ts';
 
 interface EmailedDocument {
-  title: string;
   html: Html;
   link: string;
   pdf: PdfFile;
@@ -34,7 +33,6 @@ export class CustomerDocuments {
       buildDocument(records, kind, id, this.clock.now()),
     );
     return {
-      title: fullTitle(printable),
       // Mail clients refuse an image that is a data URI.
       html: toHtml(withLogo(printable, undefined)),
       link: this.links.urlOf(businessId, kind, id),

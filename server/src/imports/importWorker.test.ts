@@ -149,10 +149,13 @@ describe('text that is not Unicode', () => {
     ['ZOË ROY', 'macroman'],
     ['Siobhán Kelly', 'cp850'],
     ['João Gonçalves', 'cp850'],
-  ])('%s is read from Windows-1252, and refused from %s', async (name, other) => {
-    expect((await saved(name, 'win1252')).rows[1].name).toBe(name);
-    expect((await saved(name, other)).message).toMatch(/encoding.*UTF-8/);
-  });
+  ])(
+    '%s is read from Windows-1252, and refused from %s',
+    async (name, other) => {
+      expect((await saved(name, 'win1252')).rows[1].name).toBe(name);
+      expect((await saved(name, other)).message).toMatch(/encoding.*UTF-8/);
+    },
+  );
 
   test.each([
     ['Иван Петров', 'win1251'],

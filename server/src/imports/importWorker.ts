@@ -44,7 +44,12 @@ function readRows(
   country: string,
 ): ReadRows {
   const readCustomer = customerReader(columns, country);
-  const read: ReadRows = { chunks: [], lastShownRow: 0, problems: [], skipped: 0 };
+  const read: ReadRows = {
+    chunks: [],
+    lastShownRow: 0,
+    problems: [],
+    skipped: 0,
+  };
   const customers: NumberedRow[] = [];
   let count = 0;
   for (const { row, cells } of rows) {

@@ -75,8 +75,7 @@ export function readPhones(
   cells: readonly string[],
   country: string,
 ): ReadContact {
-  const read = (typed: string): Sound | undefined =>
-    soundPhone(typed, country);
+  const read = (typed: string): Sound | undefined => soundPhone(typed, country);
   const parts = cells
     .map(cell =>
       /^\d{1,3}(,\d{3})+$/.test(cell) ? cell.replace(/,/g, '') : cell,

@@ -12,7 +12,12 @@ import { Clock } from '../config/Clock.ts';
 import { logFailure } from '../config/log.ts';
 import { repeat } from '../config/repeat.ts';
 import { Ledger } from '../sync/Ledger.ts';
-import { CLAIM_SECONDS, Claims, HANDED_OVER, type MessageKey } from './Claims.ts';
+import {
+  CLAIM_SECONDS,
+  Claims,
+  HANDED_OVER,
+  type MessageKey,
+} from './Claims.ts';
 import { MessageMail } from './MessageMail.ts';
 import { SmsGateway } from './SmsGateway.ts';
 import { mayHaveGone, Undelivered } from './Undelivered.ts';

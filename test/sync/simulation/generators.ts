@@ -83,7 +83,12 @@ export const GENERATORS: {
     end: d.pick([null, addMinutes(v.now, 20)]),
   }),
   'business.retireNumbers': (d, v) => ({
-    numbers: [{ parentType: 'quote', number: paperNumber('quotes', d.pick(v.businesses).lastQuoteNumber + 1) }],
+    numbers: [
+      {
+        parentType: 'quote',
+        number: paperNumber('quotes', d.pick(v.businesses).lastQuoteNumber + 1),
+      },
+    ],
   }),
   'business.setIntakeKey': (d, v) => ({
     intakeKey: v.businesses[0].id + d.below(1000),

@@ -64,10 +64,16 @@ async function whereabouts(records: Records, row: Row): Promise<string[]> {
   return [customer?.name ?? '', job?.title ?? '', priced?.number ?? ''];
 }
 
-async function standingOnServer({ records }: Reader, table: Table, row: Row): Promise<string> {
+async function standingOnServer(
+  { records }: Reader,
+  table: Table,
+  row: Row,
+): Promise<string> {
   const [restored] = await records.find(table, 'id', [row.id]);
   if (!restored) return 'Missing';
-  const labels = lostFields(table, row, restored).map(field => labelOf([field]));
+  const labels = lostFields(table, row, restored).map(field =>
+    labelOf([field]),
+  );
   return labels.length ? `Differs in: ${labels.join(', ')}` : 'The same by now';
 }
 
@@ -97,9 +103,15 @@ export async function rescuedTable(
       JSON.stringify(after),
     ]);
   return {
-    columns: ['Kind', 'Customer', 'Job', 'Number', 'Details', 'On the server', 'Record'].map(
-      heading => ({ heading }),
-    ),
+    columns: [
+      'Kind',
+      'Customer',
+      'Job',
+      'Number',
+      'Details',
+      'On the server',
+      'Record',
+    ].map(heading => ({ heading })),
     rows,
   };
 }

@@ -40,12 +40,14 @@ const jobTimes = (
   start,
   end,
   onSave: times =>
-    offerToUnassign('Save and unassign', unassignClashes => edit('job.correctTimes', {
-      id,
-      unassignClashes,
-      ...(times.start && { startedAt: times.start }),
-      ...(times.end && { completedAt: times.end }),
-    })),
+    offerToUnassign('Save and unassign', unassignClashes =>
+      edit('job.correctTimes', {
+        id,
+        unassignClashes,
+        ...(times.start && { startedAt: times.start }),
+        ...(times.end && { completedAt: times.end }),
+      }),
+    ),
 });
 
 const breakTimes = (pause: Break): TimesToCorrect => ({

@@ -151,6 +151,13 @@ export async function settleClashes(
   const startOf = (clash: Commitment): string =>
     (clash.job ?? clash.unavailability).start ?? '';
   // Whoever went on from a finished job keeps the hours that they had worked on it.
-  for (const clash of clashes.sort((a, b) => (startOf(a) < startOf(b) ? -1 : 1)))
-    await release(context, job.id, clash, job.completedAt ? startOf(clash) : at);
+  for (const clash of clashes.sort((a, b) =>
+    startOf(a) < startOf(b) ? -1 : 1,
+  ))
+    await release(
+      context,
+      job.id,
+      clash,
+      job.completedAt ? startOf(clash) : at,
+    );
 }
