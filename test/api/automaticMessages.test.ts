@@ -112,9 +112,9 @@ describe('telling the customer of a change', () => {
     ]);
   });
 
-  test('sends a cancellation in the owner’s words, and the date again after a reopening', async () => {
+  test('cancels the date that they know, in the owner’s words, and gives the new one after a reopening', async () => {
     const id = await confirmed();
-    const wording = { kind: 'cancellation', body: 'Off, {customer}.' } as const;
+    const wording = { kind: 'cancellation', body: '{date} is off.' } as const;
     await owner.must('template.save', { ...wording, channel: 'email' });
     const off = { ...wording, enabled: false };
     await owner.must('template.save', { ...off, channel: 'sms' });
@@ -122,16 +122,17 @@ describe('telling the customer of a change', () => {
       await owner.op('template.save', { ...off, channel: 'email' }),
     ).toMatchObject({ code: 'always_on' });
 
+    await owner.must('job.update', { id, start: FRIDAY });
     await owner.must('job.markLost', { id });
     await owner.must('job.tellCustomer', { id });
     await settled();
     const mail = await server.mail.next(email, /cancelled/);
-    expect(mail.text).toContain('Off, Priya Nair.');
+    expect(mail.text).toContain('Wednesday 10 March 2027 is off.');
     expect(gateway.to(phone)).toHaveLength(1);
 
     await owner.must('job.reopen', { id });
     await owner.must('job.tellCustomer', { id });
-    await server.mail.next(email, /is now on Wednesday 10 March/);
+    await server.mail.next(email, /is now on Friday 12 March/);
   });
 
   test('drops a cancellation that has not gone when the job is reopened', async () => {
@@ -392,7 +393,7 @@ test('crew hear of being put on, moved and taken off a job, but only within 48 h
       'We have cancelled',
     ].map(
       lead =>
-        `Kestrel Removals: ${lead} "Three-bedroom move", Tue 2 Mar, 08:00.`,
+        `Kestrel Removals: ${lead} "Three-bedroom move" (Test Family), Tue 2 Mar, 08:00.`,
     ),
   );
   expect(server.mail.to(crew.email, /Three-bedroom/)).toHaveLength(4);

@@ -74,6 +74,9 @@ test('a duplicate is warned of, and can be merged', async () => {
   await app.button('Save customer').click();
   await fromMenu(app, 'Merge with a duplicate');
   await app.button(/Renée Muñoz/).click();
+  await app.text('Also known as: R Munoz').waitFor();
+  await app.button('Use the other’s details').click();
+  await app.text('Also known as: Renée Muñoz').waitFor();
   await app.button('Use the other’s details').click();
   await app.button('Merge customers').click();
   await app.text('9 Gecko St, Nightcliff 0810').waitFor();

@@ -248,6 +248,25 @@ test('a job is deleted after a question, with its notes', async () => {
   expect(await owner.row('notes', noteId)).toBeUndefined();
 });
 
+test('deleting a confirmed job offers to cancel it instead', async () => {
+  const { jobId } = await addJob(owner, { stage: 'confirmed' });
+  await app.open(`jobs/${jobId}`);
+  await fromMenu(app, 'Delete job');
+  await answer(app, 'Cancel the job instead');
+  await answer(app, 'Cancel job');
+  await job(jobId).toMatchObject({ lost: true });
+});
+
+test('a declined quote offers to mark its job lost', async () => {
+  const { jobId, quoteId } = await addJob(owner, { stage: 'quoted' });
+  await owner.must('quote.decline', { id: quoteId });
+  await app.open(`jobs/${jobId}/quote/${quoteId}`);
+  await app.button('Mark job lost').click();
+  await answer(app, 'Price');
+  await answer(app, 'Mark lost');
+  await job(jobId).toMatchObject({ lost: true, lostReason: 'Price' });
+});
+
 test('an invoiced job cannot be deleted, and is booked again with its quote as a draft', async () => {
   const { customerId } = await openJob('Reg Ular', { stage: 'invoiced' });
   await app.button('More actions').click();

@@ -240,3 +240,17 @@ test('Needs attention is counted on Pipeline, and a row leaves once it is seen t
   });
   await app.button(/^Forgotten .* Never started/).waitFor();
 });
+
+test('a reissued invoice needs attention until it is sent', async () => {
+  const { invoiceId: id } = await addJob(owner, {
+    stage: 'invoiced',
+    customer: { name: 'Billed Twice' },
+  });
+  await owner.must('invoice.void', { id });
+  const { invoiceId } = await owner.must('invoice.reissue', { id });
+  await app.goto('attention');
+  const row = app.button('Invoice: Billed Twice');
+  await row.waitFor();
+  await owner.must('invoice.send', { id: invoiceId });
+  await row.waitFor({ state: 'detached' });
+});

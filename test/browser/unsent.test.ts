@@ -44,7 +44,7 @@ test('unsent work is guarded, and a refused edit can be copied, applied again or
   await owner.must('job.update', { id: jobId, end: '2027-03-10T03:00:00Z' });
   await app.setOffline(false);
   await app.button('Review').click();
-  await app.text('Someone else changed').waitFor();
+  await app.text(/Someone else changed .* confirmed for Wed 10 Mar/).waitFor();
   expect(await app.accessFaults()).toEqual([]);
   await app.button('Copy').click();
   await expect

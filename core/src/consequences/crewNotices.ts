@@ -96,6 +96,7 @@ async function queueNotice(
   const address = going
     ? await records.get('addresses', job.fromAddressId ?? job.toAddressId)
     : undefined;
+  const customer = await records.require('customers', job.customerId);
   // An en dash is outside the SMS alphabet.
   const details = [when.replace('–', '-'), formatAddress(address)]
     .filter(Boolean)
@@ -110,7 +111,7 @@ async function queueNotice(
       jobId: going ? job.id : null,
       aboutId: job.id,
       subject: `${subject}: ${job.title}, ${when}`,
-      body: `${business.name}: ${lead} "${job.title}", ${details}.`,
+      body: `${business.name}: ${lead} "${job.title}" (${customer.name}), ${details}.`,
     });
   }
 }

@@ -3,6 +3,7 @@ import type { Address, Customer } from '../records/customers.ts';
 import type { Job } from '../records/jobs.ts';
 import { SOURCE_LABELS, STAGE_LABELS } from '../records/labels.ts';
 import { formatAddress } from '../rules/contacts.ts';
+import { lostLabel } from '../rules/stages.ts';
 import {
   decimalHours,
   tableOf,
@@ -35,7 +36,7 @@ export function jobTable(
     { heading: 'Job', cell: job => job.title },
     {
       heading: 'Stage',
-      cell: job => (job.lost ? 'Lost' : STAGE_LABELS[job.stage]),
+      cell: job => (job.lost ? lostLabel(job) : STAGE_LABELS[job.stage]),
     },
     { heading: 'Start', cell: job => write.instant(job.start) },
     {

@@ -101,13 +101,18 @@ export const tellCustomer = defineOperation({
         'The job has changed again since, and the customer has not been told.',
       );
     }
-    const { kind } = change;
+    const { kind, expected } = change;
     // It takes the place of an earlier try, which might otherwise go as well.
     records.remove(
       'messages',
       messages.filter(one => one.kind === kind && one.status !== 'sent'),
     );
-    const about = { kind, jobId: id, customerId: job.customerId };
+    const about = {
+      kind,
+      jobId: id,
+      customerId: job.customerId,
+      jobStart: booked ?? expected,
+    };
     if (byPhone) {
       addMessage(context, {
         ...about,
@@ -115,7 +120,6 @@ export const tellCustomer = defineOperation({
         body: booked
           ? `Told that the job is now on ${formatInstant(booked, timezone)}.`
           : 'Told that the job is cancelled.',
-        jobStart: job.start,
         status: 'sent',
         sentAt: now,
         dueAt: null,

@@ -8,6 +8,7 @@ import { Refusal, refuse } from '../engine/Refusal.ts';
 import * as field from '../records/fields.ts';
 import { jobSchema, type Job, type Stage } from '../records/jobs.ts';
 import { STAGE_LABELS } from '../records/labels.ts';
+import { formatJobDates } from '../rules/calendar.ts';
 import { hasReached, lostLabel, stageObstacle } from '../rules/stages.ts';
 import { later } from '../rules/zones.ts';
 import { settleClashes } from './steps/bookingSteps.ts';
@@ -44,9 +45,14 @@ export const setStage = defineOperation({
     const job = await requireJob(context, id);
     if (version !== job.version) {
       const state = job.lost ? lostLabel(job) : STAGE_LABELS[job.stage];
+      // A job that is still confirmed has been moved.
+      const when =
+        job.stage === 'confirmed' && !job.lost
+          ? ` for ${formatJobDates(job, context.business.timezone)}`
+          : '';
       throw new Refusal(409, {
         code: 'stale_version',
-        message: `Someone else changed “${job.title}” first. It is now ${state.toLowerCase()}.`,
+        message: `Someone else changed “${job.title}” first. It is now ${state.toLowerCase()}${when}.`,
         job,
       });
     }

@@ -46,7 +46,7 @@ export const messageSchema = z.object({
   recipient: z.string(),
   subject: z.string(),
   body: field.longText,
-  /** Its job's start when it was written, which shows what the customer expects after the job has moved. */
+  /** The start that it gives the customer, which shows what they still expect after the job has moved. */
   jobStart: field.instant.nullable(),
   sendAt: field.instant,
   /** When the queue next tries it: later than `sendAt` during a wait or a backoff. Null unless queued. */

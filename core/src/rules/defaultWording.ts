@@ -69,10 +69,10 @@ export const DEFAULT_WORDING: Record<TemplateKind, Wording> = {
   cancellation: {
     subject: 'Your booking with {business} is cancelled',
     email: letter(
-      'Your booking has been cancelled, so we will not be coming to {address}.',
+      'Your booking for {date} has been cancelled.',
       'If you did not expect this, or would like another date, just reply to this email.',
     ),
-    sms: 'Hi {customer}, your booking with {business} has been cancelled. If you did not expect this, please call us.',
+    sms: 'Hi {customer}, your booking with {business} for {date} has been cancelled.',
   },
   quote_nudge: {
     subject: 'Any questions about quote {number}?',

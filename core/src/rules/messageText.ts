@@ -42,10 +42,14 @@ function totalCentsOf({
   return (invoice ?? quote)?.totalCents ?? 0;
 }
 
+/** A cancellation names the date that the customer knows, which a move may since have changed. */
+const startOf = ({ message, job }: MessageFacts): string | null =>
+  message.kind === 'cancellation' ? message.jobStart : (job?.start ?? null);
+
 function fillingsOf(facts: MessageFacts): Fillings {
-  const { business, customer, job, address, quote, invoice } = facts;
+  const { business, customer, address, quote, invoice } = facts;
   return {
-    ...whenFillings(job?.start, business.timezone),
+    ...whenFillings(startOf(facts), business.timezone),
     customer: customer?.name ?? '',
     business: business.name,
     address: formatAddress(address) || 'your address',
@@ -96,7 +100,7 @@ export function textOf(
   facts: MessageFacts,
   templates: readonly Template[],
 ): MessageText {
-  const { message, business, member, job } = facts;
+  const { message, business, member } = facts;
   if (message.kind === 'invitation' && member)
     return invitationText(business, member);
   const kind = TEMPLATE_KINDS.find(one => one === message.kind);
@@ -105,6 +109,6 @@ export function textOf(
   const { body } = wordingFor(templates, kind, message.channel);
   return {
     ...fill(kind, body, fillingsOf(facts)),
-    jobStart: (isBookingNews(message) && job?.start) || null,
+    jobStart: isBookingNews(message) ? startOf(facts) : null,
   };
 }

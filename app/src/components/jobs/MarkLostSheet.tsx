@@ -79,8 +79,9 @@ export function MarkLostSheet({
         <SettlementFields form={form} invoice={invoice} />
       )}
       <Text variant="small" colour="muted">
-        Its crew are freed and its reminders stop. It stays in the customer’s
-        history, and can be reopened.
+        {hasReached(job, 'confirmed') &&
+          'Its crew are freed and its reminders stop. '}
+        It stays in the customer’s history, and can be reopened.
       </Text>
     </FormSheet>
   );

@@ -117,8 +117,12 @@ export async function concerns(
       midnight,
     ),
     uninvoiced: ids(
-      `lost = 0 AND stage = 'completed' AND NOT EXISTS (
-           SELECT 1 FROM invoices WHERE jobId = jobs.id AND status != 'void' AND (sentAt IS NOT NULL OR status = 'paid'))
+      // A job stays at Invoiced while the reissue of its invoice waits to be sent.
+      `id IN (
+           SELECT id FROM jobs WHERE lost = 0 AND stage = 'completed' AND NOT EXISTS (
+             SELECT 1 FROM invoices WHERE jobId = jobs.id AND status != 'void' AND (sentAt IS NOT NULL OR status = 'paid'))
+           UNION ALL SELECT jobId FROM invoices CROSS JOIN jobs ON jobs.id = jobId
+           WHERE status IN ('draft', 'part_paid') AND sentAt IS NULL AND stage = 'invoiced')
          ORDER BY completedAt`,
     ),
   };

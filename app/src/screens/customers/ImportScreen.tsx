@@ -161,7 +161,7 @@ export function ImportScreen({
         <Callout
           tone="success"
           title="Import finished"
-          message={`${counted(added, 'customer')} added.`}
+          message={`${counted(added, 'customer')} added${updated ? `, and ${updated} given new details` : ''}.`}
         />
         <ImportCounts answer={answer} />
         <ImportProblems answer={answer} />

@@ -23,7 +23,12 @@ interface MergeSheetProps {
 export function MergeSheet({ pair, onClose }: MergeSheetProps): ReactElement {
   const navigation = useAppNavigation();
   const { country } = useBusiness();
-  const [swapped, setSwapped] = useState(false);
+  // Reminders and invoices go to the details that are kept, so it starts from the record that is more in use.
+  const [swapped, setSwapped] = useState(() =>
+    pair[0].jobs.length === pair[1].jobs.length
+      ? pair[1].createdAt < pair[0].createdAt
+      : pair[1].jobs.length > pair[0].jobs.length,
+  );
   const [kept, merged] = swapped ? [pair[1], pair[0]] : pair;
   const { phone, email, tags, notes } = combineDetails(kept, merged, country);
   const together = (part: 'jobs' | 'invoices' | 'addresses'): number =>

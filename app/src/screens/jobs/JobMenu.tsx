@@ -33,17 +33,20 @@ export function JobMenu({ detail }: { detail: JobDetail }): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    const message =
-      'Its quotes, notes, photos and queued messages go with it. This cannot be undone.';
-    if (
-      !(await askToConfirm({
-        title: 'Delete this job?',
-        message,
-        confirmLabel: 'Delete job',
-        danger: true,
-      }))
-    )
-      return;
+    const booked = job.stage === 'confirmed' && !job.lost;
+    const sure = await askToConfirm({
+      title: 'Delete this job?',
+      message: `${booked ? 'The customer will not be told. ' : ''}Its quotes, notes, photos and queued messages go with it. This cannot be undone.`,
+      confirmLabel: 'Delete job',
+      cancelLabel: 'Keep it',
+      danger: true,
+      instead: booked && {
+        icon: 'close-circle-outline',
+        label: 'Cancel the job instead',
+        onPress: () => setLosing(true),
+      },
+    });
+    if (!sure) return;
     await edit('job.delete', { id: jobId });
     navigation.goBack();
     toast('Job deleted');

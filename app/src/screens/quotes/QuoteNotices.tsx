@@ -2,11 +2,14 @@ import type { Quote } from '@vanbook/core/records/billing';
 import type { Job } from '@vanbook/core/records/jobs';
 import { quoteStatusOn } from '@vanbook/core/rules/quotes';
 import { formatInstant } from '@vanbook/core/rules/zones';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { MarkLostSheet } from '../../components/jobs/MarkLostSheet';
 import { useStageMove } from '../../components/jobs/useStageMove';
 import { Callout } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useToday } from '../../hooks/useNow';
+import { jobSummary, type JobSummary } from '../../projections/jobs/jobCards';
+import { read } from '../../usecases/edit';
 
 /** What editing means for a quote that the customer has seen. */
 export function EditingNotice({
@@ -49,6 +52,7 @@ export function AnswerNotice({
 }): ReactElement | null {
   const { timezone } = useBusiness();
   const move = useStageMove();
+  const [losing, setLosing] = useState<JobSummary | null>(null);
   const status = quoteStatusOn(quote, useToday());
   if (status === 'expired')
     return (
@@ -61,26 +65,36 @@ export function AnswerNotice({
   if (!quote.decidedAt) return null;
 
   const accepted = status === 'accepted';
+  const unbooked = job.stage === 'quoted' && !job.lost;
   const when = formatInstant(quote.decidedAt, timezone);
   const how = quote.decidedOnline
     ? `${accepted ? 'Accepted' : 'Declined'} online`
     : `Marked ${status}`;
   return (
-    <Callout
-      tone={accepted ? 'success' : 'warning'}
-      title={`${how} by ${quote.decidedBy || 'the customer'}`}
-      message={
-        quote.declineReason ? `${when}\nReason: ${quote.declineReason}` : when
-      }
-      actions={[
-        accepted &&
-          job.stage === 'quoted' &&
-          !job.lost && {
-            icon: 'checkmark-circle-outline',
-            label: 'Confirm job',
-            onPress: () => move(job, 'confirmed'),
-          },
-      ]}
-    />
+    <>
+      <Callout
+        tone={accepted ? 'success' : 'warning'}
+        title={`${how} by ${quote.decidedBy || 'the customer'}`}
+        message={
+          quote.declineReason ? `${when}\nReason: ${quote.declineReason}` : when
+        }
+        actions={[
+          accepted &&
+            unbooked && {
+              icon: 'checkmark-circle-outline',
+              label: 'Confirm job',
+              onPress: () => move(job, 'confirmed'),
+            },
+          !accepted &&
+            unbooked && {
+              label: 'Mark job lost',
+              onPress: async () => setLosing(await read(jobSummary, job.id)),
+            },
+        ]}
+      />
+      {losing && (
+        <MarkLostSheet summary={losing} onClose={() => setLosing(null)} />
+      )}
+    </>
   );
 }
