@@ -1,5 +1,8 @@
+import { cpSync, mkdtempSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { LocalDatabase } from '../../app/src/database/LocalDatabase.ts';
 import { openNodeSqlite } from '../support/nodeSqlite.ts';
 
@@ -41,4 +44,42 @@ test('an edit that is refused between two pages of history takes back neither', 
     { id: 'first' },
     { id: 'second' },
   ]);
+});
+
+test('a crash in the middle of history takes back that history, and no edit', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'vanbook-crash-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const [running, crashed] = [mkdtempSync(`${folder}/`), join(folder, 'copy')];
+  const database = await LocalDatabase.open(
+    openNodeSqlite(join(running, 'db')),
+  );
+  const addPage = sql =>
+    sql(`WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 1000)
+      INSERT INTO notes (id) SELECT hex(randomblob(16)) FROM n`);
+  await database.transaction(addPage, { bulk: true });
+  await database.transaction(
+    sql => sql("INSERT INTO outbox (id) VALUES ('edit')"),
+    { durable: true },
+  );
+  await database.transaction(
+    async sql => {
+      // A cache that is full makes SQLite write to the file before the commit.
+      await sql('PRAGMA cache_size = 1');
+      await addPage(sql);
+    },
+    { bulk: true },
+  );
+  cpSync(running, crashed, { recursive: true });
+  await database.close();
+
+  const halfWritten = statSync(join(crashed, 'db')).size;
+  const reopened = await LocalDatabase.open(
+    openNodeSqlite(join(crashed, 'db')),
+  );
+  expect(statSync(join(crashed, 'db')).size).toBeLessThan(halfWritten);
+  expect(
+    await reopened.query(`SELECT (SELECT count(*) FROM notes) AS notes,
+      (SELECT id FROM outbox) AS queued, (SELECT * FROM pragma_integrity_check) AS state`),
+  ).toEqual([{ notes: 1000, queued: 'edit', state: 'ok' }]);
+  await reopened.close();
 });

@@ -9,7 +9,23 @@ const WRITTEN_TABLE =
 
 const LONGEST_GIVING_WAY_MS = 2000;
 const BULK_COMMIT_MS = 2000;
+/** Bulk writes go on for at least this many times as long as their last commit took. */
+const WORK_PER_COMMIT = 20;
 const ALL_TURNS = 64;
+
+const SETTINGS = [
+  // As a browser has. SQLCipher must be told before each first read, so this can never change.
+  'page_size = 8192',
+  // With one exclusive connection the log needs no shared memory, which a browser lacks.
+  'locking_mode = EXCLUSIVE',
+  'temp_store = MEMORY',
+  // A short log is soon written over, which reaches the disk faster than making it longer.
+  'wal_autocheckpoint = 250',
+  'journal_size_limit = 4194304',
+];
+const EVERYDAY_SETTINGS = ['cache_size = -16384', 'journal_mode = WAL'];
+/** With a rollback journal a new page is written once, where a log would write it twice. The cache holds the indexes. */
+const BULK_SETTINGS = ['cache_size = -98304', 'journal_mode = TRUNCATE'];
 
 /** The device's database. Queries wait for a transaction to end, so a screen never sees half of one. */
 export class LocalDatabase {
@@ -19,6 +35,8 @@ export class LocalDatabase {
   private readonly sqlite: Sqlite;
   /** Set while a transaction is open, which it may stay between bulk writes. */
   private begunAt?: number;
+  private lastCommitMs = 0;
+  private setForBulk = false;
   private queriesAsked = 0;
 
   private constructor(sqlite: Sqlite) {
@@ -29,16 +47,7 @@ export class LocalDatabase {
   static async open(sqlite: Sqlite): Promise<LocalDatabase> {
     const database = new LocalDatabase(sqlite);
     try {
-      // With one exclusive connection the log needs no shared memory, which a browser lacks.
-      for (const pragma of [
-        'locking_mode = EXCLUSIVE',
-        'journal_mode = WAL',
-        'journal_size_limit = 8388608',
-        'cache_size = -16384',
-        'temp_store = MEMORY',
-      ]) {
-        await sqlite.execute(`PRAGMA ${pragma}`);
-      }
+      await database.set([...SETTINGS, ...EVERYDAY_SETTINGS]);
       await database.transaction(migrate, { durable: true });
     } catch (error) {
       await sqlite.close();
@@ -66,7 +75,7 @@ export class LocalDatabase {
   /**
    * `durable` waits for the disk. What came from the server need not, since it can be pulled again. A run of `bulk`
    * writes shares its commits, since each would otherwise rewrite most of every index. They show at once, but a crash
-   * or a failure takes back the last two seconds of them.
+   * or a failure takes back the last few seconds of them.
    */
   async transaction<T>(
     work: (sql: Sql) => Promise<T>,
@@ -83,13 +92,23 @@ export class LocalDatabase {
       try {
         if (!bulk) await this.commit();
         if (this.begunAt === undefined) {
-          await execute(`PRAGMA synchronous = ${durable ? 'FULL' : 'NORMAL'}`);
+          if (bulk !== this.setForBulk) {
+            await this.set(bulk ? BULK_SETTINGS : EVERYDAY_SETTINGS);
+            this.setForBulk = bulk;
+          }
+          // Only a log is safe from a power cut without waiting for the disk.
+          await this.set([
+            `synchronous = ${durable || bulk ? 'FULL' : 'NORMAL'}`,
+          ]);
           await execute('BEGIN');
           this.begunAt = Date.now();
         }
         const answer = await work(noting);
-        if (!bulk || Date.now() - this.begunAt > BULK_COMMIT_MS)
-          await this.commit();
+        const due = Math.max(
+          BULK_COMMIT_MS,
+          this.lastCommitMs * WORK_PER_COMMIT,
+        );
+        if (!bulk || Date.now() - this.begunAt > due) await this.commit();
         return answer;
       } catch (error) {
         this.begunAt = undefined;
@@ -118,7 +137,13 @@ export class LocalDatabase {
 
   private async commit(): Promise<void> {
     if (this.begunAt === undefined) return;
+    const start = Date.now();
     await this.sqlite.execute('COMMIT');
+    this.lastCommitMs = Date.now() - start;
     this.begunAt = undefined;
+  }
+
+  private async set(pragmas: readonly string[]): Promise<void> {
+    for (const pragma of pragmas) await this.sqlite.execute(`PRAGMA ${pragma}`);
   }
 }

@@ -19,6 +19,9 @@ const withDerived = (table: Table, fields: string[]): string[] => [
   ...Object.keys(DERIVED[table] ?? {}),
 ];
 
+/** A value from a packed row. Given a bare number, SQLite would build this path again for every row. */
+const cell = (index: number): string => `value ->> '$[${index}]'`;
+
 function pack(
   table: Table,
   rows: readonly Row[],
@@ -46,7 +49,7 @@ async function store(
   );
   await sql(
     `INSERT OR REPLACE INTO ${table} (${known.map(name => `"${name}"`)})
-     SELECT ${known.map(name => `value ->> ${columns.indexOf(name)}`)} FROM jsonb_each(?)`,
+     SELECT ${known.map(name => cell(columns.indexOf(name)))} FROM jsonb_each(?)`,
     [rows],
   );
 }
@@ -57,11 +60,9 @@ async function update(
   table: Table,
   { columns, rows }: PackedRows,
 ): Promise<void> {
-  const settings = columns.map(
-    (name, index) => `"${name}" = value ->> ${index}`,
-  );
+  const settings = columns.map((name, index) => `"${name}" = ${cell(index)}`);
   await sql(
-    `UPDATE ${table} SET ${settings.slice(1)} FROM jsonb_each(?) WHERE ${table}.id = value ->> 0`,
+    `UPDATE ${table} SET ${settings.slice(1)} FROM jsonb_each(?) WHERE ${table}.id = ${cell(0)}`,
     [rows],
   );
 }
