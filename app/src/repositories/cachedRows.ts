@@ -1,6 +1,6 @@
 import { openEndedSince, type RecordSource } from '@vanbook/core/engine/source';
-import { COLUMN_NAMES, decodeRows } from '@vanbook/core/records/columns';
-import { byTable, type Row, type Table } from '@vanbook/core/records/tables';
+import { NAMED_VALUES, parseRows } from '@vanbook/core/records/columns';
+import type { Row, Table } from '@vanbook/core/records/tables';
 import type { Span } from '@vanbook/core/rules/calendar';
 import type { Sql, SqlValue } from '../database/Sqlite';
 
@@ -16,12 +16,6 @@ export const jobsAroundCondition = (span: Span): [string, SqlValue[]] => [
   [span.start, span.end, openEndedSince(span), span.end, span.end],
 ];
 
-/** One text for each row leaves SQLite twice as quickly as a value for each column. */
-const AS_JSON = byTable(
-  table =>
-    `json_object(${COLUMN_NAMES[table].map(name => `'${name}', "${name}"`)})`,
-);
-
 /** `condition` may end in ORDER BY and LIMIT. */
 export async function selectRows<T extends Table>(
   sql: Sql,
@@ -29,14 +23,12 @@ export async function selectRows<T extends Table>(
   condition: string,
   parameters?: readonly SqlValue[],
 ): Promise<Row<T>[]> {
+  // One text for each row leaves SQLite twice as quickly as a value for each column.
   const found = await sql<{ json: string }>(
-    `SELECT ${AS_JSON[table]} AS json FROM ${table} WHERE ${condition}`,
+    `SELECT json_object(${NAMED_VALUES[table]}) AS json FROM ${table} WHERE ${condition}`,
     parameters,
   );
-  return decodeRows(
-    table,
-    found.map(({ json }) => JSON.parse(json)),
-  );
+  return parseRows(table, found);
 }
 
 export const cachedRows = (sql: Sql): RecordSource => ({

@@ -39,11 +39,14 @@ export async function selectEntries(
     `SELECT seq, op, jobId, attempts, refusal FROM outbox WHERE owner = ? AND ${condition} ORDER BY seq LIMIT ?`,
     [owner, ...parameters, limit],
   );
-  return stored.map(({ op, refusal, ...entry }) => ({
-    ...JSON.parse(op),
-    ...entry,
-    refusal: refusal ? JSON.parse(refusal) : undefined,
-  }));
+  return stored.map(({ seq, op, jobId, attempts, refusal }) =>
+    Object.assign(JSON.parse(op), {
+      seq,
+      jobId,
+      attempts,
+      refusal: refusal ? JSON.parse(refusal) : undefined,
+    }),
+  );
 }
 
 export async function enqueue(

@@ -24,8 +24,7 @@ const STEPS = [
 export async function followThrough(context: Context): Promise<void> {
   for (const step of STEPS) {
     const changes = context.records.changes();
-    const business =
-      changesTo(changes, 'businesses')[0]?.after ?? context.business;
-    await step({ ...context, business }, changes);
+    const business = changesTo(changes, 'businesses')[0]?.after;
+    await step(business ? { ...context, business } : context, changes);
   }
 }

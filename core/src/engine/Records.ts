@@ -9,6 +9,7 @@ import { getOrMake, valueOf, type RecordSource } from './source.ts';
 export class Records implements RecordSource {
   private readonly source: RecordSource;
   private readonly written = new Map<Table, Map<string, Change>>();
+  private listed?: readonly Change[];
 
   constructor(source: RecordSource) {
     this.source = source;
@@ -54,7 +55,13 @@ export class Records implements RecordSource {
     table: T,
     id: string | null,
   ): Promise<Row<T> | undefined> {
-    return id ? (await this.find(table, 'id', [id]))[0] : undefined;
+    if (!id) return undefined;
+    let source: RecordSource = this;
+    for (; source instanceof Records; source = source.source) {
+      const change = source.written.get(table)?.get(id);
+      if (change) return change.after as Row<T> | undefined;
+    }
+    return (await source.find(table, 'id', [id]))[0];
   }
 
   async require<T extends Table>(table: T, id: string): Promise<Row<T>> {
@@ -94,17 +101,20 @@ export class Records implements RecordSource {
   }
 
   write(change: Change): void {
-    const written = getOrMake(this.written, change.table, () => new Map());
-    const { before } = written.get(change.id) ?? change;
-    if (before || change.after) written.set(change.id, { ...change, before });
-    else written.delete(change.id);
+    const { table, id, after } = change;
+    const written = getOrMake(this.written, table, () => new Map());
+    const { before } = written.get(id) ?? change;
+    if (before || after) written.set(id, { table, id, before, after });
+    else written.delete(id);
+    this.listed = undefined;
   }
 
   /** One for each row written, from how the source holds it to how it now is. */
-  changes(): Change[] {
+  changes(): readonly Change[] {
+    if (this.listed) return this.listed;
     const changes: Change[] = [];
     this.written.forEach(rows => rows.forEach(change => changes.push(change)));
-    return changes;
+    return (this.listed = changes);
   }
 
   private overlay<T extends Table>(

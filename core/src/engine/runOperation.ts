@@ -59,7 +59,7 @@ async function actorOf(
   return member;
 }
 
-function versionsOf(changes: Change[]): Record<string, number> {
+function versionsOf(changes: readonly Change[]): Record<string, number> {
   const counter = (row: Change['after']): number | undefined => {
     if (row && 'version' in row) return row.version;
     return row && 'revision' in row ? row.revision : undefined;

@@ -27,8 +27,9 @@ export const valueOf = (row: Row, field: string): string =>
   (row as Record<string, unknown>)[field] as string;
 
 export function getOrMake<K, V>(map: Map<K, V>, key: K, make: () => V): V {
-  if (!map.has(key)) map.set(key, make());
-  return map.get(key) as V;
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = make()));
+  return value;
 }
 
 /** Asks the source for nothing twice, so that one bulk read can serve many single ones. For one transaction. */
@@ -45,6 +46,8 @@ export function remembering(source: RecordSource): RecordSource {
       values: readonly string[],
     ) {
       const known = lookup(table, field);
+      const only = values.length === 1 && known.get(values[0] as string);
+      if (only) return only.slice() as Row<T>[];
       const wanted = [...new Set(values)];
       const missing = wanted.filter(value => !known.has(value));
       if (missing.length) {

@@ -56,3 +56,15 @@ export function decodeRows<T extends Table>(
   }
   return rows as Row<T>[];
 }
+
+/** Records from a query that gives each as the text of an object. One parse of them all is quicker than one of each. */
+export const parseRows = <T extends Table>(
+  table: T,
+  found: readonly { json: string }[],
+): Row<T>[] =>
+  decodeRows(table, JSON.parse(`[${found.map(({ json }) => json).join()}]`));
+
+/** The arguments from which SQL makes that object. */
+export const NAMED_VALUES = byTable(table =>
+  COLUMN_NAMES[table].map(name => `'${name}', "${name}"`).join(),
+);

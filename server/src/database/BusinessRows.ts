@@ -1,14 +1,17 @@
 import { changedColumns } from '@vanbook/core/engine/changes';
-import { openEndedSince, type RecordSource } from '@vanbook/core/engine/source';
+import {
+  openEndedSince,
+  valueOf,
+  type RecordSource,
+} from '@vanbook/core/engine/source';
 import type { PackedRows } from '@vanbook/core/protocol/packedRows';
 import {
   COLUMN_NAMES,
-  COLUMNS,
-  decodeRows,
+  NAMED_VALUES,
+  parseRows,
 } from '@vanbook/core/records/columns';
 import type { Job } from '@vanbook/core/records/jobs';
 import {
-  byTable,
   type Lookup,
   type Row,
   type SetupTable,
@@ -25,11 +28,12 @@ export interface Stamped {
   after: Row;
 }
 
-type Fields = Record<string, unknown>;
-
-const NAMED_VALUES = byTable(table =>
-  COLUMN_NAMES[table].map(name => `'${name}', "${name}"`).join(),
-);
+/** A list or an object is stored as JSON text. */
+const cellsOf = (row: Row, names: readonly string[]): unknown[] =>
+  names.map(name => {
+    const value: unknown = valueOf(row, name);
+    return value && typeof value === 'object' ? JSON.stringify(value) : value;
+  });
 
 /** One business's synced rows, within one transaction. It reads them as JSON, which is many times faster than entities. */
 export class BusinessRows implements RecordSource {
@@ -51,10 +55,7 @@ export class BusinessRows implements RecordSource {
       condition,
       parameters,
     );
-    return decodeRows(
-      table,
-      found.map(({ json }) => JSON.parse(json)),
-    );
+    return parseRows(table, found);
   }
 
   /** Nothing if no row meets the condition. */
@@ -130,29 +131,31 @@ export class BusinessRows implements RecordSource {
     );
   }
 
-  /** Sets only the columns that changed in some row, which spares the indexes on the others. */
+  /** An update sets only the columns that changed in some row, which spares the indexes on the others. */
   async save(table: Table, stamped: readonly Stamped[]): Promise<void> {
-    const columns = COLUMNS[table].filter(({ name }) => name !== 'businessId');
-    const write = (rows: readonly Stamped[], set: string[]): Promise<void> =>
-      this.database.dialect.insert(this.manager, {
-        table,
-        columns: ['businessId', 'rev', ...columns.map(({ name }) => name)],
-        rows: rows.map(({ rev, after }) => [
-          this.businessId,
-          rev,
-          ...columns.map(({ name, kind }) => {
-            const value = (after as Fields)[name];
-            return kind === 'json' && value !== null
-              ? JSON.stringify(value)
-              : value;
-          }),
-        ]),
-        suffix: `ON CONFLICT ("businessId", "id") DO UPDATE SET ${['rev', ...set].map(name => `"${name}" = excluded."${name}"`)}`,
-      });
-
+    const { database, manager, businessId } = this;
     const updated = stamped.filter(row => row.before);
     const added = stamped.filter(row => !row.before);
-    if (updated.length) await write(updated, changedColumns(table, updated));
-    if (added.length) await write(added, COLUMN_NAMES[table]);
+    if (updated.length) {
+      const names = ['id', ...changedColumns(table, updated)];
+      await database.dialect.update(manager, businessId, {
+        table,
+        columns: [...names, 'rev'],
+        rows: updated.map(({ rev, after }) => [...cellsOf(after, names), rev]),
+      });
+    }
+    if (added.length) {
+      const names = COLUMN_NAMES[table].filter(name => name !== 'businessId');
+      await database.dialect.insert(manager, {
+        table,
+        columns: [...names, 'rev', 'businessId'],
+        rows: added.map(({ rev, after }) => [
+          ...cellsOf(after, names),
+          rev,
+          businessId,
+        ]),
+        suffix: `ON CONFLICT ("businessId", "id") DO UPDATE SET ${[...names, 'rev'].map(name => `"${name}" = excluded."${name}"`)}`,
+      });
+    }
   }
 }

@@ -33,6 +33,12 @@ export interface Dialect {
   /** An aggregate: one line of JSON, with a list of these columns for each row. */
   packed(columns: readonly string[]): string;
   insert(manager: EntityManager, write: BulkWrite): Promise<void>;
+  /** Sets columns in rows of one business. The first column is the id. */
+  update(
+    manager: EntityManager,
+    businessId: string,
+    write: Omit<BulkWrite, 'suffix'>,
+  ): Promise<void>;
   /** A query's rows, a page at a time, within a snapshot. It takes the driver's own placeholders. */
   scan(
     manager: EntityManager,

@@ -1,5 +1,15 @@
 import pg from 'pg';
-import { quoted, SCAN_ROWS, type Dialect } from './Dialect.ts';
+import { quoted, SCAN_ROWS, type BulkWrite, type Dialect } from './Dialect.ts';
+
+const recordset = (
+  columns: BulkWrite['columns'],
+  rows: BulkWrite['rows'],
+): string =>
+  JSON.stringify(
+    rows.map(row =>
+      Object.fromEntries(columns.map((name, index) => [name, row[index]])),
+    ),
+  );
 
 export const postgresDialect = (url: string): Dialect => ({
   options: {
@@ -26,13 +36,19 @@ export const postgresDialect = (url: string): Dialect => ({
   packed: columns =>
     `'[' || string_agg(json_build_array(${quoted(columns)})::text, ',') || ']'`,
   async insert(manager, { table, columns, rows, suffix = '' }) {
-    const objects = rows.map(row =>
-      Object.fromEntries(columns.map((name, index) => [name, row[index]])),
-    );
     await manager.query(
       `INSERT INTO "${table}" (${quoted(columns)})
        SELECT ${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", $1) ${suffix}`,
-      [JSON.stringify(objects)],
+      [recordset(columns, rows)],
+    );
+  },
+  async update(manager, businessId, { table, columns, rows }) {
+    // Without the list of ids, the planner expects a hundred rows and may read the whole table.
+    await manager.query(
+      `UPDATE "${table}" found SET ${columns.slice(1).map(name => `"${name}" = given."${name}"`)}
+       FROM json_populate_recordset(NULL::"${table}", $1) given
+       WHERE found."businessId" = $2 AND found."id" = ANY($3) AND found."id" = given."id"`,
+      [recordset(columns, rows), businessId, rows.map(([id]) => id)],
     );
   },
   async *scan(manager, sql, parameters) {

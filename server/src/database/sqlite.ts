@@ -13,6 +13,9 @@ export function isUnreadable(error: unknown): boolean {
   return /^SQLITE_(NOTADB|CORRUPT)/.test(code ?? cause?.code);
 }
 
+/** Given a bare number, SQLite would build this path again for every row. */
+const cell = (index: number): string => `value ->> '$[${index}]'`;
+
 function unlock(connection: Sqlite.Database, key: string): void {
   connection.pragma("cipher='chacha20'");
   connection.pragma(`key='raw:${key}'`);
@@ -76,8 +79,20 @@ export function sqliteDialect(dataDir: string, key: string): Dialect {
     async insert(manager, { table, columns, rows, suffix = '' }) {
       await manager.query(
         `INSERT INTO "${table}" (${quoted(columns)})
-         SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM jsonb_each(?) WHERE TRUE ${suffix}`,
+         SELECT ${columns.map((_, index) => cell(index))} FROM jsonb_each(?) WHERE TRUE ${suffix}`,
         [JSON.stringify(rows)],
+      );
+    },
+    async update(manager, businessId, { table, columns, rows }) {
+      const settings = columns.map(
+        (name, index) => `"${name}" = ${cell(index)}`,
+      );
+      await manager.query(
+        `UPDATE "${table}" SET ${settings.slice(1)} FROM (
+           SELECT found.rowid AS position, value FROM jsonb_each(?)
+           CROSS JOIN "${table}" found ON found."businessId" = ? AND found."id" = ${cell(0)}
+         ) WHERE "${table}".rowid = position`,
+        [JSON.stringify(rows), businessId],
       );
     },
     async *scan(manager, sql, parameters) {

@@ -87,7 +87,11 @@ export class SyncController {
       results: ops.map(({ id }, index) => {
         const op = read[index];
         const outcome = op instanceof Refusal ? op : outcomes.next().value;
-        return { ...outcome?.body, id, status: Number(outcome?.status) };
+        const result: Record<string, unknown> = {};
+        return Object.assign(result, outcome?.body, {
+          id,
+          status: Number(outcome?.status),
+        });
       }),
     };
   }

@@ -33,6 +33,7 @@ export class Verdicts {
       const now = this.clock.now();
       const outcomes = await this.recall(rows, memberId, ops);
       const fresh: string[] = [];
+      const followThrough = followThroughIn(manager);
       await preload(records, ops);
       for (const op of ops) {
         if (outcomes.has(op.id)) continue;
@@ -45,7 +46,7 @@ export class Verdicts {
             by: { memberId },
             now,
             earlierVersions,
-            followThrough: followThroughIn(manager),
+            followThrough,
           }),
         );
         fresh.push(op.id);
