@@ -33,7 +33,7 @@ export class Journal implements OnModuleInit, OnApplicationShutdown {
 
   onModuleInit(): void {
     this.writing = repeat(TASK, RETRY_MS, () => this.write());
-    this.ledger.onCommit((businessId, changes) => {
+    this.ledger.onCommit(({ businessId, changes }) => {
       for (const one of irrevocablesAmong(businessId, changes)) this.note(one);
     });
     this.broadcasts.subscribe('signed-out', id =>

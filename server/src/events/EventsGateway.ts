@@ -1,6 +1,8 @@
 import type { OnModuleDestroy, OnModuleInit } from '@nestjs/common';
 import { WebSocketGateway, type OnGatewayConnection } from '@nestjs/websockets';
+import { Refusal } from '@vanbook/core/engine/Refusal';
 import { getOrMake } from '@vanbook/core/engine/source';
+import { validate } from '@vanbook/core/engine/validate';
 import {
   CLOSE_UNAUTHORIZED,
   HEARTBEAT_MS,
@@ -11,9 +13,15 @@ import { Sessions } from '../auth/Sessions.ts';
 import { Broadcasts } from '../database/Broadcasts.ts';
 import { Counters } from '../database/Counters.ts';
 import { Ledger } from '../sync/Ledger.ts';
-import { Room, send, type Listener } from './Room.ts';
+import { CLOSE_TROUBLED, Room, send, type Listener } from './Room.ts';
 
 const HELLO_MS = 10_000;
+
+/** A database that is down says nothing against a session. */
+const closeCodeFor = (error: unknown): number =>
+  error instanceof Refusal || error instanceof SyntaxError
+    ? CLOSE_UNAUTHORIZED
+    : CLOSE_TROUBLED;
 
 @WebSocketGateway({ path: '/events', maxPayload: 4096 })
 export class EventsGateway
@@ -30,6 +38,10 @@ export class EventsGateway
   ) {}
 
   onModuleInit(): void {
+    this.ledger.onCommit(commit => {
+      const room = this.rooms.get(commit.businessId);
+      if (room) room.lastCommit = commit;
+    });
     this.broadcasts.subscribe(
       'changed',
       businessId => void this.rooms.get(businessId)?.catchUp(),
@@ -51,16 +63,23 @@ export class EventsGateway
   }
 
   handleConnection(socket: WebSocket): void {
-    const turnAway = (): void => socket.close(CLOSE_UNAUTHORIZED);
-    const patience = setTimeout(turnAway, HELLO_MS).unref();
+    const patience = setTimeout(
+      () => socket.close(CLOSE_UNAUTHORIZED),
+      HELLO_MS,
+    ).unref();
     socket.once('message', hello => {
       clearTimeout(patience);
-      this.admit(socket, hello).catch(turnAway);
+      this.admit(socket, hello).catch(error =>
+        socket.close(closeCodeFor(error)),
+      );
     });
   }
 
   private async admit(socket: WebSocket, hello: RawData): Promise<void> {
-    const { token, deviceId } = helloSchema.parse(JSON.parse(String(hello)));
+    const { token, deviceId } = validate(
+      helloSchema,
+      JSON.parse(String(hello)),
+    );
     const caller = await this.sessions.requireMember(token);
     if (socket.readyState !== socket.OPEN) return;
     const { businessId } = caller;
@@ -84,7 +103,7 @@ export class EventsGateway
       for (const listener of room.listeners) {
         await this.sessions.requireMember(listener.token).then(
           () => listener.deviceId && send(listener, { type: 'heartbeat' }),
-          () => listener.socket.close(CLOSE_UNAUTHORIZED),
+          error => listener.socket.close(closeCodeFor(error)),
         );
       }
       await room.catchUp();

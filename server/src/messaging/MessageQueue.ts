@@ -36,7 +36,7 @@ export class MessageQueue implements OnApplicationBootstrap, OnModuleDestroy {
     this.polling = repeat('Reading the message queue', PAUSE_MS, async () => {
       for (const channel of CHANNELS) await this.fill(channel);
     });
-    this.ledger.onCommit((_businessId, changes) => {
+    this.ledger.onCommit(({ changes }) => {
       const now = this.clock.now();
       if (
         changesTo(changes, 'messages').some(

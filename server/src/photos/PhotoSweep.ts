@@ -28,7 +28,7 @@ export class PhotoSweep implements OnApplicationBootstrap, OnModuleDestroy {
     this.sweeping = repeat('Sweeping photo files', PAUSE_MS, () =>
       this.sweep(),
     );
-    this.ledger.onCommit((_businessId, changes) => {
+    this.ledger.onCommit(({ changes }) => {
       for (const { before, after } of changesTo(changes, 'photos')) {
         if (before && !after)
           this.files

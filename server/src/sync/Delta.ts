@@ -9,6 +9,7 @@ import type {
   OutboxPosition,
   Tombstone,
 } from '../database/entities/sync.ts';
+import type { Stamps } from './stampChanges.ts';
 
 /** Rows and removals, before anyone's view of them is taken. */
 export interface Delta {
@@ -40,6 +41,14 @@ export async function readDelta(
       ? await stored.select('*', 'tombstones', REVISIONS, [since, until])
       : [],
   };
+}
+
+export function deltaOf({ rows, tombstones }: Stamps): Delta {
+  const tables = Array.from(rows, ([table, stamped]) => [
+    table,
+    Array.from(stamped.values(), row => row.after),
+  ]);
+  return { rows: [Object.fromEntries(tables)], tombstones };
 }
 
 /** Answers with the last operation judged from a device. */

@@ -8,6 +8,7 @@ import { Broadcasts } from '../database/Broadcasts.ts';
 import { BusinessRows } from '../database/BusinessRows.ts';
 import { Counters } from '../database/Counters.ts';
 import { Database } from '../database/Database.ts';
+import { deltaOf, type Delta } from './Delta.ts';
 import { newEpoch, stampChanges } from './stampChanges.ts';
 
 export interface Transaction {
@@ -16,8 +17,17 @@ export interface Transaction {
   rows: BusinessRows;
 }
 
+export interface Commit {
+  businessId: string;
+  changes: readonly Change[];
+  /** What a read of the revisions after `since`, up to `until`, would find. */
+  delta: Delta;
+  since: number;
+  until: number;
+}
+
 type Work<T> = (records: Records, transaction: Transaction) => Promise<T>;
-type CommitListener = (businessId: string, changes: readonly Change[]) => void;
+type CommitListener = (commit: Commit) => void;
 
 /** The one way to a business's synced rows. Every write is stamped with revisions and announced. */
 @Injectable()
@@ -49,7 +59,7 @@ export class Ledger {
     );
   }
 
-  /** Hears of this instance's writes only. */
+  /** Hears of this instance's writes only, before they are announced. */
   onCommit(listener: CommitListener): void {
     this.listeners.push(listener);
   }
@@ -59,7 +69,7 @@ export class Ledger {
     work: Work<T>,
     first?: (manager: EntityManager) => Promise<void>,
   ): Promise<T> {
-    let changes: Change[] = [];
+    let commit: Commit | undefined;
     const answer = await this.database.transaction(async manager => {
       await first?.(manager);
       const counter = await this.counters.take(manager, businessId);
@@ -69,7 +79,7 @@ export class Ledger {
       const records = new Records(stored);
       const result = await work(records, { manager, rows });
 
-      changes = records.changes();
+      const changes = records.changes();
       if (changes.length) {
         const stamps = await stampChanges(stored, records, counter);
         for (const [table, stamped] of stamps.rows)
@@ -77,12 +87,19 @@ export class Ledger {
         for (const [table, ids] of stamps.deleted)
           await rows.remove(table, ids);
         await this.counters.advance(manager, stamps.counter, stamps.tombstones);
+        commit = {
+          businessId,
+          changes,
+          delta: deltaOf(stamps),
+          since: counter.rev,
+          until: stamps.counter.rev,
+        };
       }
       return result;
     });
-    if (changes.length) {
+    if (commit) {
+      for (const listener of this.listeners) listener(commit);
       this.broadcasts.publish('changed', businessId);
-      for (const listener of this.listeners) listener(businessId, changes);
     }
     return answer;
   }
