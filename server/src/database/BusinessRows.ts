@@ -20,6 +20,7 @@ import {
 import type { Span } from '@vanbook/core/rules/calendar';
 import type { EntityManager } from 'typeorm';
 import type { Database } from './Database.ts';
+import type { BulkWrite } from './Dialect.ts';
 
 /** A row to save under a new revision. */
 export interface Stamped {
@@ -134,27 +135,26 @@ export class BusinessRows implements RecordSource {
   /** An update sets only the columns that changed in some row, which spares the indexes on the others. */
   async save(table: Table, stamped: readonly Stamped[]): Promise<void> {
     const { database, manager, businessId } = this;
+    const writeOf = (rows: Stamped[], names: string[]): BulkWrite => ({
+      table,
+      columns: ['businessId', ...names, 'rev'],
+      rows: rows.map(({ rev, after }) => [
+        businessId,
+        ...cellsOf(after, names),
+        rev,
+      ]),
+    });
     const updated = stamped.filter(row => row.before);
     const added = stamped.filter(row => !row.before);
     if (updated.length) {
       const names = ['id', ...changedColumns(table, updated)];
-      await database.dialect.update(manager, businessId, {
-        table,
-        columns: [...names, 'rev'],
-        rows: updated.map(({ rev, after }) => [...cellsOf(after, names), rev]),
-      });
+      await database.dialect.update(manager, writeOf(updated, names));
     }
     if (added.length) {
       const names = COLUMN_NAMES[table].filter(name => name !== 'businessId');
       await database.dialect.insert(manager, {
-        table,
-        columns: [...names, 'rev', 'businessId'],
-        rows: added.map(({ rev, after }) => [
-          ...cellsOf(after, names),
-          rev,
-          businessId,
-        ]),
         suffix: `ON CONFLICT ("businessId", "id") DO UPDATE SET ${[...names, 'rev'].map(name => `"${name}" = excluded."${name}"`)}`,
+        ...writeOf(added, names),
       });
     }
   }

@@ -33,10 +33,9 @@ export interface Dialect {
   /** An aggregate: one line of JSON, with a list of these columns for each row. */
   packed(columns: readonly string[]): string;
   insert(manager: EntityManager, write: BulkWrite): Promise<void>;
-  /** Sets columns in rows of one business. The first column is the id. */
+  /** The first two columns are `businessId` and `id`, which find the row. */
   update(
     manager: EntityManager,
-    businessId: string,
     write: Omit<BulkWrite, 'suffix'>,
   ): Promise<void>;
   /** A query's rows, a page at a time, within a snapshot. It takes the driver's own placeholders. */

@@ -42,13 +42,13 @@ export const postgresDialect = (url: string): Dialect => ({
       [recordset(columns, rows)],
     );
   },
-  async update(manager, businessId, { table, columns, rows }) {
+  async update(manager, { table, columns, rows }) {
     // Without the list of ids, the planner expects a hundred rows and may read the whole table.
     await manager.query(
-      `UPDATE "${table}" found SET ${columns.slice(1).map(name => `"${name}" = given."${name}"`)}
+      `UPDATE "${table}" found SET ${columns.slice(2).map(name => `"${name}" = given."${name}"`)}
        FROM json_populate_recordset(NULL::"${table}", $1) given
        WHERE found."businessId" = $2 AND found."id" = ANY($3) AND found."id" = given."id"`,
-      [recordset(columns, rows), businessId, rows.map(([id]) => id)],
+      [recordset(columns, rows), rows[0]?.[0], rows.map(([, id]) => id)],
     );
   },
   async *scan(manager, sql, parameters) {

@@ -83,16 +83,14 @@ export function sqliteDialect(dataDir: string, key: string): Dialect {
         [JSON.stringify(rows)],
       );
     },
-    async update(manager, businessId, { table, columns, rows }) {
+    async update(manager, { table, columns, rows }) {
       const settings = columns.map(
         (name, index) => `"${name}" = ${cell(index)}`,
       );
       await manager.query(
-        `UPDATE "${table}" SET ${settings.slice(1)} FROM (
-           SELECT found.rowid AS position, value FROM jsonb_each(?)
-           CROSS JOIN "${table}" found ON found."businessId" = ? AND found."id" = ${cell(0)}
-         ) WHERE "${table}".rowid = position`,
-        [JSON.stringify(rows), businessId],
+        `UPDATE "${table}" AS found SET ${settings.slice(2)} FROM jsonb_each(?)
+         WHERE found."businessId" = ${cell(0)} AND found."id" = ${cell(1)}`,
+        [JSON.stringify(rows)],
       );
     },
     async *scan(manager, sql, parameters) {
