@@ -78,7 +78,7 @@ textarea:focus-visible {
 }
 
 /* Focusing a field while a sheet slides in would otherwise scroll the sheet out of place. */
-[id^='sheet'] > div {
+[id^='sheet'] > div > div {
   overflow: clip !important;
 }
 

@@ -69,6 +69,9 @@ export const typeScale = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** How long a sheet takes to come or go. */
+export const MOTION_MS = 200;
+
 export const shadows = {
   card: '0 1px 3px rgba(17, 24, 39, 0.06)',
   floating: '0 8px 28px rgba(0, 0, 0, 0.22)',

@@ -1,14 +1,15 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useId, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, themedStyles, widths } from '../../theme';
+import { MOTION_MS, radius, space, themedStyles, widths } from '../../theme';
 import type { DialogProps } from './Dialog';
+import { Leaving } from './Leaving';
 import { Backdrop, Panel } from './Panel';
 
 const GRIP_HEIGHT = 20;
-const SLIDE = { duration: 200 };
+const SLIDE = { duration: MOTION_MS };
 
 function Grip(): ReactElement {
   const styles = useStyles();
@@ -40,41 +41,46 @@ export function SlidingPanel({ tall, ...panel }: DialogProps): ReactElement {
       style={styles.fill}
       onLayout={event => setRoom(event.nativeEvent.layout.height)}
     >
-      <Backdrop onPress={panel.onClose} />
-      <BottomSheet
-        ref={sheet}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animationConfigs={SLIDE}
-        enablePanDownToClose
-        enableOverDrag={false}
-        enableContentPanningGesture={false}
-        handleComponent={Grip}
-        backgroundComponent={null}
-        onClose={draggedShut}
-        style={[
-          styles.sheet,
-          { marginHorizontal: Math.max(0, (screen.width - widths.form) / 2) },
-        ]}
-      >
-        <BottomSheetView>
-          <View
-            style={[
-              { maxHeight, paddingBottom: insets.bottom },
-              tall && { height: maxHeight },
-            ]}
-          >
-            <Panel {...panel} />
-          </View>
-        </BottomSheetView>
-      </BottomSheet>
+      <Leaving by="fading" style={StyleSheet.absoluteFill}>
+        <Backdrop onPress={panel.onClose} />
+      </Leaving>
+      <Leaving by="sliding" style={styles.slider}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={SLIDE}
+          enablePanDownToClose
+          enableOverDrag={false}
+          enableContentPanningGesture={false}
+          handleComponent={Grip}
+          backgroundComponent={null}
+          onClose={draggedShut}
+          style={[
+            styles.sheet,
+            { marginHorizontal: Math.max(0, (screen.width - widths.form) / 2) },
+          ]}
+        >
+          <BottomSheetView>
+            <View
+              style={[
+                { maxHeight, paddingBottom: insets.bottom },
+                tall && { height: maxHeight },
+              ]}
+            >
+              <Panel {...panel} />
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </Leaving>
     </GestureHandlerRootView>
   );
 }
 
 const useStyles = themedStyles(({ colours }) => ({
   fill: { flex: 1 },
+  slider: { flex: 1, pointerEvents: 'box-none' },
   sheet: {
     backgroundColor: colours.raised,
     borderTopLeftRadius: radius.xl,
