@@ -20,6 +20,8 @@ const GROUPS = ['Tabs', 'Work', 'Business'] as const;
 
 /** In a lower window, as on a laptop, the links close up so that all of them show. */
 const ROOMY_HEIGHT = 800;
+/** In a narrower window, as on a tablet, each word goes under its icon and leaves the page more room. */
+const ROOMY_WIDTH = 1200;
 
 interface SideBarProps {
   current: string | undefined;
@@ -30,8 +32,9 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const me = useMe();
-  const linkHeight =
-    useWindowDimensions().height < ROOMY_HEIGHT ? target.dense + 2 : target.min;
+  const { width, height } = useWindowDimensions();
+  const slim = width < ROOMY_WIDTH;
+  const linkHeight = height < ROOMY_HEIGHT ? target.dense + 2 : target.min;
   const business = useBusiness();
   const destinations = useContext(Destinations).filter(
     ({ name }) => name !== 'More',
@@ -47,7 +50,7 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
         aria-current={active && 'page'}
         onPress={() => onOpen(destination)}
         style={[
-          styles.link,
+          slim ? styles.slimLink : styles.link,
           { minHeight: linkHeight },
           active && styles.active,
         ]}
@@ -57,7 +60,8 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
           tone={tone}
         />
         <Text
-          variant="small"
+          variant={slim ? 'caption' : 'small'}
+          align={slim ? 'center' : undefined}
           weight={active ? 'semibold' : 'medium'}
           colour="secondary"
           tone={tone}
@@ -73,27 +77,32 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
       role="navigation"
       style={[
         styles.bar,
+        slim && styles.slimBar,
         { paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
-      <View style={styles.brand}>
+      <View style={slim ? styles.slimBrand : styles.brand}>
         <Logo size={36} />
-        <Stack fill gap="none">
-          <Text weight="bold">Vanbook</Text>
-          <Text variant="caption" colour="muted" numberOfLines={1}>
-            {business.name}
-          </Text>
-        </Stack>
+        {!slim && (
+          <Stack fill gap="none">
+            <Text weight="bold">Vanbook</Text>
+            <Text variant="caption" colour="muted" numberOfLines={1}>
+              {business.name}
+            </Text>
+          </Stack>
+        )}
       </View>
-      <ScrollView contentContainerStyle={styles.links}>
+      <ScrollView
+        contentContainerStyle={slim ? styles.slimLinks : styles.links}
+      >
         {GROUPS.map(group => {
           const links = destinations.filter(
             destination => destination.group === group,
           );
           return (
             links.length > 0 && (
-              <View key={group}>
-                {group !== 'Tabs' && (
+              <View key={group} style={slim && styles.slimGroup}>
+                {!slim && group !== 'Tabs' && (
                   <Text variant="overline" colour="muted" style={styles.group}>
                     {group}
                   </Text>
@@ -109,25 +118,31 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
           role="link"
           onPress={() => onOpen({ name: 'More', inTabs: true })}
           style={[
-            styles.link,
+            slim ? styles.slimLink : styles.link,
             styles.person,
             current === 'More' && styles.active,
           ]}
         >
-          <Avatar name={me.name} colour={me.colour} size={32} />
-          <Stack fill gap="none">
-            <Text variant="label" numberOfLines={1}>
-              {me.name}
+          <Avatar name={me.name} colour={me.colour} size={slim ? 28 : 32} />
+          {slim ? (
+            <Text variant="caption" colour="secondary">
+              More
             </Text>
-            <Row spread>
-              <Text variant="caption" colour="muted">
-                {ROLE_LABELS[me.role]}
+          ) : (
+            <Stack fill gap="none">
+              <Text variant="label" numberOfLines={1}>
+                {me.name}
               </Text>
-              <View role="img" aria-label="More">
-                <Icon name="ellipsis-horizontal" size={16} />
-              </View>
-            </Row>
-          </Stack>
+              <Row spread>
+                <Text variant="caption" colour="muted">
+                  {ROLE_LABELS[me.role]}
+                </Text>
+                <View role="img" aria-label="More">
+                  <Icon name="ellipsis-horizontal" size={16} />
+                </View>
+              </Row>
+            </Stack>
+          )}
         </Touchable>
       </View>
     </View>
@@ -155,6 +170,20 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 12,
+    borderRadius: radius.md,
+  },
+  slimBar: { width: 108 },
+  slimBrand: { alignItems: 'center', paddingVertical: 12 },
+  slimLinks: { paddingHorizontal: space.xs },
+  slimGroup: {
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderColor: colours.border,
+  },
+  slimLink: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 3,
     borderRadius: radius.md,
   },
   active: { backgroundColor: tones.success.soft },

@@ -53,7 +53,7 @@ export function CustomerCard({
       <Row gap="md">
         <Avatar name={name} size={40} />
         <Stack fill gap="none">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {name}
           </Text>
           <Line

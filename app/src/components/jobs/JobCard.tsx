@@ -51,7 +51,7 @@ function Fact({
     <Text
       variant={compact ? 'caption' : 'small'}
       colour="secondary"
-      numberOfLines={2}
+      numberOfLines={compact ? 4 : 2}
       style={styles.shrink}
     >
       {text}
@@ -95,7 +95,7 @@ export function JobCard({
     <Text
       variant={compact ? 'caption' : 'overline'}
       colour="muted"
-      numberOfLines={1}
+      numberOfLines={compact ? 2 : 1}
     >
       {job.title}
     </Text>
@@ -103,7 +103,7 @@ export function JobCard({
   const name = (
     <Text
       variant={compact ? 'label' : 'strong'}
-      numberOfLines={2}
+      numberOfLines={compact ? 4 : 3}
       style={styles.shrink}
     >
       {customer?.name}
@@ -182,6 +182,6 @@ export function JobCard({
 }
 
 const styles = StyleSheet.create({
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   icon: { paddingTop: 1 },
 });

@@ -25,7 +25,7 @@ import { NewOnDay } from './NewOnDay';
 import type { Resource } from './resources';
 import { WeekBand } from './WeekBand';
 
-const NAME_WIDTH = 160;
+const NAME_WIDTH = '15%';
 const LINES_IN_A_SQUARE = 4;
 
 /** A ruled table whose head stays while the rest scrolls. */

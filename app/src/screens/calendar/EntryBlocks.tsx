@@ -57,7 +57,6 @@ function Flags({ entry }: EntryProps): ReactNode {
         variant="caption"
         weight="semibold"
         tone={tone}
-        numberOfLines={1}
         style={styles.shrink}
       >
         {label}
@@ -121,7 +120,12 @@ export function EntryCard({
       <Text figures variant="caption" colour="secondary">
         {hoursOf(entry, day, timezone)}
       </Text>
-      <Text variant="label" numberOfLines={brief ? 1 : 2} style={styles.keep}>
+      <Text
+        variant={brief ? 'caption' : 'label'}
+        weight="semibold"
+        numberOfLines={3}
+        style={styles.keep}
+      >
         {entry.name}
       </Text>
       <Flags entry={entry} />
