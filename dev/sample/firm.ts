@@ -47,7 +47,7 @@ const PROFILE = {
   phone: '1300 975 707',
   taxNumber: '00 123 456 789',
   paymentInstructions:
-    'Bank transfer to Harbourline Removals\nBSB 000-000, account 1234 5678\nPlease give the invoice number as the reference.',
+    'Bank transfer to Harbourline Removals\nBSB 000-000, account 1234 5678',
   crewCanQuote: true,
   minimumMinutes: 120,
   quoteNudgeDays: 5,

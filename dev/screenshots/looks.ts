@@ -55,7 +55,7 @@ export async function wear(
 
 /** A list that loads as it scrolls has no end, so only a page's own scroller counts. */
 const OUT_OF_SIGHT = `document.querySelector('[role=dialog]') ? 0 : Math.max(
-    ...[...document.querySelectorAll('html, div[tabindex="0"]:not([inert] *)')].map(box => box.scrollHeight - box.clientHeight),
+    ...[...document.querySelectorAll('html, div[tabindex="0"]:not([inert] *), body:not(:has([data-testid=signed-in])) div')].map(box => box.scrollHeight - box.clientHeight),
 )`;
 
 /** Makes the window tall enough to show the whole page, and says whether it had to. */

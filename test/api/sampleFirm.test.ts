@@ -60,6 +60,13 @@ test.each(['2027-10-02T14:05:00.000Z', '2027-06-15T13:50:00.000Z'])(
     expect((await bookedOn(rows, [id])).map(booked => booked.id)).toContain(
       logins.crew.memberId,
     );
+
+    const done = [jobs.completed.jobId];
+    const [signed] = await rows.find('signOffs', 'jobId', done);
+    const notes = await rows.find('notes', 'jobId', done);
+    expect(notes.find(note => note.damage)!.createdAt < signed.createdAt).toBe(
+      true,
+    );
   },
 );
 

@@ -67,7 +67,7 @@ test('deactivating someone lists their coming jobs, which then need cover', asyn
   await app.button(/Fay Friday/).waitFor();
   await app.button('Deactivate').click();
   await app.dialog
-    .getByText(/1 coming job will need cover:\s+• Fay Friday: Fri 12 Mar/)
+    .getByText(/1 coming job will need cover:\s+Fri 12 Mar · Fay Friday/)
     .waitFor();
   await answer(app, 'Deactivate');
 

@@ -23,6 +23,7 @@ test('unsent work is guarded, and a refused edit can be copied, applied again or
 
   await app.setOffline(true);
   await app.button('Start job').click();
+  await app.text('Waiting to upload').waitFor();
   await app.button('Add note').click();
   await app.field('Note').fill('The lift is out.');
   await app.button('Save note').click();

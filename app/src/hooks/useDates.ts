@@ -21,7 +21,8 @@ export function useJobDates(): (
 }
 
 /** For a narrow place: a job of several days has its end on a second line. */
-export const stacked = (dates: string): string => dates.replace(' – ', ' –\n');
+export const stacked = (dates: string): string =>
+  dates.replace(' – ', '\u00A0–\n');
 
 /** How every screen words when something happened: "Yesterday, 08:00". */
 export function useMoment(): (instant: string) => string {

@@ -31,6 +31,7 @@ export async function tourCrew(
       once(async app => {
         await app.setOffline(true);
         await app.button('Start job').click();
+        await app.text('Waiting to upload').waitFor();
         await app.button('Add note').click();
         await app.field('Note').fill('The lift is out, so we took the stairs.');
         await app.button('Save note').click();

@@ -150,7 +150,7 @@ const styles = StyleSheet.create({
   price: { width: 128 },
   tick: { width: 52 },
   tickInset: { paddingLeft: 14 },
-  amount: { width: 100 },
+  amount: { width: 124 },
   level: { paddingTop: 12 },
   rest: { flexGrow: 1 },
   menu: { marginTop: 27, marginRight: -space.sm },

@@ -49,7 +49,7 @@ export function PaperHeader({
         <Text variant="caption" colour="muted">
           {label}
         </Text>
-        <Text figures variant="display">
+        <Text figures variant="display" maxFontSizeMultiplier={1.2}>
           {money(cents)}
         </Text>
         <Text variant="small" colour="secondary">

@@ -109,7 +109,7 @@ export function Field({
         <Text variant="label">
           {label}
           {optional && (
-            <Text variant="small" colour="muted">
+            <Text variant="small" colour="muted" maxFontSizeMultiplier={1}>
               {' '}
               (optional)
             </Text>

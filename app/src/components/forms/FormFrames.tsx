@@ -7,10 +7,10 @@ import {
   Callout,
   Page,
   Sheet,
-  Split,
   Stack,
   type IconName,
 } from '../ui';
+import { ButtonRow } from '../ui/ButtonRow';
 import type { DialogProps } from '../ui/Dialog';
 import type { PageProps } from '../ui/Page';
 import type { FormStatus } from './useAppForm';
@@ -56,7 +56,7 @@ export function SubmitButton({
   return (
     <Stack gap="sm">
       {!!form.failure && <Callout tone="danger" message={form.failure} />}
-      <Split>
+      <ButtonRow>
         {secondary}
         <Button
           large
@@ -67,7 +67,7 @@ export function SubmitButton({
           busy={form.busy}
           onPress={form.submit}
         />
-      </Split>
+      </ButtonRow>
     </Stack>
   );
 }

@@ -67,7 +67,7 @@ function Toggle({
       </View>
       {role === 'switch' && (
         <View style={[styles.track, value && styles.trackOn]}>
-          <View style={styles.thumb} />
+          <View style={[styles.thumb, value && styles.thumbOn]} />
         </View>
       )}
     </Touchable>
@@ -117,15 +117,23 @@ const useStyles = themedStyles(({ colours }) => ({
   words: { flexGrow: 1, flexShrink: 1 },
   track: {
     width: 48,
-    padding: 3,
+    padding: 2,
+    borderWidth: 1,
+    borderRadius: radius.round,
+    borderColor: colours.muted,
+    backgroundColor: colours.field,
+  },
+  trackOn: {
+    alignItems: 'flex-end',
+    borderColor: colours.action,
+    backgroundColor: colours.action,
+  },
+  thumb: {
+    width: 16,
+    height: 16,
+    margin: 3,
     borderRadius: radius.round,
     backgroundColor: colours.muted,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colours.action },
-  thumb: {
-    width: 22,
-    height: 22,
-    borderRadius: radius.round,
-    backgroundColor: colours.page,
-  },
+  thumbOn: { width: 22, height: 22, margin: 0, backgroundColor: colours.page },
 }));

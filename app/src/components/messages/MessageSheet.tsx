@@ -6,16 +6,8 @@ import type { ReactElement } from 'react';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useToday } from '../../hooks/useNow';
 import type { MessageEntry } from '../../projections/messages';
-import {
-  Button,
-  Card,
-  Row,
-  Sheet,
-  Split,
-  Stack,
-  Text,
-  type Action,
-} from '../ui';
+import { Button, Card, Row, Sheet, Stack, Text, type Action } from '../ui';
+import { ButtonRow } from '../ui/ButtonRow';
 import { ChannelBadges } from './ChannelBadges';
 import { confirmCancel, retry } from './FailureActions';
 import { hasFailed, timeOf, titleOf } from './messageWords';
@@ -100,7 +92,7 @@ export function MessageSheet({
         (unsent.length > 0 || link) && (
           <Stack gap="sm">
             {unsent.length > 0 && (
-              <Split>
+              <ButtonRow>
                 <Button
                   danger
                   variant="secondary"
@@ -115,7 +107,7 @@ export function MessageSheet({
                     onPress={() => retry(unsent).then(onClose)}
                   />
                 )}
-              </Split>
+              </ButtonRow>
             )}
             {link && <Button {...link} />}
           </Stack>

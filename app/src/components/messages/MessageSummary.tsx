@@ -32,7 +32,7 @@ export function MessageSummary({
     </Text>
   );
   const when = (
-    <Text figures variant="caption" colour="muted">
+    <Text figures variant="caption" colour="muted" style={styles.when}>
       {time}
     </Text>
   );
@@ -86,7 +86,8 @@ export function MessageSummary({
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
+  when: { flexShrink: 0 },
   words: { flex: 2, minWidth: 0 },
-  progress: { width: 280 },
+  progress: { width: '28%' },
 });

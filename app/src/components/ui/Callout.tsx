@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDesk } from '../../hooks/useDesk';
-import { radius, useTheme, widths } from '../../theme';
+import { radius, useTheme } from '../../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
@@ -40,7 +40,7 @@ export function Callout({
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
-      align={desk && !title && offered.length ? 'center' : 'flex-start'}
+      align={desk && offered.length ? 'center' : 'flex-start'}
       style={[styles.callout, { backgroundColor: tones[tone].soft }]}
     >
       <Icon name={icon} tone={tone} />
@@ -74,8 +74,8 @@ export function Callout({
 const styles = StyleSheet.create({
   callout: { padding: 12, borderRadius: radius.lg },
   // The buttons stand beside the words where there is room.
-  beside: { flexDirection: 'row', flexWrap: 'wrap' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: widths.card },
+  beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
   actions: { maxWidth: '100%' },
   action: { borderRadius: radius.md },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { Button, type Action } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
-import { Row } from './Layout';
 import { Text } from './Text';
 
 interface Question {
@@ -51,20 +50,18 @@ export function ConfirmHost(): ReactElement | null {
       title={title}
       onClose={() => answer(false)}
       footer={
-        <Row wrap>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={cancelLabel}
             onPress={() => answer(false)}
-            style={styles.choice}
           />
           <Button
             danger={danger}
             label={confirmLabel}
             onPress={() => answer(true)}
-            style={styles.choice}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       {!!(message || instead) && (
@@ -85,5 +82,3 @@ export function ConfirmHost(): ReactElement | null {
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ choice: { flexGrow: 1 } });

@@ -16,11 +16,8 @@ interface FigureTileProps {
   onPress?: () => void;
 }
 
-/** The largest type in which a figure fits half of a small phone. */
-function sizeFor(value: string): 'title' | 'heading' | 'strong' {
-  if (value.length <= 9) return 'title';
-  return value.length <= 10 ? 'heading' : 'strong';
-}
+/** On a phone a longer figure, which is a sum of money, is set smaller. */
+const SHORT_FIGURE = 4;
 
 export function FigureTile({
   label,
@@ -37,7 +34,7 @@ export function FigureTile({
       onPress={onPress}
       style={[
         styles.tile,
-        desk && styles.deskTile,
+        desk ? styles.deskTile : styles.phoneTile,
         { borderTopColor: tones[tone].solid },
       ]}
     >
@@ -50,7 +47,7 @@ export function FigureTile({
       <Text
         figures
         weight="bold"
-        variant={desk ? 'title' : sizeFor(value)}
+        variant={desk || value.length <= SHORT_FIGURE ? 'title' : 'heading'}
         style={styles.value}
       >
         {value}
@@ -66,7 +63,11 @@ export function FigureTile({
 
 /** Figure tiles: two across on a phone, and as many as fit at a desk. */
 export function Tiles({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.tiles}>{children}</View>;
+  return (
+    <View style={[styles.tiles, !useDesk() && styles.phoneTiles]}>
+      {children}
+    </View>
+  );
 }
 
 interface ProgressBarProps {
@@ -106,8 +107,11 @@ export function ProgressBar({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  tile: { flexGrow: 1, flexBasis: '40%', borderTopWidth: 4 },
-  deskTile: { flexBasis: 190 },
+  phoneTiles: { columnGap: '3.5%' },
+  tile: { flexGrow: 1, borderTopWidth: 4 },
+  // A figure that is too wide for half of the line takes all of it, and is never broken.
+  phoneTile: { minWidth: '48.2%', flexShrink: 1 },
+  deskTile: { flexBasis: 180 },
   label: { flexShrink: 1 },
   value: { lineHeight: 32 },
   bar: { height: 6, borderRadius: radius.round },

@@ -112,7 +112,7 @@ const useStyles = themedStyles(({ colours }) => ({
     width: MENU_WIDTH,
     borderRadius: radius.lg,
     borderWidth: 1,
-    borderColor: colours.border,
+    borderColor: colours.outline,
     backgroundColor: colours.raised,
     boxShadow: shadows.floating,
   },

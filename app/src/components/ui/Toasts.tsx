@@ -42,7 +42,7 @@ function ToastBar({ id, message, tone, action }: Toast): ReactElement {
   }, [id, lingers]);
 
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, action && styles.wrap]}>
       <View style={styles.words}>
         {tone && <Icon name={TONE_ICONS[tone]} colour="page" />}
         <Text
@@ -54,20 +54,22 @@ function ToastBar({ id, message, tone, action }: Toast): ReactElement {
           {message}
         </Text>
       </View>
-      {action && (
-        <Touchable onPress={tap.press} style={styles.action}>
-          <Text variant="label" colour="page" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
       {lingers && (
-        <IconButton
-          icon="close"
-          label="Dismiss"
-          colour="page"
-          onPress={() => dismissToast(id)}
-        />
+        <View style={styles.buttons}>
+          {action && (
+            <Touchable onPress={tap.press} style={styles.action}>
+              <Text variant="label" colour="page" style={styles.actionLabel}>
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+          <IconButton
+            icon="close"
+            label="Dismiss"
+            colour="page"
+            onPress={() => dismissToast(id)}
+          />
+        </View>
       )}
     </View>
   );
@@ -109,14 +111,18 @@ const useStyles = themedStyles(({ colours }) => ({
     boxShadow: shadows.floating,
     pointerEvents: 'box-none',
   },
+  // A long message keeps the whole line, and its buttons go beneath.
+  wrap: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  buttons: { flexDirection: 'row' },
   words: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     gap: space.sm,
     padding: 14,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
   action: {
     minHeight: target.min,
     justifyContent: 'center',

@@ -13,7 +13,7 @@ function OwnCopy(): ReactElement {
   const online = useOnline();
   return (
     <Section title="Your own copy">
-      <Text colour="secondary">
+      <Text variant="small" colour="muted">
         One zip file with every customer, job, quote, invoice, message and
         photo. It is not encrypted, so keep it somewhere safe.
       </Text>
@@ -33,7 +33,7 @@ export function BackupsScreen(): ReactElement {
   const counts = useProjection(rescuedCounts);
   const anyRescued = counts && Object.keys(counts).length > 0;
   return (
-    <Page>
+    <Page width="form">
       {anyRescued && <RescuedRecords counts={counts} />}
       {isOwner && (
         <>

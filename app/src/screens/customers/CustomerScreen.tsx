@@ -15,11 +15,11 @@ import {
   OverflowMenu,
   Row,
   Section,
-  Split,
   Stack,
   Text,
   toast,
 } from '../../components/ui';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';
@@ -163,7 +163,7 @@ function CustomerDetail({ customer }: Props): ReactElement {
       }
       side={desk && details}
       footer={
-        <Split>
+        <ButtonRow>
           {lastJob && (
             <Button
               large
@@ -179,7 +179,7 @@ function CustomerDetail({ customer }: Props): ReactElement {
             label="New job"
             onPress={() => navigation.navigate('NewEnquiry', { customerId })}
           />
-        </Split>
+        </ButtonRow>
       }
     >
       <CustomerDebts customer={customer} />

@@ -58,20 +58,20 @@ function InvoiceForm({
     <Page
       width="detail"
       subtitle={`${invoice.number ?? 'Draft'} · ${customer?.name ?? ''}`}
+      summary={
+        <RunningTotals form={linesFormOf(form)} taxRatePct={taxRatePct} />
+      }
       footer={
-        <>
-          <RunningTotals form={linesFormOf(form)} taxRatePct={taxRatePct} />
-          {clash || (
-            <SubmitButton
-              form={form}
-              submitLabel="Save invoice"
-              disabledReason={
-                !isEditable(invoice) &&
-                'An invoice that has been sent or voided cannot be changed'
-              }
-            />
-          )}
-        </>
+        clash || (
+          <SubmitButton
+            form={form}
+            submitLabel="Save invoice"
+            disabledReason={
+              !isEditable(invoice) &&
+              'An invoice that has been sent or voided cannot be changed'
+            }
+          />
+        )
       }
     >
       <LinesEditor form={linesFormOf(form)} taxRatePct={taxRatePct} />

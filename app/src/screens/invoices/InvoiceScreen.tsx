@@ -1,7 +1,6 @@
 import { hoursToApply } from '@vanbook/core/rules/hours';
 import { dueCents, isEditable } from '@vanbook/core/rules/invoices';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { LinesSection } from '../../components/billing/LinesSection';
 import {
   JobLink,
@@ -24,10 +23,10 @@ import {
   DetailPage,
   MenuRow,
   OverflowMenu,
-  Row,
   Section,
   type MenuItem,
 } from '../../components/ui';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useMoney } from '../../hooks/useMoney';
@@ -115,24 +114,12 @@ function OpenInvoice({ detail }: { detail: InvoiceDetail }): ReactElement {
   const sendIsNext = editable && (!!job.completedAt || !due);
   const footer = live
     ? (editable || due > 0) && (
-        <Row wrap align="flex-start">
-          {editable && (
-            <Button
-              large
-              variant={sendIsNext ? 'primary' : 'secondary'}
-              style={styles.share}
-              {...send}
-            />
+        <ButtonRow>
+          {editable && due > 0 && (
+            <Button large variant="secondary" {...(sendIsNext ? pay : send)} />
           )}
-          {due > 0 && (
-            <Button
-              large
-              variant={sendIsNext ? 'secondary' : 'primary'}
-              style={styles.share}
-              {...pay}
-            />
-          )}
-        </Row>
+          <Button large {...(sendIsNext ? send : pay)} />
+        </ButtonRow>
       )
     : !invoices.some(other => other.replacesId === invoice.id) && (
         <ReissueButton invoice={invoice} />
@@ -225,5 +212,3 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
     <NotHere noun="invoice" found={detail} />
   );
 }
-
-const styles = StyleSheet.create({ share: { flexGrow: 1 } });

@@ -15,7 +15,7 @@ const MOST_SUGGESTED = 3;
 type Listed = Pick<Customer, 'id' | 'name' | 'phone' | 'email'>;
 
 const contactOf = ({ phone, email }: Listed, country: string): string =>
-  [formatPhone(phone, country), email].filter(Boolean).join(' · ');
+  [formatPhone(phone, country), email].filter(Boolean).join('\n');
 
 function Suggestions({
   text,

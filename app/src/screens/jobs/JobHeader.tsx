@@ -63,7 +63,7 @@ export function JobHeader({
       )}
       {onAssign && absent.length > 0 && (
         <Callout
-          tone="warning"
+          tone="danger"
           title="Needs cover"
           message={`${absent.map(member => member.name).join(' and ')} cannot work this job.`}
           actions={[{ label: 'Find cover', onPress: onAssign }]}

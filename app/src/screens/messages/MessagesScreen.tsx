@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   FailureActions,
   retry,
@@ -32,6 +33,7 @@ import {
   messageList,
   type MessageEntry,
 } from '../../projections/messages';
+import { space } from '../../theme';
 import { syncNow } from '../../usecases/device/unsent';
 import { read } from '../../usecases/edit';
 
@@ -165,7 +167,7 @@ export function MessagesScreen({
         renderItem={entry => (
           <Stack gap="sm">
             {entry === firstSkipped && (
-              <Text variant="overline" colour="muted">
+              <Text variant="overline" colour="muted" style={styles.heading}>
                 Missing a phone number or an email
               </Text>
             )}
@@ -193,3 +195,5 @@ export function MessagesScreen({
     </ListPage>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: space.sm } });

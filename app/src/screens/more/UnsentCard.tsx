@@ -105,7 +105,7 @@ export function UnsentCard({ item }: { item: UnsentItem }): ReactElement {
   );
 
   return (
-    <Card tone={reason ? 'danger' : 'warning'} actions={!!reason && actions}>
+    <Card tone={reason ? 'danger' : 'info'} actions={!!reason && actions}>
       <Row spread>
         <Text variant="overline" colour="muted">
           {formatInstant(item.at, business.timezone, 'ddd D MMM, HH:mm')}
@@ -113,7 +113,7 @@ export function UnsentCard({ item }: { item: UnsentItem }): ReactElement {
         {reason ? (
           <Badge tone="danger" label="Not saved" />
         ) : (
-          <Badge tone="warning" label="Waiting" />
+          <Badge tone="info" label="Waiting" />
         )}
       </Row>
       <Text variant="strong">{title}</Text>

@@ -59,7 +59,7 @@ export function PhoneBoard({
                 weight="semibold"
                 colour="secondary"
                 tone={tone}
-                style={styles.label}
+                maxFontSizeMultiplier={1.3}
               >
                 {STAGE_LABELS[column.stage]}
               </Text>
@@ -116,17 +116,19 @@ const useStyles = themedStyles(({ colours }) => ({
     flexGrow: 1,
     flexBasis: '30%',
     flexDirection: 'row',
+    // With large text, the count goes under its stage.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.xs,
+    columnGap: 2,
     minHeight: target.min,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 7,
     borderWidth: 1,
     borderColor: colours.border,
     borderRadius: radius.md,
     backgroundColor: colours.card,
   },
-  label: { flexShrink: 1 },
   pages: { flex: 1 },
   tall: { height: '100%' },
 }));

@@ -104,7 +104,7 @@ export function BarRow({
       <Stack fill gap="xs">
         <Row>
           <Stack fill>
-            <Text variant="small" numberOfLines={1}>
+            <Text variant="small" numberOfLines={3}>
               {label}
             </Text>
           </Stack>

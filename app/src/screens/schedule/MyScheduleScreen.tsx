@@ -27,7 +27,7 @@ export function MyScheduleScreen(): ReactElement {
   const freeToday = !!entries?.length && entries[0]?.group !== 'Today';
   return (
     <ListPage
-      width="form"
+      width={entries?.length === 0 ? 'detail' : 'form'}
       actions={
         entries?.[0]?.group === 'Today' && <RunSheetButton day={today} />
       }

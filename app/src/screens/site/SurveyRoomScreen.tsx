@@ -19,9 +19,9 @@ import {
   SearchField,
   Section,
   Sheet,
-  Split,
   Text,
 } from '../../components/ui';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
@@ -121,19 +121,19 @@ function Room({ jobId, room, items, list, onMove }: RoomProps): ReactElement {
           )}
         </>
       }
+      summary={
+        <AmountRow label="All rooms" value={loadSize(items, volumeUnit)} />
+      }
       footer={
-        <>
-          <AmountRow label="All rooms" value={loadSize(items, volumeUnit)} />
-          <Split>
-            <Button
-              large
-              variant="secondary"
-              label="Done"
-              onPress={() => navigation.popTo('Survey', { jobId })}
-            />
-            <Button large label="Next room" onPress={() => setMoving(true)} />
-          </Split>
-        </>
+        <ButtonRow>
+          <Button
+            large
+            variant="secondary"
+            label="Done"
+            onPress={() => navigation.popTo('Survey', { jobId })}
+          />
+          <Button large label="Next room" onPress={() => setMoving(true)} />
+        </ButtonRow>
       }
     >
       {groups.map(([title, things]) => (

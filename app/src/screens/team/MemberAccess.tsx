@@ -1,5 +1,5 @@
 import type { Member } from '@vanbook/core/records/team';
-import { formatJobDates } from '@vanbook/core/rules/calendar';
+import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
 import {
   askToConfirm,
@@ -25,7 +25,7 @@ function warningFor(jobs: JobSummary[], zone: string): string {
     .slice(0, MOST_LISTED)
     .map(
       ({ job, customer }) =>
-        `• ${customer?.name}: ${formatJobDates(job, zone, 'ddd D MMM') || 'no date yet'}`,
+        `${job.start ? formatInstant(job.start, zone, 'ddd D MMM') : 'No date yet'} · ${customer?.name}`,
     );
   const rest =
     jobs.length > MOST_LISTED ? [`and ${jobs.length - MOST_LISTED} more`] : [];

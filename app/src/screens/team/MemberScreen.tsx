@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormPage, useAppForm } from '../../components/forms';
 import { JobCard } from '../../components/jobs/JobCard';
 import { NotHere } from '../../components/states/NotHere';
-import { Text, toast } from '../../components/ui';
+import { Columns, Text, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,17 +28,36 @@ function MemberForm({ member }: { member: Member }): ReactElement {
     },
   });
   return (
-    <FormPage form={form} title={name} subtitle={email} submitLabel="Save">
-      <MemberFields form={form} joined={!!member.authUserId} />
-      <MemberAccess member={member} jobs={jobs} />
-      {jobs.length > 0 && (
-        <Text role="heading" aria-level={2} variant="overline" colour="muted">
-          Coming jobs
-        </Text>
-      )}
-      {jobs.map(summary => (
-        <JobCard key={summary.job.id} summary={summary} />
-      ))}
+    <FormPage
+      width="detail"
+      form={form}
+      title={name}
+      subtitle={email}
+      submitLabel="Save"
+    >
+      <Columns
+        even
+        side={
+          <>
+            {jobs.length > 0 && (
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="overline"
+                colour="muted"
+              >
+                Coming jobs
+              </Text>
+            )}
+            {jobs.map(summary => (
+              <JobCard key={summary.job.id} summary={summary} />
+            ))}
+          </>
+        }
+      >
+        <MemberFields form={form} joined={!!member.authUserId} />
+        <MemberAccess member={member} jobs={jobs} />
+      </Columns>{' '}
     </FormPage>
   );
 }

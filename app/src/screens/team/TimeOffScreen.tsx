@@ -73,7 +73,7 @@ export function TimeOffScreen({ route }: ScreenProps<'TimeOff'>): ReactElement {
         {spell.toCover.map(({ job, customer }) => (
           <Callout
             key={job.id}
-            tone="warning"
+            tone="danger"
             title="Needs cover"
             message={`${customer?.name}\n${datesOf(job)}`}
             actions={[
