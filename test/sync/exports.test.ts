@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { toCsv } from '@vanbook/core/documents/toCsv';
 import { parse } from 'csv-parse/sync';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
   ALL_TIME,
-  exportContents,
+  exportedCsv,
+  exportedTable,
 } from '../../app/src/projections/reports/exportFiles.ts';
 import { readState, writeState } from '../../app/src/repositories/state.ts';
 import { ok, type Client } from '../support/api.ts';
@@ -25,13 +25,9 @@ afterAll(() => server.stop());
 
 async function exported(owner: Client, dataSet, period = ALL_TIME, more = {}) {
   const { replica } = await syncedPhone(owner);
-  const { table, figures } = await exportContents(replica.reader(), {
-    dataSet,
-    format: 'csv',
-    period,
-    ...more,
-  });
-  const text = toCsv(table);
+  const request = { dataSet, format: 'csv', period, ...more } as const;
+  const { text } = await exportedCsv(replica.reader(), request);
+  const { figures } = await exportedTable(replica.reader(), request);
   return {
     text,
     figures,
@@ -278,10 +274,25 @@ test('nothing is exported while a first sync is incomplete', async () => {
     }),
   );
   await expect(
-    exportContents(replica.reader(), {
+    exportedCsv(replica.reader(), {
       dataSet: 'jobs',
       format: 'csv',
       period: MARCH,
     }),
   ).rejects.toThrow(/still arriving/);
+});
+
+test('a file made in several parts has one heading and every row, in order', async () => {
+  const owner = await server.signUp();
+  const names = Array.from({ length: 1001 }, (_, at) => `Person ${1000 + at}`);
+  ok(await postCustomerFile(owner, ['Name', ...names.toReversed()].join('\n')));
+  await owner.create('address.save', {
+    customerId: await addCustomer(owner, { name: 'Zoë Last' }),
+    line: '3 Gecko St',
+    lat: '-12.46',
+    lng: '130.84',
+  });
+  const { rows } = await exported(owner, 'customers');
+  expect(rows.map(row => row.Name)).toEqual([...names, 'Zoë Last']);
+  expect(rows.at(-1).Latitude).toBe('-12.46');
 });

@@ -13,12 +13,19 @@ const guardFormula = (cell: string): string =>
 export const unguardFormula = (cell: string): string =>
   cell.startsWith("'") && LIKE_A_FORMULA.test(cell) ? cell.slice(1) : cell;
 
-/** Begins with a byte-order mark, without which Excel misreads accents. */
-export function toCsv({ columns, rows }: DataTable): string {
-  const records = [columns.map(column => column.heading), ...rows].map(row =>
+/** Its rows alone, to follow a `toCsv` with the same columns. */
+export function toCsvRows({ columns, rows }: DataTable): string {
+  const records = rows.map(row =>
     row.map((cell, at) =>
       columns[at]?.numeric && NUMBER.test(cell) ? cell : guardFormula(cell),
     ),
   );
-  return `\ufeff${stringify(records, { record_delimiter: 'windows', quoted_match: /[\r\n;\t]/ })}`;
+  return stringify(records, {
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;\t]/,
+  });
 }
+
+/** Begins with a byte-order mark, without which Excel misreads accents. */
+export const toCsv = ({ columns, rows }: DataTable): string =>
+  `\ufeff${toCsvRows({ columns, rows: [columns.map(({ heading }) => heading), ...rows] })}`;

@@ -21,14 +21,12 @@ const firstAddress = (
 const asList = ({ line, suburb, postcode, label, lat, lng }: Address): string =>
   joinList([line, suburb, postcode, label, lat ?? '', lng ?? '']);
 
-/** One row for each customer. The CSV holds all that the import needs to make them again. */
+/** One row for each customer. The CSV holds all that the import needs to make them again, with coordinates if `located`. */
 export function customerTable(
   customers: readonly ExportedCustomer[],
   write: Notation,
+  { located }: { located: boolean },
 ): DataTable {
-  const located = customers.some(
-    ({ addresses: [first] }) => first?.lat || first?.lng,
-  );
   const columns: ExportColumn<ExportedCustomer>[] = [
     {
       heading: 'Name',

@@ -11,20 +11,40 @@ import { dueCents } from '../rules/invoices.ts';
 import { sum } from '../rules/money.ts';
 import { dayOf } from '../rules/zones.ts';
 import { tableOf, type ExportColumn, type Notation } from './exportTable.ts';
-import { invoiceDay, isIssued, serialOf } from './issuedInvoices.ts';
+import { isIssued, serialOf } from './issuedInvoices.ts';
 
-export interface Bill {
-  invoice: Invoice;
-  job: Job;
+/** An invoice with its job, as far as the books need them. */
+export interface Bill
+  extends
+    Pick<
+      Invoice,
+      | 'id'
+      | 'jobId'
+      | 'number'
+      | 'status'
+      | 'sentAt'
+      | 'dueDate'
+      | 'subtotalCents'
+      | 'taxCents'
+      | 'totalCents'
+      | 'paidCents'
+    >,
+    Pick<Job, 'title' | 'stage' | 'completedAt'> {
+  day: string;
   customerName: string;
 }
+
+export type Receipt = Pick<
+  Payment,
+  'invoiceId' | 'paidOn' | 'kind' | 'method' | 'amountCents'
+>;
 
 /** A period's invoices and payments, with every number that has ever been retired. */
 export interface Books {
   period: Period;
   zone: string;
   bills: Bill[];
-  payments: (Bill & { payment: Payment })[];
+  payments: { bill: Bill; payment: Receipt }[];
   retired: RetiredNumber[];
 }
 
@@ -35,14 +55,14 @@ interface Entry {
   bill?: Bill;
   status: string;
   /** Only an issued invoice has amounts, so that each column adds up to the period's figure. */
-  sale?: Invoice;
+  sale?: Bill;
   receivedCents?: number;
 }
 
 /** Those deleted in the period, and those that would otherwise be a gap among its invoices. */
 function retiredEntries({ bills, retired, period, zone }: Books): Entry[] {
   const serials = bills
-    .map(({ invoice }) => serialOf(invoice.number))
+    .map(bill => serialOf(bill.number))
     .filter(Boolean)
     .sort((a, b) => a - b);
   const [lowest = 0, highest = 0] = [serials[0], serials[serials.length - 1]];
@@ -60,30 +80,24 @@ function retiredEntries({ bills, retired, period, zone }: Books): Entry[] {
     );
 }
 
-function entriesOf(books: Books, write: Notation): Entry[] {
+/** Invoices and payments together, in order of date. */
+export function entriesOf(books: Books, write: Notation): Entry[] {
   const invoices = books.bills.map((bill): Entry => {
-    const { invoice, job } = bill;
-    const entry = {
-      day: invoiceDay(invoice, job, books.zone),
-      number: invoice.number,
-      bill,
-    };
-    const total = write.money(invoice.totalCents);
-    if (isIssued(invoice, job)) {
+    const entry = { day: bill.day, number: bill.number, bill };
+    if (isIssued(bill, bill)) {
       const status =
-        invoice.status === 'draft'
-          ? 'Unpaid'
-          : INVOICE_STATUS_LABELS[invoice.status];
-      return { ...entry, type: 'Invoice', status, sale: invoice };
+        bill.status === 'draft' ? 'Unpaid' : INVOICE_STATUS_LABELS[bill.status];
+      return { ...entry, type: 'Invoice', status, sale: bill };
     }
-    return invoice.status === 'void'
+    const total = write.money(bill.totalCents);
+    return bill.status === 'void'
       ? { ...entry, type: 'Void invoice', status: `Void, was ${total}` }
       : { ...entry, type: 'Draft invoice', status: `Draft for ${total}` };
   });
-  const payments = books.payments.map(({ payment, ...bill }): Entry => ({
+  const payments = books.payments.map(({ payment, bill }): Entry => ({
     day: payment.paidOn,
     type: PAYMENT_KIND_LABELS[payment.kind],
-    number: bill.invoice.number,
+    number: bill.number,
     bill,
     status: PAYMENT_METHOD_LABELS[payment.method],
     receivedCents: payment.amountCents,
@@ -94,11 +108,13 @@ function entriesOf(books: Books, write: Notation): Entry[] {
   });
 }
 
-/** Invoices and payments together, in order of date. */
-export function invoiceTable(books: Books, write: Notation): DataTable {
+export function invoiceTable(
+  entries: readonly Entry[],
+  write: Notation,
+): DataTable {
   const amount = (
     heading: string,
-    cents: (invoice: Invoice) => number,
+    cents: (invoice: Bill) => number,
   ): ExportColumn<Entry> => ({
     heading,
     numeric: true,
@@ -109,7 +125,7 @@ export function invoiceTable(books: Books, write: Notation): DataTable {
     { heading: 'Type', cell: ({ type }) => type },
     { heading: 'Invoice', cell: ({ number }) => number ?? 'Draft' },
     { heading: 'Customer', cell: ({ bill }) => bill?.customerName ?? '' },
-    { heading: 'Job', only: 'csv', cell: ({ bill }) => bill?.job.title ?? '' },
+    { heading: 'Job', only: 'csv', cell: ({ bill }) => bill?.title ?? '' },
     { heading: 'Status or method', cell: ({ status }) => status },
     {
       heading: 'Due date',
@@ -126,16 +142,14 @@ export function invoiceTable(books: Books, write: Notation): DataTable {
       cell: ({ receivedCents }) => write.money(receivedCents),
     },
   ];
-  return tableOf(entriesOf(books, write), columns, write.format);
+  return tableOf(entries, columns, write.format);
 }
 
 export function invoiceFigures(
   { bills, payments }: Books,
   write: Notation,
 ): Fact[] {
-  const sales = bills.flatMap(({ invoice, job }) =>
-    isIssued(invoice, job) ? invoice : [],
-  );
+  const sales = bills.filter(bill => isIssued(bill, bill));
   return Object.entries({
     Invoiced: sales.map(invoice => invoice.totalCents),
     Tax: sales.map(invoice => invoice.taxCents),

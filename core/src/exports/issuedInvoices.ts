@@ -1,6 +1,10 @@
-import type { Invoice } from '../records/billing.ts';
+import type { Invoice, Particulars } from '../records/billing.ts';
 import type { Job } from '../records/jobs.ts';
 import { dayOf, later } from '../rules/zones.ts';
+
+interface Dated extends Pick<Invoice, 'createdAt'> {
+  particulars: Pick<Particulars, 'issueDate'> | null;
+}
 
 /** A sale for the books. An invoice that was handed over on paper, or settled on the day, is never emailed but counts. */
 export const isIssued = (
@@ -14,7 +18,7 @@ export const isIssued = (
 
 /** The day on which it was sent. Until then, the day on which it was drafted or the work was done, whichever is later. */
 export const invoiceDay = (
-  { particulars, createdAt }: Pick<Invoice, 'particulars' | 'createdAt'>,
+  { particulars, createdAt }: Dated,
   { completedAt }: Pick<Job, 'completedAt'>,
   zone: string,
 ): string =>

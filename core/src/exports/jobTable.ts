@@ -11,6 +11,8 @@ import {
   type Notation,
 } from './exportTable.ts';
 
+type Place = Pick<Address, 'line' | 'suburb' | 'postcode'>;
+
 interface Priced {
   number: string | null;
   totalCents: number;
@@ -18,8 +20,8 @@ interface Priced {
 
 export interface ExportedJob extends Job {
   customer?: Pick<Customer, 'name' | 'phone' | 'email'>;
-  from?: Address;
-  to?: Address;
+  from?: Place;
+  to?: Place;
   crew: string[];
   minutesWorked?: number;
   quote?: Priced;

@@ -10,3 +10,9 @@ export function groupedBy<R, K extends keyof R>(
     getOrMake(groups, row[field], (): R[] => []).push(row);
   return value => groups.get(value) ?? [];
 }
+
+/** An id that has no row is left out. */
+export const inOrderOf = <R extends { id: string }>(
+  ids: readonly string[],
+  rows: readonly R[],
+): R[] => ids.flatMap(groupedBy(rows, 'id'));

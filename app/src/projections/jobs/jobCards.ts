@@ -3,6 +3,7 @@ import type { Address, Customer } from '@vanbook/core/records/customers';
 import type { Job } from '@vanbook/core/records/jobs';
 import type { Member } from '@vanbook/core/records/team';
 import { isAbsent } from '@vanbook/core/rules/availability';
+import { inOrderOf } from '@vanbook/core/rules/grouping';
 import { mainQuote } from '@vanbook/core/rules/quotes';
 import type { SqlValue } from '../../database/Sqlite';
 import { IN_LIST } from '../../repositories/cachedRows';
@@ -24,22 +25,17 @@ export interface JobSummary {
   invoice?: Invoice;
 }
 
-/** `condition` is on `jobs`, and may end in ORDER BY and LIMIT. */
-export async function jobCards(
+/** In the order of the ids. No query waits for another, since each wait is a trip to the database's thread. */
+export async function jobCardsFor(
   { rows, records }: Reader,
-  condition: string,
-  parameters: readonly SqlValue[] = [],
+  ids: readonly string[],
 ): Promise<JobSummary[]> {
-  const jobs = await rows('jobs', condition, parameters);
-  if (!jobs.length) return [];
-  const ids = jobs.map(job => job.id);
-  const addressIds = jobs
-    .flatMap(job => [job.fromAddressId, job.toAddressId])
-    .filter(id => id !== null);
-  const [firstStart] = jobs
-    .flatMap(job => (job.start && !job.completedAt ? job.start : []))
-    .sort();
+  if (!ids.length) return [];
+  const list = JSON.stringify(ids);
+  const their = (columns: string): string =>
+    `SELECT ${columns} FROM jobs WHERE id ${IN_LIST}`;
   const [
+    jobs,
     [business],
     team,
     customers,
@@ -49,21 +45,26 @@ export async function jobCards(
     invoices,
     timeOff,
   ] = await Promise.all([
+    records.find('jobs', 'id', ids),
     records.all('businesses'),
     allMembers({ rows }),
-    records.find(
-      'customers',
-      'id',
-      jobs.map(job => job.customerId),
+    rows('customers', `id IN (${their('customerId')})`, [list]),
+    rows(
+      'addresses',
+      `id IN (${their('fromAddressId')} UNION ALL ${their('toAddressId')})`,
+      [list, list],
     ),
-    records.find('addresses', 'id', addressIds),
     records.find('assignments', 'jobId', ids),
     records.find('quotes', 'jobId', ids),
     records.find('invoices', 'jobId', ids),
-    firstStart ? rows('unavailabilities', '"end" > ?', [firstStart]) : [],
+    rows(
+      'unavailabilities',
+      `"end" > (${their('min(iif(completedAt IS NULL, start, NULL))')})`,
+      [list],
+    ),
   ]);
 
-  return jobs.map(job => {
+  return inOrderOf(ids, jobs).map(job => {
     const own = <R extends { jobId: string }>(all: R[]): R[] =>
       all.filter(row => row.jobId === job.id);
     const assigned = own(assignments).map(row => row.memberId);
@@ -86,17 +87,28 @@ export async function jobCards(
   });
 }
 
-/** In the order of the ids. */
-export async function jobCardsFor(
-  reader: Reader,
-  ids: readonly string[],
-): Promise<JobSummary[]> {
-  const cards = await jobCards(reader, `id ${IN_LIST}`, [JSON.stringify(ids)]);
-  return cards.sort((a, b) => ids.indexOf(a.job.id) - ids.indexOf(b.job.id));
+/** `condition` is on `jobs`, and may end in ORDER BY and LIMIT. */
+export async function jobIdsWhere(
+  { sql }: Reader,
+  condition: string,
+  parameters?: readonly SqlValue[],
+): Promise<string[]> {
+  const found = await sql<{ id: string }>(
+    `SELECT id FROM jobs WHERE ${condition}`,
+    parameters,
+  );
+  return found.map(({ id }) => id);
 }
+
+export const jobCards = async (
+  reader: Reader,
+  condition: string,
+  parameters?: readonly SqlValue[],
+): Promise<JobSummary[]> =>
+  jobCardsFor(reader, await jobIdsWhere(reader, condition, parameters));
 
 export const jobSummary = async (
   reader: Reader,
   jobId: string,
 ): Promise<JobSummary | null> =>
-  (await jobCards(reader, 'id = ?', [jobId]))[0] ?? null;
+  (await jobCardsFor(reader, [jobId]))[0] ?? null;

@@ -3,7 +3,12 @@ import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
 import { allOf, oneOf, type Condition } from '../conditions';
 import { fewCustomers, wordConditions } from '../customers/customerSearch';
-import { jobCards, jobCardsFor, type JobSummary } from './jobCards';
+import {
+  jobCards,
+  jobCardsFor,
+  jobIdsWhere,
+  type JobSummary,
+} from './jobCards';
 
 export interface PipelineColumn {
   stage: Stage;
@@ -55,16 +60,17 @@ export async function openEnquiries(
   reader: Reader,
   limit: number,
 ): Promise<Enquiry[]> {
-  const cards = await jobCards(
+  const ids = await jobIdsWhere(
     reader,
     "lost = 0 AND stage = 'enquiry' ORDER BY createdAt, id LIMIT ?",
     [limit],
   );
-  const notes = await reader.rows(
-    'notes',
-    `jobId ${IN_LIST} ORDER BY createdAt`,
-    [JSON.stringify(cards.map(({ job }) => job.id))],
-  );
+  const [cards, notes] = await Promise.all([
+    jobCardsFor(reader, ids),
+    reader.rows('notes', `jobId ${IN_LIST} ORDER BY createdAt`, [
+      JSON.stringify(ids),
+    ]),
+  ]);
   return cards.map(card => ({
     ...card,
     message: notes.find(note => note.jobId === card.job.id)?.body,

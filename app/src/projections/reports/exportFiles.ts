@@ -1,10 +1,10 @@
 import type { DataTable, Fact } from '@vanbook/core/documents/printable';
 import { businessOf } from '@vanbook/core/documents/stationery';
+import { toCsv, toCsvRows } from '@vanbook/core/documents/toCsv';
 import { refuse } from '@vanbook/core/engine/Refusal';
 import {
   quickBooksTable,
   xeroTable,
-  type Sale,
 } from '@vanbook/core/exports/accountingTables';
 import { customerTable } from '@vanbook/core/exports/customerTable';
 import {
@@ -12,9 +12,12 @@ import {
   type ExportFormat,
 } from '@vanbook/core/exports/exportTable';
 import {
+  entriesOf,
   invoiceFigures,
   invoiceTable,
+  type Bill,
 } from '@vanbook/core/exports/invoiceTable';
+import { isIssued } from '@vanbook/core/exports/issuedInvoices';
 import { jobTable } from '@vanbook/core/exports/jobTable';
 import {
   hoursFigures,
@@ -22,14 +25,16 @@ import {
   summaryFigures,
   summaryTable,
 } from '@vanbook/core/exports/reportTables';
-import type { Period } from '@vanbook/core/rules/calendar';
+import { spanOfPeriod, type Period } from '@vanbook/core/rules/calendar';
 import type { Reader } from '../../repositories/Reader';
 import { readState } from '../../repositories/state';
+import { billsIn, exportedBooks, exportedSales } from './exportedBooks';
 import {
-  exportedBooks,
+  anyCoordinates,
+  customerIdsIn,
   exportedCustomers,
   exportedJobs,
-  exportedSales,
+  jobIdsIn,
 } from './exports';
 import { reportFigures, shiftsWorked } from './reports';
 
@@ -58,62 +63,109 @@ export interface ExportRequest {
   taxColumns?: boolean;
 }
 
-function numbered(sales: Sale[]): Sale[] {
-  if (sales.every(({ invoice }) => invoice.number)) return sales;
+/** Only so many whole records are held at once. */
+const RECORDS_IN_A_PART = 500;
+const MOST_PDF_ROWS = 50_000;
+
+function numbered(bills: Bill[]): Bill[] {
+  if (bills.every(bill => bill.number)) return bills;
   throw refuse(
     'unnumbered',
     'An invoice is still waiting for its number. Connect, then export again.',
   );
 }
 
-export async function exportContents(
+/** Hands the table to `take` in one or more parts, which all have the same columns. Gives the figures that head a PDF. */
+async function exportContents(
   reader: Reader,
   { dataSet, format, period, taxColumns = false }: ExportRequest,
-): Promise<{ table: DataTable; figures?: Fact[] }> {
+  take: (part: DataTable) => void,
+): Promise<Fact[] | undefined> {
   const cursor = await readState(reader.sql, 'cursor');
   if (!cursor || cursor.progress !== undefined)
     throw refuse('still_arriving', STILL_ARRIVING);
   const business = await businessOf(reader.records);
   const write = notationFor(format, business);
-  const scope = [reader, business, period] as const;
+  const zone = business.timezone;
+  const span = spanOfPeriod(period, zone);
   // No file tells expired quotes from unanswered ones, so any day serves as today.
-  const reportScope = { period, zone: business.timezone, today: period.last };
+  const reportScope = { period, zone, today: period.last };
+
+  async function inParts<T>(
+    all: readonly T[],
+    tableOf: (some: T[]) => DataTable | Promise<DataTable>,
+  ): Promise<undefined> {
+    for (let at = 0; !at || at < all.length; at += RECORDS_IN_A_PART)
+      take(await tableOf(all.slice(at, at + RECORDS_IN_A_PART)));
+  }
 
   switch (dataSet) {
-    case 'customers':
-      return { table: customerTable(await exportedCustomers(...scope), write) };
+    case 'customers': {
+      const located = await anyCoordinates(reader);
+      return inParts(await customerIdsIn(reader, span), async ids =>
+        customerTable(await exportedCustomers(reader, ids), write, { located }),
+      );
+    }
     case 'jobs':
-      return { table: jobTable(await exportedJobs(...scope), write) };
+      return inParts(await jobIdsIn(reader, span), async ids =>
+        jobTable(await exportedJobs(reader, ids), write),
+      );
     case 'invoices': {
-      const books = await exportedBooks(...scope);
-      return {
-        table: invoiceTable(books, write),
-        figures: invoiceFigures(books, write),
-      };
+      const books = await exportedBooks(reader, zone, period);
+      await inParts(entriesOf(books, write), some => invoiceTable(some, write));
+      return invoiceFigures(books, write);
     }
     case 'summary': {
       const report = await reportFigures(reader, reportScope);
-      return {
-        table: summaryTable(report, write),
-        figures: summaryFigures(report, write),
-      };
+      take(summaryTable(report, write));
+      return summaryFigures(report, write);
     }
     case 'hours':
-      return {
-        table: hoursTable(await shiftsWorked(reader, reportScope), write),
-        figures: hoursFigures(await reportFigures(reader, reportScope)),
-      };
+      await inParts(await shiftsWorked(reader, reportScope), shifts =>
+        hoursTable(shifts, write),
+      );
+      return format === 'pdf'
+        ? hoursFigures(await reportFigures(reader, reportScope))
+        : undefined;
     case 'xero':
-      return {
-        table: xeroTable(numbered(await exportedSales(...scope)), business),
-      };
-    case 'quickbooks':
-      return {
-        table: quickBooksTable(
-          numbered(await exportedSales(...scope)),
-          business,
-          taxColumns,
-        ),
-      };
+    case 'quickbooks': {
+      const bills = await billsIn(reader, zone, period);
+      const issued = numbered(bills.filter(bill => isIssued(bill, bill)));
+      return inParts(issued, async some => {
+        const sales = await exportedSales(reader, business, some);
+        return dataSet === 'xero'
+          ? xeroTable(sales, business)
+          : quickBooksTable(sales, business, taxColumns);
+      });
+    }
   }
+}
+
+export async function exportedCsv(
+  reader: Reader,
+  request: ExportRequest,
+): Promise<{ text: string; rowCount: number }> {
+  const texts: string[] = [];
+  let rowCount = 0;
+  await exportContents(reader, request, part => {
+    texts.push(texts.length ? toCsvRows(part) : toCsv(part));
+    rowCount += part.rows.length;
+  });
+  return { text: texts.join(''), rowCount };
+}
+
+export async function exportedTable(
+  reader: Reader,
+  request: ExportRequest,
+): Promise<{ table: DataTable; figures?: Fact[] }> {
+  const table: DataTable = { columns: [], rows: [] };
+  const figures = await exportContents(reader, request, ({ columns, rows }) => {
+    table.columns = columns;
+    if (table.rows.push(...rows) > MOST_PDF_ROWS)
+      throw refuse(
+        'too_long',
+        'That is too many rows for a PDF. Choose a shorter period, or CSV.',
+      );
+  });
+  return { table, figures };
 }
