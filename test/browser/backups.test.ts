@@ -47,6 +47,24 @@ test('the owner sees a failure and the key reminder until each is seen to, and d
   await app.close();
 });
 
+test('a warning that has been seen to is gone on coming back to the list', async () => {
+  const folder = join(rig.server.dataDir, 'backups');
+  rmSync(folder, { recursive: true, force: true });
+  writeFileSync(folder, 'in the way');
+  const owner = await rig.server.signUp();
+  await expect(backUp()).rejects.toThrow();
+  const app = await rig.visitAs(owner, { path: 'attention' });
+  await app.button(/^The last backup failed/).click();
+  await app.button('Download everything').waitFor();
+
+  rmSync(folder);
+  await backUp();
+  await app.button('Back').click();
+  await app.text('Needs attention').waitFor();
+  await app.text('The last backup failed').waitFor({ state: 'hidden' });
+  await app.close();
+});
+
 test('after a restore, office staff export what the server lost', async () => {
   const { server } = rig;
   const office = await (await server.signUp()).invite('office');
