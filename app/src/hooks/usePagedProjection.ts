@@ -1,11 +1,12 @@
-import { useState } from 'react';
-import type { Projection } from '../repositories/Reader';
+import { useCallback, useState } from 'react';
+import type { Projection, Reader } from '../repositories/Reader';
 import { useProjection } from './useProjection';
 
 /** Props for a `PagedList`. */
 interface Pages<Item> {
   items: Item[] | undefined;
-  topWhen: string;
+  /** Changes with the first rows that new arguments bring. */
+  topWhen: string | undefined;
   /** Absent once every row has been read. */
   onEndReached?: () => void;
 }
@@ -20,14 +21,17 @@ export function usePagedProjection<Args extends unknown[], Item>(
   const [paging, setPaging] = useState({ key, limit: firstPage });
   if (paging.key !== key) setPaging({ key, limit: firstPage });
   const { limit } = paging;
-  const items = useProjection<[...Args, number], Item[]>(
-    projection,
-    ...args,
-    limit,
+  const readPage = useCallback(
+    async (reader: Reader, asked: Args, most: number) => ({
+      items: await projection(reader, ...asked, most),
+      topWhen: JSON.stringify(asked),
+    }),
+    [projection],
   );
+  const { items, topWhen } = useProjection(readPage, args, limit) ?? {};
   return {
     items,
-    topWhen: key,
+    topWhen,
     onEndReached:
       items?.length === limit
         ? () => setPaging({ key, limit: limit * 2 })

@@ -1,9 +1,73 @@
 import { NavigationContext } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { useContext, useLayoutEffect, useRef, useState } from 'react';
-import type { Projection } from '../repositories/Reader';
+import { SharedAnswers } from '../projections/SharedAnswers';
+import type { Projection, Reader } from '../repositories/Reader';
 import { currentDevice } from '../sync/currentDevice';
-import { Errand } from '../sync/Errand';
+
+interface Outcome<Result> {
+  result?: Result;
+  failure?: unknown;
+}
+
+type Question<Result> = (reader: Reader) => Promise<Result>;
+
+interface Following<Result> {
+  /** Takes the place of the question before. */
+  ask: (question: Question<Result>) => void;
+  catchUp: () => void;
+  stop: () => void;
+}
+
+function follow<Result>(
+  isOnShow: () => boolean,
+  onOutcome: (outcome: Outcome<Result>) => void,
+): Following<Result> {
+  const { replica } = currentDevice();
+  const answers = new SharedAnswers(replica.database);
+  let question: Question<Result> | undefined;
+  let shown: Outcome<Result> = {};
+  let outdated = false;
+  let reading = false;
+
+  async function read(): Promise<void> {
+    const asked = question;
+    if (reading || !asked) return;
+    [reading, outdated] = [true, false];
+    const outcome = await answers
+      .read(sql => asked(replica.reader(sql)))
+      .then(
+        result => ({ result }),
+        (failure: unknown) => ({ failure }),
+      );
+    reading = false;
+    if (asked !== question) return read();
+    const merged = replaceEqualDeep(shown, outcome);
+    if (merged !== shown) onOutcome((shown = merged));
+    catchUp();
+  }
+
+  function catchUp(): void {
+    if (outdated && isOnShow()) void read();
+  }
+
+  const unwatch = answers.watch(() => {
+    outdated = true;
+    // Once every projection has heard of the write, so that none lends an outdated answer.
+    void Promise.resolve().then(catchUp);
+  });
+  return {
+    catchUp,
+    ask(next) {
+      question = next;
+      void read();
+    },
+    stop() {
+      question = undefined;
+      unwatch();
+    },
+  };
+}
 
 /**
  * A projection's result, kept up to date: undefined until it is first read, then read again whenever a table that its
@@ -16,56 +80,27 @@ export function useProjection<Args extends unknown[], Result>(
   ...args: Args
 ): Result | undefined {
   const navigation = useContext(NavigationContext);
-  const [state, setState] = useState<{ result?: Result; failure?: unknown }>(
-    {},
-  );
-  const shown = useRef(state);
+  const [outcome, setOutcome] = useState<Outcome<Result>>({});
+  const following = useRef<Following<Result>>(undefined);
   const key = JSON.stringify(args);
 
-  // The query leaves before the screen is painted, so that the database works meanwhile.
   useLayoutEffect(() => {
-    const { replica } = currentDevice();
-    const statements = new Set<string>();
-    let mounted = true;
-    let stale = false;
-
-    const reading = new Errand(async () => {
-      if (!mounted) return;
-      const reader = replica.reader((sql, parameters) => {
-        statements.add(sql);
-        return replica.database.query(sql, parameters);
-      });
-      const next = await projection(reader, ...args).then(
-        result => ({ result }),
-        (failure: unknown) => ({ failure }),
-      );
-      const merged = replaceEqualDeep(shown.current, next);
-      if (!mounted || merged === shown.current) return;
-      shown.current = merged;
-      setState(merged);
-    });
-    const catchUp = (): void => {
-      if (!stale || navigation?.isFocused() === false) return;
-      stale = false;
-      void reading.run();
-    };
-
-    const stopWatching = replica.database.onChange(tables => {
-      stale ||= [...tables].some(table =>
-        [...statements].some(sql => sql.includes(table)),
-      );
-      catchUp();
-    });
-    const stopListening = navigation?.addListener('focus', catchUp);
-    void reading.run();
+    const own = follow(() => navigation?.isFocused() ?? true, setOutcome);
+    const stopListening = navigation?.addListener('focus', own.catchUp);
+    following.current = own;
     return () => {
-      mounted = false;
-      stopWatching();
+      own.stop();
       stopListening?.();
     };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` stands for the arguments.
-  }, [projection, key, navigation]);
+  }, [navigation]);
 
-  if (state.failure) throw state.failure;
-  return state.result;
+  // The query leaves before the screen is painted, so that the database works meanwhile.
+  useLayoutEffect(
+    () => following.current?.ask(reader => projection(reader, ...args)),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` stands for the arguments.
+    [projection, key, navigation],
+  );
+
+  if (outcome.failure) throw outcome.failure;
+  return outcome.result;
 }

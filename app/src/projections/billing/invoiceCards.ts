@@ -5,6 +5,7 @@ import {
 } from '@vanbook/core/records/billing';
 import { LIMITS } from '@vanbook/core/rules/limits';
 import { sum } from '@vanbook/core/rules/money';
+import { paperNumber } from '@vanbook/core/rules/paperNumbers';
 import { daysBetween } from '@vanbook/core/rules/zones';
 import type { SqlValue } from '../../database/Sqlite';
 import { IN_LIST } from '../../repositories/cachedRows';
@@ -59,7 +60,11 @@ async function invoiceCards(
 }
 
 async function matching(reader: Reader, word: string): Promise<Condition> {
-  const inNumber = 'instr(lower(number), ?)';
+  const couldBeInNumber = fold(paperNumber('invoices', 0)).includes(
+    word.replace(/\d/g, ''),
+  );
+  // SQLite settles a constant first, so a name is not looked for in every number.
+  const inNumber = `${couldBeInNumber} AND instr(lower(number), ?)`;
   const inDetails = 'instr(search, ?)';
   const ids = await fewCustomers(reader, [inDetails, word]);
   return [

@@ -1,6 +1,6 @@
 import type { Job, Stage } from '@vanbook/core/records/jobs';
 import type { Member, Vehicle } from '@vanbook/core/records/team';
-import { bookedOn, isAbsent } from '@vanbook/core/rules/availability';
+import { isAbsent } from '@vanbook/core/rules/availability';
 import {
   daysCovered,
   periodOfSpan,
@@ -9,8 +9,6 @@ import {
   type JobDates,
   type Period,
 } from '@vanbook/core/rules/calendar';
-import { groupedBy } from '@vanbook/core/rules/grouping';
-import { earlier } from '@vanbook/core/rules/zones';
 import { jobsAroundCondition } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
 import { CUSTOMER_NAME, GOES_ON_JOBS } from '../conditions';
@@ -48,56 +46,66 @@ type DatedJob = Pick<Job, 'id' | 'title' | 'stage' | 'end' | 'completedAt'> & {
   customerName: string | null;
   fromPlace: string | null;
   toPlace: string | null;
+  /** JSON arrays. */
+  memberIds: string;
+  vehicleIds: string;
 };
 
 const placeAt = (column: string): string =>
   `(SELECT coalesce(nullif(suburb, ''), line) FROM addresses WHERE id = ${column})`;
 
+function among(list: string): (row: { id: string }) => boolean {
+  const ids = JSON.parse(list) as string[];
+  return ({ id }) => ids.includes(id);
+}
+
 export async function diary(
-  { sql, rows, records }: Reader,
+  { sql, rows }: Reader,
   period: Period,
   zone: string,
   today: string,
 ): Promise<Diary> {
   const span = spanOfPeriod(period, zone);
   const [around, bounds] = jobsAroundCondition(span);
-  const jobs = await sql<DatedJob>(
-    `SELECT id, title, stage, start, "end", ongoing, completedAt, ${CUSTOMER_NAME},
-       ${placeAt('fromAddressId')} AS fromPlace, ${placeAt('toAddressId')} AS toPlace
-     FROM jobs WHERE ${around} AND NOT lost`,
-    bounds,
-  );
-  const since = jobs.reduce(
-    (first, job) => earlier(first, job.start),
-    span.start,
-  );
-  const [team, fleet, timeOff, bookings, workers] = await Promise.all([
+  const [jobs, team, fleet, timeOff, workers] = await Promise.all([
+    sql<DatedJob>(
+      `SELECT id, title, stage, start, "end", ongoing, completedAt, ${CUSTOMER_NAME},
+         ${placeAt('fromAddressId')} AS fromPlace, ${placeAt('toAddressId')} AS toPlace,
+         (SELECT json_group_array(memberId) FROM assignments WHERE jobId = jobs.id) AS memberIds,
+         (SELECT json_group_array(vehicleId) FROM vehicleAssignments WHERE jobId = jobs.id) AS vehicleIds
+       FROM jobs WHERE ${around} AND NOT lost`,
+      bounds,
+    ),
     allMembers({ rows }),
     rows('vehicles', '(SELECT usesVehicles FROM businesses) ORDER BY name'),
-    rows('unavailabilities', '"end" > ?', [since]),
-    bookedOn(
-      records,
-      jobs.map(job => job.id),
+    rows(
+      'unavailabilities',
+      `"end" > (SELECT min(start) FROM (SELECT start FROM jobs WHERE ${around} UNION ALL SELECT ?))`,
+      [...bounds, span.start],
     ),
     sql<{ id: string }>(`SELECT id FROM members WHERE ${GOES_ON_JOBS}`),
   ]);
-  const bookingsOf = groupedBy(bookings, 'jobId');
 
   const work = jobs.flatMap(
-    ({ customerName, fromPlace, toPlace, ...row }): CalendarEntry | [] => {
+    ({
+      customerName,
+      fromPlace,
+      toPlace,
+      memberIds,
+      vehicleIds,
+      ...row
+    }): CalendarEntry | [] => {
       const job = { ...row, ongoing: !!row.ongoing, lost: false };
       const days = daysCovered(job, zone, today);
       if (!days) return [];
-      const isBooked = ({ id }: { id: string }): boolean =>
-        bookingsOf(job.id).some(booking => booking.id === id);
-      const crew = team.filter(isBooked);
+      const crew = team.filter(among(memberIds));
       return {
         ...job,
         days,
         name: customerName ?? job.title,
         route: [fromPlace, toPlace].filter(Boolean).join(' to '),
         crew,
-        vehicles: fleet.filter(isBooked),
+        vehicles: fleet.filter(among(vehicleIds)),
         unassigned: !crew.length && !job.completedAt,
         needsCover: crew.some(member => isAbsent(job, member, timeOff, zone)),
       };

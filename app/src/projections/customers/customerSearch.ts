@@ -116,19 +116,29 @@ function filtersOf(query: CustomerQuery): Condition[] {
  * By name, those who have every word somewhere in their name, phone, email or suburbs. It walks an index that is in
  * that order and holds the search text, so it stops as soon as it has enough.
  */
+export async function customersSought(
+  reader: Reader,
+  query: CustomerQuery,
+  limit: number,
+): Promise<Condition> {
+  const [condition, ...parameters] = allOf([
+    ...filtersOf(query),
+    ...(await wordConditions(reader, query.text)),
+  ]);
+  return [
+    `${condition || 'archived = 0'} ORDER BY archived, sortName LIMIT ${limit}`,
+    ...parameters,
+  ];
+}
+
 export async function searchCustomers(
   reader: Reader,
   query: CustomerQuery,
   limit: number,
 ): Promise<FoundCustomer[]> {
-  const [condition, ...parameters] = allOf([
-    ...filtersOf(query),
-    ...(await wordConditions(reader, query.text)),
-  ]);
+  const [sought, ...parameters] = await customersSought(reader, query, limit);
   return reader.sql<FoundCustomer>(
-    `SELECT id, name, phone, email, archived FROM customers
-     WHERE ${condition || 'archived = 0'}
-     ORDER BY archived, sortName LIMIT ${limit}`,
+    `SELECT id, name, phone, email, archived FROM customers WHERE ${sought}`,
     parameters,
   );
 }

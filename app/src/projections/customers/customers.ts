@@ -2,7 +2,7 @@ import { businessOf } from '@vanbook/core/documents/stationery';
 import type { Invoice } from '@vanbook/core/records/billing';
 import type { Address, Customer } from '@vanbook/core/records/customers';
 import type { Job } from '@vanbook/core/records/jobs';
-import { groupedBy } from '@vanbook/core/rules/grouping';
+import { groupedBy, inOrderOf } from '@vanbook/core/rules/grouping';
 import { jobValueCents } from '@vanbook/core/rules/invoices';
 import {
   contactKeys,
@@ -13,9 +13,9 @@ import { mainQuote } from '@vanbook/core/rules/quotes';
 import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
 import { fold } from '../../repositories/searchText';
-import { OPEN_JOB, UNPAID_INVOICE } from '../conditions';
+import { OPEN_JOB, UNPAID_INVOICE, type Condition } from '../conditions';
 import {
-  searchCustomers,
+  customersSought,
   type CustomerQuery,
   type FoundCustomer,
 } from './customerSearch';
@@ -36,32 +36,23 @@ export interface CustomerRecord extends Customer {
 
 async function summarise(
   { sql }: Reader,
-  found: readonly FoundCustomer[],
+  [condition, ...parameters]: Condition,
 ): Promise<CustomerSummary[]> {
-  const rows = await sql<{
-    id: string;
-    tags: string;
-    suburbs: string;
-    openJobs: number;
-    dueCents: number;
-  }>(
-    `SELECT id, tags,
-       (SELECT json_group_array(DISTINCT suburb) FROM addresses WHERE customerId = customers.id AND suburb != '') AS suburbs,
-       (SELECT total(${OPEN_JOB}) FROM jobs WHERE customerId = customers.id) AS openJobs,
+  type Lists = 'tags' | 'suburbs';
+  const rows = await sql<Omit<CustomerSummary, Lists> & Record<Lists, string>>(
+    `SELECT id, name, phone, email, archived, tags,
+       (SELECT json_group_array(DISTINCT suburb) FROM addresses WHERE customerId = found.id AND suburb != '') AS suburbs,
+       (SELECT total(${OPEN_JOB}) FROM jobs WHERE customerId = found.id) AS openJobs,
        (SELECT total((totalCents - paidCents) * (${UNPAID_INVOICE})) FROM jobs CROSS JOIN invoices ON jobId = jobs.id
-         WHERE customerId = customers.id) AS dueCents
-     FROM customers WHERE id ${IN_LIST}`,
-    [JSON.stringify(found.map(({ id }) => id))],
+         WHERE customerId = found.id) AS dueCents
+     FROM (SELECT * FROM customers WHERE ${condition}) found ORDER BY archived, sortName`,
+    parameters,
   );
-  const rowFor = groupedBy(rows, 'id');
-  return found.flatMap(customer =>
-    rowFor(customer.id).map(row => ({
-      ...customer,
-      ...row,
-      tags: JSON.parse(row.tags),
-      suburbs: JSON.parse(row.suburbs),
-    })),
-  );
+  return rows.map(row => ({
+    ...row,
+    tags: JSON.parse(row.tags),
+    suburbs: JSON.parse(row.suburbs),
+  }));
 }
 
 export const customerList = async (
@@ -69,7 +60,7 @@ export const customerList = async (
   query: CustomerQuery,
   limit: number,
 ): Promise<CustomerSummary[]> =>
-  summarise(reader, await searchCustomers(reader, query, limit));
+  summarise(reader, await customersSought(reader, query, limit));
 
 export async function customerCounts({
   sql,
@@ -137,14 +128,11 @@ async function alikeCustomers(
 }
 
 /** Others with the same email, phone or name. The one whom an enquiry would match comes first. */
-export const possibleDuplicates = async (
+export async function possibleDuplicates(
   reader: Reader,
   likeness: Likeness,
-): Promise<CustomerSummary[]> =>
-  summarise(
-    reader,
-    (await alikeCustomers(reader, likeness)).map(customer => ({
-      ...customer,
-      archived: customer.archived ? 1 : 0,
-    })),
-  );
+): Promise<CustomerSummary[]> {
+  const ids = (await alikeCustomers(reader, likeness)).map(({ id }) => id);
+  const alike = await summarise(reader, [`id ${IN_LIST}`, JSON.stringify(ids)]);
+  return inOrderOf(ids, alike);
+}
