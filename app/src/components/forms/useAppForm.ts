@@ -82,12 +82,13 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
 }: FormOptions<In, Out>): AppForm<In, Out> {
   const [shownFields] = useState<ShownFields>(() => new Map());
   const [failure, setFailure] = useState<string>();
+  const [busy, setBusy] = useState(false);
   const saving = useRef(false);
   const form = useForm<In, unknown, Out>({
     defaultValues: defaults as DefaultValues<In>,
     resolver: resolverFor(schema, shownFields),
   });
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, errors } = form.formState;
   useFormDraft(form, draft);
 
   // A failure is about the values that were submitted, so it goes when they change.
@@ -119,21 +120,26 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
     );
   }
 
+  /** Marks the faults, and from then on checks each field as it is typed. It draws every field again, so a save that goes well skips it. */
+  const markFaults = (): Promise<void> =>
+    form.handleSubmit(() => {}, showHiddenFault)();
+
   async function submitWith(save: Save<Out>): Promise<void> {
     if (saving.current) return;
-    saving.current = true;
     setFailure(undefined);
+    const { data: values } = schema.safeParse(form.getValues());
+    if (!values || [...shownFields.values()].some(Boolean)) return markFaults();
+    saving.current = true;
+    setBusy(true);
     try {
-      let saved = false;
-      await form.handleSubmit(async values => {
-        await save(values, changedIn(values));
-        saved = true;
-      }, showHiddenFault)();
-      if (saved) form.reset(form.getValues(), { keepValues: true });
+      await save(values, changedIn(values));
+      form.reset(form.getValues(), { keepValues: true });
     } catch (error) {
+      await markFaults();
       showFailure(error);
     } finally {
       saving.current = false;
+      setBusy(false);
     }
   }
 
@@ -148,7 +154,7 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
   return Object.assign(form, {
     submit: () => submitWith(onSubmit),
     submitWith,
-    busy: isSubmitting,
+    busy,
     dirty: isDirty,
     failure:
       failure ?? (mayBeUnseen ? 'Check the marked field above.' : undefined),
