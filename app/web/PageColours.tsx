@@ -9,6 +9,7 @@ export function PageColours(): null {
     style.colorScheme = dark ? 'dark' : 'light';
     style.setProperty('--page', colours.page);
     style.setProperty('--action', colours.action);
+    style.setProperty('--pressed', colours.pressed);
     document
       .querySelector('meta[name=theme-color]')
       ?.setAttribute('content', colours.page);

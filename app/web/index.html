@@ -10,6 +10,7 @@
     <title>Vanbook</title>
     <link rel="icon" href="../assets/logo.svg" />
     <link rel="stylesheet" href="./page.css" />
+    <link rel="stylesheet" href="./elements.css" />
     <script type="module" src="./main.tsx"></script>
   </head>
   <body>

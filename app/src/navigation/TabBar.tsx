@@ -1,11 +1,48 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
-import { Destinations } from '../components/ui/destinations';
+import { Destinations, type Destination } from '../components/ui/destinations';
 import { useDesk } from '../hooks/useDesk';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { themedStyles } from '../theme';
+
+interface TabProps extends Destination, Pick<BottomTabBarProps, 'navigation'> {
+  active: boolean;
+}
+
+const Tab = memo(
+  ({
+    name,
+    title,
+    icon,
+    activeIcon,
+    active,
+    navigation,
+  }: TabProps): ReactElement => {
+    const styles = useStyles();
+    const colour = active ? 'action' : 'muted';
+    return (
+      <Touchable
+        role="tab"
+        aria-selected={active}
+        onPress={() => navigation.navigate<string>(name)}
+        style={styles.tab}
+      >
+        <Icon name={active ? activeIcon : icon} size={24} colour={colour} />
+        <Text
+          variant="caption"
+          weight={active ? 'semibold' : 'medium'}
+          colour={colour}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+        >
+          {title}
+        </Text>
+      </Touchable>
+    );
+  },
+);
 
 export function TabBar({
   state,
@@ -32,30 +69,14 @@ export function TabBar({
         },
       ]}
     >
-      {tabs.map(({ name, title, icon, activeIcon }) => {
-        const active = name === current;
-        const colour = active ? 'action' : 'muted';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={active}
-            onPress={() => navigation.navigate<string>(name)}
-            style={styles.tab}
-          >
-            <Icon name={active ? activeIcon : icon} size={24} colour={colour} />
-            <Text
-              variant="caption"
-              weight={active ? 'semibold' : 'medium'}
-              colour={colour}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-            >
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabs.map(tab => (
+        <Tab
+          key={tab.name}
+          {...tab}
+          active={tab.name === current}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,9 @@
+import { getOrMake } from '@vanbook/core/engine/source';
 import { createContext, useContext } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Appearance, StyleSheet, type TextStyle } from 'react-native';
 import { DARK, LIGHT, type Theme } from './palettes';
+
+const SYSTEM_THEME = Appearance.getColorScheme() === 'dark' ? DARK : LIGHT;
 
 export const CurrentTheme = createContext(LIGHT);
 
@@ -18,13 +21,15 @@ export const styleEach = <Name extends string, Token, Style extends TextStyle>(
     ]),
   ) as Record<Name, Style>;
 
-/** A style sheet that needs the theme's colours, as a hook. Each theme's sheet is made once. */
+/** A style sheet that needs the theme's colours, as a hook. Each theme's sheet is made once, and only the likelier one ahead of time. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   describe: (theme: Theme) => T,
 ): () => T {
-  const light = StyleSheet.create(describe(LIGHT));
-  const dark = StyleSheet.create(describe(DARK));
+  const sheets = new Map<Theme, T>();
+  const sheetFor = (theme: Theme): T =>
+    getOrMake(sheets, theme, () => StyleSheet.create(describe(theme)));
+  sheetFor(SYSTEM_THEME);
   return function useStyles(): T {
-    return useTheme().dark ? dark : light;
+    return sheetFor(useTheme());
   };
 }

@@ -3,11 +3,20 @@ import { formatJobDates } from '@vanbook/core/rules/calendar';
 import { capacityLitres, formatVolume } from '@vanbook/core/rules/volumes';
 import type { Business } from '@vanbook/core/records/business';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useBusiness } from '../../hooks/useBusiness';
 import type { BookingChoice } from '../../projections/crew/bookingChoices';
 import { space, target, type Tone } from '../../theme';
-import { Avatar, Badge, Callout, Icon, Stack, Text, Touchable } from '../ui';
+import {
+  Avatar,
+  Badge,
+  Box,
+  Callout,
+  Icon,
+  Stack,
+  Text,
+  Touchable,
+} from '../ui';
 import { usePress } from '../ui/usePress';
 
 interface BookingRowProps {
@@ -51,7 +60,7 @@ export function BookingRow({
   const detail = detailOf(choice, useBusiness());
   const tap = usePress(onToggle);
   return (
-    <View>
+    <Box>
       <Touchable
         role="checkbox"
         aria-checked={assigned}
@@ -78,11 +87,11 @@ export function BookingRow({
         <Badge {...availabilityOf(choice)} />
       </Touchable>
       {!!conflict && (
-        <View style={styles.conflict}>
+        <Box style={styles.conflict}>
           <Callout tone="danger" title="Not assigned" message={conflict} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

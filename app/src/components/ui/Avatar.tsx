@@ -1,8 +1,7 @@
 import type { Member } from '@vanbook/core/records/team';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Avatar as PaperAvatar } from 'react-native-paper';
-import { fonts, radius, space, themedStyles, useTheme } from '../../theme';
+import { radius, space, themedStyles, useTheme } from '../../theme';
+import { Box, Initials } from './elements';
 import { Text } from './Text';
 
 function initialsOf(name: string): string {
@@ -24,14 +23,12 @@ export const Avatar = memo(
   ({ name, colour, size = 36 }: AvatarProps): ReactElement => {
     const { colours, tones } = useTheme();
     return (
-      <PaperAvatar.Text
-        aria-hidden
+      <Initials
         label={initialsOf(name)}
         size={size}
+        fontSize={size * 0.4}
         color={colour ? colours.onSolid : tones.neutral.text}
-        maxFontSizeMultiplier={1}
-        style={{ backgroundColor: colour ?? tones.neutral.soft }}
-        labelStyle={{ fontFamily: fonts.semibold, fontSize: size * 0.4 }}
+        backgroundColor={colour ?? tones.neutral.soft}
       />
     );
   },
@@ -52,23 +49,23 @@ export function Avatars({
   const styles = useStyles();
   if (members.length === 0) return null;
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={members.map(member => member.name).join(', ')}
       style={styles.row}
     >
       {members.slice(0, most).map((member, index) => (
-        <View key={index} style={[styles.ring, index > 0 && styles.overlap]}>
+        <Box key={index} style={[styles.ring, index > 0 && styles.overlap]}>
           <Avatar name={member.name} colour={member.colour} size={size} />
-        </View>
+        </Box>
       ))}
       {members.length > most && (
         <Text variant="caption" colour="muted">
           +{members.length - most}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

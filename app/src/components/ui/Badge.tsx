@@ -2,7 +2,7 @@ import type { Stage } from '@vanbook/core/records/jobs';
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
 import { lostLabel } from '@vanbook/core/rules/stages';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge as PaperBadge } from 'react-native-paper';
 import {
   fonts,
@@ -12,6 +12,7 @@ import {
   themedStyles,
   type Tone,
 } from '../../theme';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -25,8 +26,8 @@ export const Badge = memo(
   ({ label, tone = 'neutral', icon }: BadgeProps): ReactElement => {
     const grounds = useGrounds();
     return (
-      <View style={styles.hug}>
-        <View style={[styles.badge, grounds[tone]]}>
+      <Box style={styles.hug}>
+        <Box style={[styles.badge, grounds[tone]]}>
           {icon && <Icon name={icon} size={14} tone={tone} />}
           <Text
             variant="caption"
@@ -36,8 +37,8 @@ export const Badge = memo(
           >
             {label}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
     );
   },
 );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
-  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -15,6 +14,7 @@ import {
   type Colour,
 } from '../../theme';
 import { Count } from './Badge';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -70,7 +70,7 @@ export function Button({
   const ink = off ? 'muted' : inks[variant];
 
   return (
-    <View style={[styles.frame, flush && styles.flush, style]}>
+    <Box style={[styles.frame, flush && styles.flush, style]}>
       <Touchable
         onPress={tap.press}
         disabled={off || working || tap.locked}
@@ -86,9 +86,9 @@ export function Button({
         ]}
       >
         {icon && (
-          <View style={working && styles.unseen}>
+          <Box style={working && styles.unseen}>
             <Icon name={icon} colour={ink} size={large ? 20 : 18} />
-          </View>
+          </Box>
         )}
         <Text
           variant={large ? 'strong' : 'label'}
@@ -112,7 +112,7 @@ export function Button({
           {disabledReason}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -137,7 +137,7 @@ export function IconButton({
   const faces = useFaces();
   const tap = usePress(onPress);
   return (
-    <View>
+    <Box>
       <Touchable
         aria-label={label}
         onPress={tap.press}
@@ -147,11 +147,11 @@ export function IconButton({
         <Icon name={icon} size={22} colour={colour} />
       </Touchable>
       {!!count && (
-        <View style={styles.count}>
+        <Box style={styles.count}>
           <Count value={count} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
 import {
   radius,
@@ -17,6 +17,7 @@ import {
   type Tone,
 } from '../../theme';
 import { Button, type Action } from './Button';
+import { Box } from './elements';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -57,7 +58,7 @@ export function Card({
     inline && styles.inlineBody,
   ];
   return (
-    <View
+    <Box
       style={[styles.card, tone && edges[tone], inline && styles.inline, style]}
     >
       {onPress ? (
@@ -65,21 +66,21 @@ export function Card({
           {children}
         </Touchable>
       ) : (
-        <View style={body}>{children}</View>
+        <Box style={body}>{children}</Box>
       )}
       {!!(actions || badge) && (
-        <View
+        <Box
           style={[
             styles.footer,
             compact && styles.compactFooter,
             inline && styles.inlineFooter,
           ]}
         >
-          <View style={styles.end}>{actions}</View>
-          <View style={[styles.end, styles.last]}>{badge}</View>
-        </View>
+          <Box style={styles.end}>{actions}</Box>
+          <Box style={[styles.end, styles.last]}>{badge}</Box>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -99,9 +100,9 @@ export function Section({
 }: SectionProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="group" aria-label={title} style={[styles.card, styles.section]}>
+    <Box role="group" aria-label={title} style={[styles.card, styles.section]}>
       {!!title && (
-        <View style={styles.heading}>
+        <Box style={styles.heading}>
           <Text
             role="heading"
             aria-level={2}
@@ -112,23 +113,23 @@ export function Section({
             {title}
           </Text>
           {action && <Button variant="quiet" {...action} />}
-        </View>
+        </Box>
       )}
       {ruled ? (
         <Ruled>{children}</Ruled>
       ) : (
-        <View style={[styles.content, !!title && styles.underTitle]}>
+        <Box style={[styles.content, !!title && styles.underTitle]}>
           {children}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
 /** Draws a rule between its children. */
 function Ruled({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View>
+    <Box>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (
@@ -137,7 +138,7 @@ function Ruled({ children }: { children: ReactNode }): ReactElement {
             {child}
           </Fragment>
         ))}
-    </View>
+    </Box>
   );
 }
 

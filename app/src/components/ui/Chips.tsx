@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
 import { radius, shadows, space, target, themedStyles } from '../../theme';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -54,7 +55,7 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, selected && styles.chosenChip]}
     >
-      {!!dot && <View style={[styles.dot, { backgroundColor: dot }]} />}
+      {!!dot && <Box style={[styles.dot, { backgroundColor: dot }]} />}
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text
         variant="small"
@@ -109,7 +110,7 @@ export function Segmented<T>({
 }: SegmentedProps<T>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <Box role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -120,7 +121,7 @@ export function Segmented<T>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.face, chosen && styles.chosenFace]}>
+            <Box style={[styles.face, chosen && styles.chosenFace]}>
               {option.icon && (
                 <Icon
                   name={option.icon}
@@ -137,11 +138,11 @@ export function Segmented<T>({
               >
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,7 @@
-import {
-  Ionicons,
-  type IoniconsIconName,
-} from '@react-native-vector-icons/ionicons/static';
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import { memo, type ReactElement } from 'react';
 import { useTheme, type Colour, type Tone } from '../../theme';
+import { Glyph } from './elements';
 import { VanIcon } from './VanIcon';
 
 export type IconName = IoniconsIconName | 'van';
@@ -29,14 +27,6 @@ export const Icon = memo(
     const { colours, tones } = useTheme();
     const color = tint ?? (tone ? tones[tone].text : colours[colour]);
     if (name === 'van') return <VanIcon size={size} color={color} />;
-    return (
-      <Ionicons
-        aria-hidden
-        name={name}
-        size={size}
-        color={color}
-        style={{ width: size, lineHeight: size }}
-      />
-    );
+    return <Glyph name={name} size={size} color={color} />;
   },
 );

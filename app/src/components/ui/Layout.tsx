@@ -4,11 +4,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
 import { space, styleEach } from '../../theme';
+import { Box, type BoxProps } from './elements';
 
-interface StackProps extends ViewProps {
+interface StackProps extends BoxProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that its neighbours leave, so that long text wraps. */
   fill?: boolean;
@@ -23,7 +24,7 @@ export function Stack({
   ...rest
 }: StackProps): ReactElement {
   return (
-    <View
+    <Box
       {...rest}
       style={[
         gap !== 'none' && gaps[gap],
@@ -82,8 +83,8 @@ export function Filters({
   const desk = useDesk();
   return (
     <Stack gap={desk ? 'md' : 'sm'} style={desk && styles.row}>
-      <View style={desk && styles.fill}>{search}</View>
-      <View style={desk && styles.filters}>{children}</View>
+      <Box style={desk && styles.fill}>{search}</Box>
+      <Box style={desk && styles.filters}>{children}</Box>
     </Stack>
   );
 }

@@ -4,10 +4,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
 import { radius, shadows, space, themedStyles, widths } from '../../theme';
 import { Button, IconButton, type Action } from './Button';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { Columns, Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -73,20 +74,20 @@ export function Page({
     !goBack && (desk ? width !== 'full' && styles.wide : styles.fromTop);
 
   return (
-    <View style={styles.fill}>
+    <Box style={styles.fill}>
       <Row
         gap="xs"
         style={[padded, styles.titleBar, desk && styles.deskTitleBar, topLevel]}
       >
         {goBack && (
-          <View style={styles.back}>
+          <Box style={styles.back}>
             <IconButton
               icon="arrow-back"
               label="Back"
               colour="text"
               onPress={goBack}
             />
-          </View>
+          </Box>
         )}
         <Stack
           fill
@@ -113,8 +114,8 @@ export function Page({
           {add && desk && <Button icon="add" {...add} />}
         </Row>
       </Row>
-      {!!toolbar && <View style={[padded, styles.toolbar]}>{toolbar}</View>}
-      <View style={styles.fill}>
+      {!!toolbar && <Box style={[padded, styles.toolbar]}>{toolbar}</Box>}
+      <Box style={styles.fill}>
         {scroll ? (
           <ScrollView
             tabIndex={0}
@@ -128,7 +129,7 @@ export function Page({
             {children}
           </ScrollView>
         ) : (
-          <View style={[column, styles.fill]}>{children}</View>
+          <Box style={[column, styles.fill]}>{children}</Box>
         )}
         {add && !desk && (
           <Touchable
@@ -139,9 +140,9 @@ export function Page({
             <Icon name={add.icon ?? 'add'} size={28} colour="onAction" />
           </Touchable>
         )}
-      </View>
+      </Box>
       {!!footer && (
-        <View style={styles.footer}>
+        <Box style={styles.footer}>
           <Stack
             gap={desk ? 'lg' : 'sm'}
             style={[padded, desk && styles.deskFooter]}
@@ -151,9 +152,9 @@ export function Page({
               {footer}
             </Stack>
           </Stack>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

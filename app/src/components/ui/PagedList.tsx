@@ -15,7 +15,7 @@ import { usePress } from './usePress';
 /** How far past each edge rows are kept ready. */
 const DRAW_DISTANCE = 250;
 
-interface PagedListProps<T> {
+export interface PagedListProps<T> {
   /** Undefined until the first page has loaded. */
   items: readonly T[] | undefined;
   keyOf: (item: T) => string;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space, target, type Tone } from '../../theme';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -29,9 +30,9 @@ export function InfoRow({
 }: InfoRowProps): ReactElement {
   return (
     <Row align="flex-start" style={styles.spaced}>
-      <View style={styles.infoIcon}>
+      <Box style={styles.infoIcon}>
         <Icon name={icon} />
-      </View>
+      </Box>
       <Stack fill style={styles.lines}>
         <Text variant="caption" colour="muted">
           {label}
@@ -139,7 +140,7 @@ export function MenuRow({
           {content}
         </Touchable>
       ) : (
-        <View style={[styles.menuRow, styles.spaced]}>{content}</View>
+        <Box style={[styles.menuRow, styles.spaced]}>{content}</Box>
       )}
       {!!actions && (
         <Row gap="none" style={styles.actions}>

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { messageOf } from '../../store/toasts';
 import {
   radius,
@@ -11,6 +10,7 @@ import {
 } from '../../theme';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -35,10 +35,10 @@ export function EmptyState({
   const { tones } = useTheme();
   const styles = useStyles();
   return (
-    <View style={styles.state}>
-      <View style={[styles.disc, { backgroundColor: tones[tone].soft }]}>
+    <Box style={styles.state}>
+      <Box style={[styles.disc, { backgroundColor: tones[tone].soft }]}>
         <Icon name={icon} size={32} tone={tone} />
-      </View>
+      </Box>
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
       </Text>
@@ -49,7 +49,7 @@ export function EmptyState({
       )}
       {action && <Button {...action} style={styles.action} />}
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -87,7 +87,7 @@ export function NoPermission({ action }: { action?: Action }): ReactElement {
 export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
   const styles = useStyles();
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label="Loading"
@@ -96,11 +96,11 @@ export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
       {Array.from({ length: cards }, (_, index) => (
         <Card key={index}>
           {(['30%', '65%', '85%'] as const).map(width => (
-            <View key={width} style={[styles.bone, { width }]} />
+            <Box key={width} style={[styles.bone, { width }]} />
           ))}
         </Card>
       ))}
-    </View>
+    </Box>
   );
 }
 

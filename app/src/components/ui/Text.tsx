@@ -1,9 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Text as NativeText,
-  StyleSheet,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   fonts,
   styleEach,
@@ -12,8 +8,9 @@ import {
   type Colour,
   type Tone,
 } from '../../theme';
+import { Words, type WordsProps } from './elements';
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends WordsProps {
   children: ReactNode;
   variant?: keyof typeof typeScale;
   colour?: Colour;
@@ -37,7 +34,7 @@ export function Text({
   const inks = useInks();
   const toneInks = useToneInks();
   return (
-    <NativeText
+    <Words
       {...rest}
       style={[
         variants[variant],

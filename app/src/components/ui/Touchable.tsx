@@ -1,18 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Platform,
-  type AccessibilityProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useTheme } from '../../theme';
+import type { BoxProps } from './elements';
 
-interface TouchableProps extends AccessibilityProps {
+export interface TouchableProps extends Omit<BoxProps, 'accessible'> {
   children: ReactNode;
   onPress: () => void;
   disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
+  accessibilityHint?: string;
 }
 
 /** Anything that can be tapped, with its pressed and hover states. Put nothing tappable inside it. */
@@ -23,15 +18,6 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactElement {
   const { colours } = useTheme();
-  // In a browser, only buttons answer to the space bar by themselves.
-  const keys = Platform.OS === 'web' &&
-    role !== 'button' && {
-      onKeyDown(event: KeyboardEvent): void {
-        if (event.key !== ' ' || rest.disabled) return;
-        event.preventDefault();
-        onPress();
-      },
-    };
   return (
     <TouchableRipple
       borderless
@@ -39,7 +25,6 @@ export function Touchable({
       rippleColor={colours.pressed}
       underlayColor={colours.pressed}
       onPress={() => onPress()}
-      {...keys}
       {...rest}
     >
       <>{children}</>

@@ -8,6 +8,7 @@ export { Card, Section } from './Card';
 export { Chip, ChipRow, Segmented, type Option } from './Chips';
 export { askToConfirm } from './Confirm';
 export { counted } from './counted';
+export { Box } from './elements';
 export { FigureTile, ProgressBar, Tiles } from './Figures';
 export { Icon, type IconName } from './Icon';
 export { Input, SearchField } from './Input';

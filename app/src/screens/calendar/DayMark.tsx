@@ -1,8 +1,7 @@
 import { dayName } from '@vanbook/core/rules/dayWords';
 import { formatDay } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { counted, Text } from '../../components/ui';
+import { Box, counted, Text } from '../../components/ui';
 import type { CalendarEntry } from '../../projections/crew/calendar';
 import { radius, themedStyles } from '../../theme';
 import { isJob } from './days';
@@ -42,7 +41,7 @@ export function DayMark({
   const plain = outside ? 'muted' : 'text';
   const ink = day === today ? 'action' : plain;
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={spoken.filter(Boolean).join(', ')}
@@ -57,7 +56,7 @@ export function DayMark({
           {formatDay(day, 'ddd')}
         </Text>
       )}
-      <View
+      <Box
         style={[
           styles.disc,
           unassigned > 0 && styles.unassigned,
@@ -73,8 +72,8 @@ export function DayMark({
         >
           {formatDay(day, 'D')}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { clockOf, dayOf } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Text } from '../../components/ui';
+import { ScrollView } from 'react-native';
+import { Box, Text } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
 import type { CalendarEntry } from '../../projections/crew/calendar';
@@ -60,16 +60,12 @@ export function TimeGrid({ day, jobs }: TimeGridProps): ReactElement {
     LEAST_LANE_WIDTH * Math.max(0, ...blocks.map(block => block.lanes));
 
   return (
-    <View style={[styles.grid, { height: topOf(last) }]}>
+    <Box style={[styles.grid, { height: topOf(last) }]}>
       {Array.from(
         { length: last - first + 1 },
         (_, index) => first + index,
       ).map(hour => (
-        <View
-          key={hour}
-          aria-hidden
-          style={[styles.hour, { top: topOf(hour) }]}
-        >
+        <Box key={hour} aria-hidden style={[styles.hour, { top: topOf(hour) }]}>
           <Text
             figures
             variant="caption"
@@ -79,13 +75,13 @@ export function TimeGrid({ day, jobs }: TimeGridProps): ReactElement {
           >
             {String(hour % 24).padStart(2, '0')}:00
           </Text>
-          <View style={styles.rule} />
-        </View>
+          <Box style={styles.rule} />
+        </Box>
       ))}
       {dayOf(now, zone) === day && present >= first && present <= last && (
-        <View style={[styles.now, { top: topOf(present) }]}>
-          <View style={styles.nowDot} />
-        </View>
+        <Box style={[styles.now, { top: topOf(present) }]}>
+          <Box style={styles.nowDot} />
+        </Box>
       )}
       <ScrollView
         horizontal
@@ -93,7 +89,7 @@ export function TimeGrid({ day, jobs }: TimeGridProps): ReactElement {
         contentContainerStyle={[styles.grow, { minWidth }]}
       >
         {blocks.map(({ job, from, to, lane, lanes }) => (
-          <View
+          <Box
             key={job.id}
             style={[
               styles.slot,
@@ -105,18 +101,18 @@ export function TimeGrid({ day, jobs }: TimeGridProps): ReactElement {
               },
             ]}
           >
-            <View style={styles.backing}>
+            <Box style={styles.backing}>
               <EntryCard
                 entry={job}
                 day={day}
                 brief={to - from < 2.5}
                 style={styles.fill}
               />
-            </View>
-          </View>
+            </Box>
+          </Box>
         ))}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { daysOf, type Period } from '@vanbook/core/rules/calendar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Row, Text, Touchable } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Box, Row, Text, Touchable } from '../../components/ui';
 import type { CalendarEntry } from '../../projections/crew/calendar';
 import { radius, useTheme } from '../../theme';
 import { DayMark } from './DayMark';
@@ -22,16 +22,16 @@ function Dots({ jobs }: { jobs: readonly CalendarEntry[] }): ReactElement {
   const theme = useTheme();
   const shown = jobs.length > MOST_DOTS ? jobs.slice(0, 2) : jobs;
   return (
-    <View aria-hidden style={styles.dots}>
+    <Box aria-hidden style={styles.dots}>
       {shown.map((job, index) => (
-        <View key={index} style={[styles.dot, markOf(job, theme)]} />
+        <Box key={index} style={[styles.dot, markOf(job, theme)]} />
       ))}
       {shown !== jobs && (
         <Text variant="caption" colour="muted" maxFontSizeMultiplier={1}>
           +{jobs.length - shown.length}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -75,17 +75,17 @@ export function WeekStrip({
           </Touchable>
         );
       })}
-      <View aria-hidden style={styles.bars}>
+      <Box aria-hidden style={styles.bars}>
         {rows.map((bars, index) => (
           <Row key={index} gap="none" align="flex-start" style={styles.barRow}>
             {bars.map(({ entry, box }) => (
-              <View key={entry.id} style={box}>
-                <View style={[styles.bar, markOf(entry, theme)]} />
-              </View>
+              <Box key={entry.id} style={box}>
+                <Box style={[styles.bar, markOf(entry, theme)]} />
+              </Box>
             ))}
           </Row>
         ))}
-      </View>
+      </Box>
     </Row>
   );
 }

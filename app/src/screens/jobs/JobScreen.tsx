@@ -1,5 +1,5 @@
 import { canBeWorked } from '@vanbook/core/rules/stages';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { JobBilling } from '../../components/billing/JobBilling';
 import { AssignCrewSheet } from '../../components/crew/AssignCrewSheet';
 import { WorkButton } from '../../components/jobs/WorkButton';
@@ -70,11 +70,17 @@ function CrewView({ detail }: { detail: JobDetail }): ReactElement {
   );
 }
 
-function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
+type Booking = 'people' | 'vehicles';
+
+interface OfficePageProps {
+  detail: JobDetail;
+  onAssign: (first: Booking) => void;
+}
+
+function OfficePage({ detail, onAssign }: OfficePageProps): ReactElement {
   const { job } = detail;
   const desk = useDesk();
-  const [assigning, setAssigning] = useState<'people' | 'vehicles'>();
-  const assign = (): void => setAssigning('people');
+  const assign = (): void => onAssign('people');
   const nextStep = useNextStep(detail, assign);
   // An enquiry's notes hold what was asked for. They keep their place while the screen is open, as one may be half typed.
   const [enquiring] = useState(job.stage === 'enquiry');
@@ -92,10 +98,7 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
         <>
           <JobHeader detail={detail} onAssign={assign} />
           <TellCustomer job={job} customer={detail.customer} />
-          <TruckWarning
-            jobId={job.id}
-            onChange={() => setAssigning('vehicles')}
-          />
+          <TruckWarning jobId={job.id} onChange={() => onAssign('vehicles')} />
         </>
       }
       footer={
@@ -121,14 +124,26 @@ function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
         {!enquiring && <JobNotes jobId={job.id} />}
         <JobPhotos jobId={job.id} />
       </OutOfSight>
+    </DetailPage>
+  );
+}
+
+/** It is left alone while the sheet opens and closes. */
+const StillOfficePage = memo(OfficePage);
+
+function OfficeView({ detail }: { detail: JobDetail }): ReactElement {
+  const [assigning, setAssigning] = useState<Booking>();
+  return (
+    <>
+      <StillOfficePage detail={detail} onAssign={setAssigning} />
       {assigning && (
         <AssignCrewSheet
-          jobId={job.id}
+          jobId={detail.job.id}
           vehiclesFirst={assigning === 'vehicles'}
           onClose={() => setAssigning(undefined)}
         />
       )}
-    </DetailPage>
+    </>
   );
 }
 
