@@ -21,10 +21,10 @@ import {
   DetailPage,
   OverflowMenu,
   Section,
-  Split,
   Text,
   type MenuItem,
 } from '../../components/ui';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useMoney } from '../../hooks/useMoney';
@@ -142,10 +142,10 @@ export function SentQuote({
         </>
       }
       footer={
-        <Split>
+        <ButtonRow>
           {undecided && <Button large variant="secondary" {...decline} />}
           <Button large {...next} />
-        </Split>
+        </ButtonRow>
       }
       side={
         <>

@@ -57,7 +57,7 @@ function MemberForm({ member }: { member: Member }): ReactElement {
       >
         <MemberFields form={form} joined={!!member.authUserId} />
         <MemberAccess member={member} jobs={jobs} />
-      </Columns>{' '}
+      </Columns>
     </FormPage>
   );
 }
