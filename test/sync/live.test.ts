@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { unsentCounts } from '../../app/src/projections/device/unsent.ts';
 import { addJob } from '../support/apiBuilders.ts';
 import { openDevice } from '../support/device.ts';
@@ -54,6 +54,24 @@ test('Start and Complete, both queued offline, reach the office live', async () 
   await expect
     .poll(() => phone.replica.database.query('SELECT * FROM outbox'))
     .toEqual([]);
+});
+
+test('a burst of changes costs a busy device a few transactions, not one for each', async () => {
+  const { owner, desk, jobId } = await crewedJob();
+  const { database } = desk.replica;
+  const rename = title => owner.must('job.update', { id: jobId, title });
+  const shows = title =>
+    expect.poll(() => jobOn(desk, jobId)).toMatchObject({ title });
+  desk.courier.start();
+  await rename('Listening');
+  await shows('Listening');
+
+  const transactions = vi.spyOn(database, 'transaction');
+  await database.transaction(async () => {
+    for (let count = 1; count <= 40; count++) await rename(`Move ${count}`);
+  });
+  await shows('Move 40');
+  expect(transactions.mock.calls.length).toBeLessThan(15);
 });
 
 test('a job leaves a crew phone, live, with its customer', async () => {

@@ -32,6 +32,8 @@ export interface CourierOptions {
 const POLL_MS = 15_000;
 /** How long an accepted edit waits for its event before a pull fetches its rows. */
 const ECHO_MS = 250;
+/** Screens wait behind every event that is queued for the database, so one pull takes the rest of a burst. */
+const MOST_EVENTS_QUEUED = 4;
 const FILE_GONE = {
   code: 'file_gone',
   message: 'This photo’s file is no longer on this device.',
@@ -49,6 +51,7 @@ export class Courier {
   private retry?: ReturnType<typeof setTimeout>;
   private echo?: ReturnType<typeof setTimeout>;
   private failures = 0;
+  private eventsQueued = 0;
 
   constructor(options: CourierOptions) {
     this.options = options;
@@ -179,8 +182,13 @@ export class Courier {
   }: ChangeEvent): Promise<void> {
     const { replica, onNews } = this.options;
     const page = { ...event, changes, removed, more: false, reset: false };
-    if (!since || !(await storePage(replica, since, page, onNews)))
-      await this.exchange();
+    if (!since || this.eventsQueued >= MOST_EVENTS_QUEUED)
+      return this.exchange();
+    this.eventsQueued++;
+    const stored = await storePage(replica, since, page, onNews).finally(
+      () => this.eventsQueued--,
+    );
+    if (!stored) await this.exchange();
   }
 
   private async uploadPhotos(): Promise<void> {
