@@ -19,7 +19,7 @@ export interface DataTable {
 }
 
 /** A heading over a few lines, of which the first stands out. */
-export interface Panel {
+interface Panel {
   heading: string;
   lines: string[];
 }

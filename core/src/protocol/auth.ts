@@ -30,7 +30,7 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-export const invitationSchema = membershipSchema.extend({
+const invitationSchema = membershipSchema.extend({
   businessName: z.string(),
   role: z.enum(ROLES),
 });

@@ -5,7 +5,7 @@ import { LIMITS } from '../rules/limits.ts';
 import { isZone } from '../rules/zones.ts';
 import * as field from './fields.ts';
 
-export const TRADES = [
+const TRADES = [
   'removals',
   'cleaning',
   'trades',

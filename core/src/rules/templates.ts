@@ -14,7 +14,7 @@ export const PLACEHOLDERS = [
   'address',
   'total',
 ] as const;
-export type Placeholder = (typeof PLACEHOLDERS)[number];
+type Placeholder = (typeof PLACEHOLDERS)[number];
 export type Fillings = Record<Placeholder | 'number', string>;
 
 type Wording = Pick<Template, 'body' | 'enabled'>;

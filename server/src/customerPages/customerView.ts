@@ -10,7 +10,7 @@ import { dayOf } from '@vanbook/core/rules/zones';
 import type { LinkTarget } from '../documents/CustomerLinks.ts';
 
 /** A quote is withdrawn when its job was cancelled, or another quote for the job was accepted. */
-export type QuoteStanding = Quote['status'] | 'withdrawn';
+type QuoteStanding = Quote['status'] | 'withdrawn';
 
 /** What the holder of a link may see. */
 export interface CustomerView {
