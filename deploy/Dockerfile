@@ -1,4 +1,4 @@
-# This image has never been built: no Docker engine was at hand. See docs/server.md.
+# This image has never been built. See docs/server.md.
 # From the repository's root: docker build -f deploy/Dockerfile -t vanbook .
 
 # The full image has the compiler that SQLite needs where there is no prebuilt binary.

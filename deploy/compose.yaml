@@ -1,4 +1,4 @@
-# These containers have never been run: no Docker engine was at hand. See docs/server.md.
+# These containers have never been run. See docs/server.md.
 # Copy .env.example to .env, fill it in, then: docker compose up -d --build
 name: vanbook
 
