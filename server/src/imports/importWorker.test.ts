@@ -169,6 +169,17 @@ describe('text that is not Unicode', () => {
   });
 });
 
+test('UTF-8 is read as such with one accent in a lot of English, and refused with a line of something else', async () => {
+  const english = 'Tom,Call the office in the morning and ask for the key\n';
+  const { rows } = await read(`Name,Notes\nZoë,\n${english.repeat(20)}`);
+  expect(rows[0].name).toBe('Zoë');
+  const pasted = Buffer.concat([
+    Buffer.from(`Name\n${'Zoë\n'.repeat(20)}`),
+    iconv.encode('Renée\n', 'win1252'),
+  ]);
+  expect((await read(pasted)).message).toMatch(/encoding.*UTF-8/);
+});
+
 describe('a row', () => {
   test.each([
     '491570006',

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { Refusal, refuse } from '@vanbook/core/engine/Refusal';
 import { IMPORT_LIMITS } from '@vanbook/core/protocol/imports';
 import { sum } from '@vanbook/core/rules/money';
@@ -25,6 +26,8 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 const MOST_UNZIPPED_BYTES = 250e6;
+/** chardet knows UTF-16 and UTF-32 by their marks. Its own "UTF-8" is a guess, for a file with some bytes that are not. */
+const CERTAIN_ENCODING = /^(utf8|UTF-16|UTF-32)/;
 
 export const tooLarge = (): Refusal =>
   new Refusal(413, {
@@ -69,11 +72,12 @@ function parseRows(
 }
 
 function readCsv(bytes: Buffer): Sheet {
-  const encoding = detect(bytes) ?? '';
+  // chardet takes English in UTF-8, with an accent or two, for Latin-1.
+  const encoding = isUtf8(bytes) ? 'utf8' : (detect(bytes) ?? '');
   const text = iconv.decode(bytes, encoding);
   if (/^\s*(%PDF|BEGIN:VCARD|<[?!a-z]|[[{]\s*["{])|\0\0[^\0\s,;"]/i.test(text))
     throw unreadable();
-  const garbled = !encoding.startsWith('UTF') && garbledWord(text);
+  const garbled = !CERTAIN_ENCODING.test(encoding) && garbledWord(text);
   if (garbled) {
     throw unreadable(
       `This file’s text encoding cannot be told for certain, so “${garbled}” may be garbled. Save it as “CSV UTF-8” or .xlsx, and try again.`,
