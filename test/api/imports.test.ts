@@ -145,6 +145,23 @@ test('columns can be set by hand, and without names nothing is imported', async 
   ]);
 });
 
+test('a long preview remembers what its earlier rows would have changed', async () => {
+  const owner = await server.signUp();
+  await addCustomer(owner, { name: 'Eve', email: 'e@example.com', phone: '0491 570 006' });
+  const others = Array.from({ length: 300 }, (_, n) => `Person ${n},,,`);
+  const file = [
+    'Name,Phone,Email,Tags',
+    'Eve,,e@example.com,vip',
+    'Bo,0491 570 110,,',
+    ...others,
+    'Eve,0491 570 006,,vip',
+    'Bo,0491 570 110,bo@example.com,',
+  ].join('\n');
+  const counts = { added: 301, updated: 2, unchanged: 1, skipped: 0 };
+  for (const query of ['?dryRun=true', ''])
+    expect(ok(await postCustomerFile(owner, file, query)).counts).toEqual(counts);
+});
+
 test('a long file is saved in parts, between which a colleague’s edit lands', async () => {
   const owner = await server.signUp();
   const rows = Array.from(

@@ -2,13 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { getOrMake, type RecordSource } from '@vanbook/core/engine/source';
 import { validate } from '@vanbook/core/engine/validate';
 import { combineDetails } from '@vanbook/core/operations/steps/customerSteps';
-import { customerSchema, type Customer } from '@vanbook/core/records/customers';
+import { customerSchema } from '@vanbook/core/records/customers';
 import { matchCustomer } from '@vanbook/core/rules/matching';
+import { keysOf } from './chunks.ts';
 import { bare } from './headings.ts';
 import type { CustomerRow } from './readCustomer.ts';
 import { newAddresses, type ReadAddress } from './typedAddresses.ts';
-
-type Entry = Omit<CustomerRow, 'exact'> & Pick<Customer, 'createdAt'>;
+import type { Entry, UnsavedCustomers } from './UnsavedCustomers.ts';
 
 /** What one row comes to. */
 export interface Placing {
@@ -34,6 +34,7 @@ export class AddressBook {
     private readonly now: string,
     /** Customers whom an export lists under their own ids, and who stay apart even if they share a phone. */
     private readonly listedApart: Set<string>,
+    private readonly unsaved?: UnsavedCustomers,
   ) {}
 
   async load(
@@ -51,10 +52,12 @@ export class AddressBook {
       const values = rows.map(row => row[key]).filter(Boolean);
       found.push(await source.find('customers', key, values));
     }
+    const keys = [...rows, ...found.flat()].flatMap(keysOf);
+    for (const entry of this.unsaved?.withAnyOf(keys) ?? []) this.enter(entry);
     const fresh: string[] = [];
     for (const customer of found.flat()) {
       if (this.byId.has(customer.id)) continue;
-      this.enter({ ...customer, addresses: [] });
+      this.enter({ addresses: [], ...customer });
       fresh.push(customer.id);
     }
     for (const address of await source.find('addresses', 'customerId', fresh))
@@ -71,7 +74,9 @@ export class AddressBook {
       .filter(entry => !exact || !this.listedApart.has(entry.id));
     const match = same ?? matchCustomer(alike, row);
     if (!match) {
-      this.enter({ createdAt: this.now, ...row, addresses: [...addresses] });
+      const entry = { createdAt: this.now, ...row, addresses: [...addresses] };
+      this.enter(entry);
+      this.unsaved?.added(entry);
       return { outcome: 'added', customerId: id, addresses };
     }
     // This very row made the customer, so whatever now differs in those details was corrected since.
@@ -98,6 +103,7 @@ export class AddressBook {
     if (!match.phone && offered.phone) match.phoneKey = row.phoneKey;
     match.addresses.push(...placing.addresses);
     this.enter(Object.assign(match, placing.details));
+    this.unsaved?.changed(match);
     return placing;
   }
 

@@ -28,11 +28,13 @@ export class CustomerFiles implements OnApplicationShutdown {
     name: 'readCustomerFile',
     minThreads: 0,
     maxThreads: THREADS,
-    // Its memory is free again before the rows are saved.
+    // Its memory is free again soon after the saving starts.
     idleTimeout: 1000,
+    niceIncrement: 5,
+    // With higher limits, V8 lets much more garbage pile up before it collects any.
     resourceLimits: {
       maxOldGenerationSizeMb: 512,
-      maxYoungGenerationSizeMb: 12,
+      maxYoungGenerationSizeMb: 6,
     },
   }).on('error', error => logFailure('An import thread', error));
 

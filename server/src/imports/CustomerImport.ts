@@ -1,5 +1,3 @@
-import { performance } from 'node:perf_hooks';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { Refusal, refuse } from '@vanbook/core/engine/Refusal';
 import type { RecordSource } from '@vanbook/core/engine/source';
@@ -19,20 +17,11 @@ import { OperationRunner } from '../sync/OperationRunner.ts';
 import { AddressBook, type Placing } from './AddressBook.ts';
 import { rowsIn, type NumberedRow } from './chunks.ts';
 import { CustomerFiles } from './CustomerFiles.ts';
+import { giveWay } from './giveWay.ts';
+import { UnsavedCustomers } from './UnsavedCustomers.ts';
 
 type Placed = Placing & { row: NumberedRow };
 type Tally = ImportAnswer & { lastShownRow: number };
-
-const MOST_PAUSES = 50;
-
-/** Waits until the server has had nothing to do. Another call takes several turns, and would wait for a chunk at each. */
-async function giveWay(): Promise<void> {
-  const start = performance.eventLoopUtilization();
-  for (let pauses = 0; pauses < MOST_PAUSES; pauses++) {
-    await sleep(2);
-    if (performance.eventLoopUtilization(start).idle >= 1) return;
-  }
-}
 
 /** Decides what each row comes to, and enters that in the answer. */
 async function placeRows(
@@ -117,28 +106,16 @@ export class CustomerImport {
       rows: [],
     };
     const listedApart = new Set<string>();
-    const openBook = (): AddressBook =>
-      new AddressBook(country, this.clock.now(), listedApart);
-    // A preview saves nothing, so one book must remember all its rows.
-    const preview = dryRun && openBook();
+    const unsaved = dryRun ? await UnsavedCustomers.for(chunks) : undefined;
     for (const chunk of chunks) {
-      const rows = rowsIn(chunk);
-      if (preview) {
-        await this.ledger.read(businessId, records =>
-          placeRows(preview, records, rows, answer),
-        );
-      } else {
-        await this.runner.within(
-          businessId,
-          { memberId },
-          async (run, records) =>
-            save(
-              run,
-              records,
-              await placeRows(openBook(), records, rows, answer),
-            ),
-        );
-      }
+      const book = new AddressBook(country, this.clock.now(), listedApart, unsaved);
+      const place = (source: RecordSource): Promise<Placed[]> =>
+        placeRows(book, source, rowsIn(chunk), answer);
+      await (dryRun
+        ? this.ledger.read(businessId, place)
+        : this.runner.within(businessId, { memberId }, async (run, records) =>
+            save(run, records, await place(records)),
+          ));
       await giveWay();
     }
     for (const list of [answer.rows, answer.problems])

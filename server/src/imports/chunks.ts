@@ -7,6 +7,10 @@ export type NumberedRow = CustomerRow & { row: number };
 /** Few enough that saving them holds up nobody. */
 const ROWS_PER_CHUNK = 100;
 
+/** All by which a row can match another. */
+export const keysOf = ({ id, email, phoneKey }: Pick<CustomerRow, 'id' | 'email' | 'phoneKey'>): string[] =>
+  [id, email, phoneKey].filter(Boolean);
+
 /**
  * Rows in the order of their ids fall on few pages of the database's indexes, which halves the cost of a commit.
  * One that could match an earlier row comes after them all, in the file's order.
@@ -16,7 +20,7 @@ function inSavingOrder(rows: readonly NumberedRow[]): NumberedRow[] {
   const firsts: NumberedRow[] = [];
   const repeats: NumberedRow[] = [];
   for (const row of rows) {
-    const keys = [row.id, row.email, row.phoneKey].filter(Boolean);
+    const keys = keysOf(row);
     (keys.some(key => seen.has(key)) ? repeats : firsts).push(row);
     for (const key of keys) seen.add(key);
   }
