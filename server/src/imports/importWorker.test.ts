@@ -180,6 +180,11 @@ test('UTF-8 is read as such with one accent in a lot of English, and refused wit
   expect((await read(pasted)).message).toMatch(/encoding.*UTF-8/);
 });
 
+test('empty rows do not count towards the limit, or hide what follows them', async () => {
+  const { lines } = await read(`Name,Notes\nAda,\n${',\n'.repeat(60_000)}Bo,\n`);
+  expect(lines).toEqual(['Ada||', 'Bo||']);
+});
+
 describe('a row', () => {
   test.each([
     '491570006',

@@ -11,14 +11,14 @@ import {
 } from '@vanbook/core/protocol/imports';
 import { toChunks, type NumberedRow } from './chunks.ts';
 import {
+  addToSamples,
   best,
   findHeadings,
   recogniseColumns,
-  TOP_ROWS,
   type SheetRow,
 } from './layout.ts';
 import { customerReader } from './readCustomer.ts';
-import { likeness, readSheets, tooLarge } from './readSheets.ts';
+import { likeness, readSheets, tooLarge, type Sheet } from './readSheets.ts';
 
 export interface FileToRead extends ImportChoices {
   bytes: Uint8Array;
@@ -39,7 +39,7 @@ const ROWS_SHOWN = 100;
 const ROWS_CHUNKED_AT_ONCE = 5000;
 
 function readRows(
-  rows: readonly SheetRow[],
+  forEachRow: Sheet['forEachRow'],
   columns: readonly ImportColumn[],
   country: string,
 ): ReadRows {
@@ -52,7 +52,7 @@ function readRows(
   };
   const customers: NumberedRow[] = [];
   let count = 0;
-  for (const { row, cells } of rows) {
+  forEachRow(({ row, cells }) => {
     try {
       if (cells.slice(columns.length).some(cell => cell.trim())) {
         throw refuse(
@@ -70,40 +70,49 @@ function readRows(
       read.skipped++;
       read.problems.push({ row, message: `Left out. ${error.message}` });
     }
-  }
+  });
   read.chunks.push(...toChunks(customers));
   return read;
 }
+
+/** Lists that were pasted together repeat their headings. */
+const isUnder = (headings: SheetRow, { row, cells }: SheetRow): boolean =>
+  row > headings.row && headings.cells.some((cell, at) => cell !== cells[at]);
 
 async function readFile(file: FileToRead): Promise<ReadFile> {
   const sheets = await readSheets(file.bytes);
   const sheet = file.sheet
     ? sheets.find(({ name }) => name === file.sheet)
-    : best(sheets, ({ rows }) => likeness(rows));
+    : best(sheets, ({ top }) => likeness(top));
   if (!sheet) {
     throw refuse(
       'empty_file',
       sheets.length ? 'The file has no such sheet.' : 'This file is empty.',
     );
   }
-  const headings = findHeadings(sheet.rows);
-  const below = sheet.rows.filter(({ row }) => row > (headings?.row ?? 0));
+  const headings = findHeadings(sheet.top);
   const width =
     headings?.cells.length ??
-    Math.max(...below.slice(0, TOP_ROWS).map(({ cells }) => cells.length));
-  if (below.length > IMPORT_LIMITS.rows || width > IMPORT_LIMITS.columns)
-    throw tooLarge();
-  // Lists that were pasted together repeat their headings.
-  const rows = below.filter(
-    ({ cells }) => !headings?.cells.every((cell, at) => cell === cells[at]),
-  );
-  if (!rows.length) {
+    Math.max(...sheet.top.map(({ cells }) => cells.length));
+  if (width > IMPORT_LIMITS.columns) throw tooLarge();
+  const forEachRow: Sheet['forEachRow'] = visit =>
+    sheet.forEachRow(row => {
+      if (!headings || isUnder(headings, row)) visit(row);
+    });
+
+  const samples = Array.from({ length: width }, (): string[] => []);
+  let count = 0;
+  forEachRow(row => {
+    if (++count > IMPORT_LIMITS.rows) throw tooLarge();
+    addToSamples(samples, row);
+  });
+  if (!count) {
     throw refuse('empty_file', 'This file has no rows under its headings.');
   }
 
   const columns = recogniseColumns(
     headings?.cells ?? Array<string>(width).fill(''),
-    rows,
+    samples,
     file.country,
   ).map((column, at) =>
     file.columns ? { ...column, use: file.columns[at] ?? 'skip' } : column,
@@ -113,11 +122,11 @@ async function readFile(file: FileToRead): Promise<ReadFile> {
     sheet: sheet.name,
     columns,
     ...(hasNames(columns)
-      ? readRows(rows, columns, file.country)
+      ? readRows(forEachRow, columns, file.country)
       : {
           chunks: [],
           lastShownRow: 0,
-          skipped: rows.length,
+          skipped: count,
           problems: [{ row: headings?.row ?? 1, message: NO_NAME_COLUMN }],
         }),
   };

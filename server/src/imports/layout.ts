@@ -37,8 +37,7 @@ export function best<T>(
 }
 
 /** Nothing, for a list that starts straight in with its customers. */
-export function findHeadings(rows: readonly SheetRow[]): SheetRow | undefined {
-  const top = rows.slice(0, TOP_ROWS);
+export function findHeadings(top: readonly SheetRow[]): SheetRow | undefined {
   const widest = Math.max(...top.map(filledIn));
   const wide = top.filter(row => filledIn(row) > widest / 2);
   // One known word on a short row is a title, such as "Customers".
@@ -52,19 +51,18 @@ export function findHeadings(rows: readonly SheetRow[]): SheetRow | undefined {
   );
 }
 
-function sampleOf(rows: readonly SheetRow[], index: number): string[] {
-  const sample: string[] = [];
-  for (const { cells } of rows) {
-    const cell = cells[index]?.trim();
-    if (cell && sample.push(cell) === SAMPLE_SIZE) break;
-  }
-  return sample;
+/** Gathers the first few values of each column. */
+export function addToSamples(samples: readonly string[][], { cells }: SheetRow): void {
+  samples.forEach((sample, index) => {
+    const cell = sample.length < SAMPLE_SIZE && cells[index]?.trim();
+    if (cell) sample.push(cell);
+  });
 }
 
 /** By their headings, or failing that by what they hold. */
 export function recogniseColumns(
   headings: readonly string[],
-  rows: readonly SheetRow[],
+  samples: readonly string[][],
   country: string,
 ): ImportColumn[] {
   const meanings = meaningsOf(headings);
@@ -94,7 +92,7 @@ export function recogniseColumns(
   }
 
   return headings.map((heading, index) => {
-    const sample = sampleOf(rows, index);
+    const sample = samples[index] ?? [];
     return {
       heading: shorten(heading.trim(), SHOWN_LENGTH) || `Column ${index + 1}`,
       example: shorten(sample[0] ?? '', SHOWN_LENGTH),

@@ -16,16 +16,22 @@ import {
   type SheetRow,
 } from './layout.ts';
 
-interface Sheet {
+export interface Sheet {
   /** Empty for a CSV file. */
   name: string;
-  rows: SheetRow[];
+  /** Its first rows, which are enough to find its headings and its width. */
+  top: SheetRow[];
+  /** Reads a CSV file afresh, since holding its rows would take six times its size. */
+  forEachRow(visit: (row: SheetRow) => void): void;
 }
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 const MOST_UNZIPPED_BYTES = 250e6;
+/** Empty ones included, all of which Excel may write out. */
+const MOST_SPREADSHEET_ROWS = 2 ** 20;
+const ENOUGH = new Error('The rest is not needed.');
 /** chardet knows UTF-16 and UTF-32 by their marks. Its own "UTF-8" is a guess, for a file with some bytes that are not. */
 const CERTAIN_ENCODING = /^(utf8|UTF-16|UTF-32)/;
 
@@ -40,15 +46,14 @@ const unreadable = (
 ): Refusal => refuse('unreadable_file', message);
 
 /** How well the best of its top rows would do as headings. */
-export const likeness = (rows: readonly SheetRow[]): number =>
-  Math.max(0, ...rows.slice(0, TOP_ROWS).map(headingScore));
+export const likeness = (top: readonly SheetRow[]): number =>
+  Math.max(0, ...top.map(headingScore));
 
 function parseRows(
-  text: string,
+  text: Buffer,
   delimiter: string,
-  most: number,
-): { rows: SheetRow[]; brokenRow?: number } {
-  const rows: SheetRow[] = [];
+  visit: (row: SheetRow) => void,
+): void {
   let records = 0;
   try {
     parse(text, {
@@ -58,17 +63,32 @@ function parseRows(
       relax_quotes: true,
       relax_column_count: true,
       skip_empty_lines: true,
-      to: most,
       on_record(cells, { empty_lines }) {
         const row = { row: ++records + empty_lines, cells };
-        return filledIn(row) && rows.push(row) ? cells : null;
+        if (records > MOST_SPREADSHEET_ROWS) throw tooLarge();
+        if (filledIn(row)) visit(row);
+        return null;
       },
     });
-    return { rows };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    return { rows, brokenRow: records + Number(error.empty_lines) + 1 };
+    throw unreadable(
+      `Row ${records + Number(error.empty_lines) + 1} opens a quotation mark (") that is never closed. Remove or close it, and try again.`,
+    );
   }
+}
+
+/** As far as they can be read. Any fault shows when the whole file is. */
+function topRows(text: Buffer, delimiter: string): SheetRow[] {
+  const rows: SheetRow[] = [];
+  try {
+    parseRows(text, delimiter, row => {
+      if (rows.push(row) === TOP_ROWS) throw ENOUGH;
+    });
+  } catch (error) {
+    if (error !== ENOUGH && !(error instanceof Refusal)) throw error;
+  }
+  return rows;
 }
 
 function readCsv(bytes: Buffer): Sheet {
@@ -83,23 +103,21 @@ function readCsv(bytes: Buffer): Sheet {
       `This file’s text encoding cannot be told for certain, so “${garbled}” may be garbled. Save it as “CSV UTF-8” or .xlsx, and try again.`,
     );
   }
+  const utf8 = Buffer.from(text);
   // The separator is the one that reveals known headings or, with none, splits the most rows.
   const separator = best(SEPARATORS, candidate => {
-    const { rows } = parseRows(text.slice(0, 100_000), candidate, TOP_ROWS);
+    const rows = topRows(utf8, candidate);
     const cells = sum(rows.map(row => Math.min(row.cells.length, 10)));
     return likeness(rows) * 1000 + cells;
-  });
-  const { rows, brokenRow } = parseRows(
-    text,
-    separator as string,
-    IMPORT_LIMITS.rows + TOP_ROWS + 1,
-  );
-  if (brokenRow) {
-    throw unreadable(
-      `Row ${brokenRow} opens a quotation mark (") that is never closed. Remove or close it, and try again.`,
-    );
-  }
-  return { name: '', rows };
+  }) as string;
+  const sheet: Sheet = {
+    name: '',
+    top: topRows(utf8, separator),
+    forEachRow: visit => parseRows(utf8, separator, visit),
+  };
+  // A fault in the very first row must not pass for an empty file.
+  if (!sheet.top.length) sheet.forEachRow(() => {});
+  return sheet;
 }
 
 const textOf = (cell: unknown): string =>
@@ -115,12 +133,16 @@ async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   });
   if (unzipped > MOST_UNZIPPED_BYTES) throw tooLarge();
   const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data
+  return sheets.map(({ sheet, data }) => {
+    const rows = data
       .map((cells, index) => ({ row: index + 1, cells: cells.map(textOf) }))
-      .filter(filledIn),
-  }));
+      .filter(filledIn);
+    return {
+      name: sheet,
+      top: rows.slice(0, TOP_ROWS),
+      forEachRow: visit => rows.forEach(visit),
+    };
+  });
 }
 
 /** The sheets of a CSV or xlsx file that have anything on them. */
@@ -135,7 +157,7 @@ export async function readSheets(file: Uint8Array): Promise<Sheet[]> {
   try {
     const sheets =
       signature === ZIP_SIGNATURE ? await readXlsx(bytes) : [readCsv(bytes)];
-    return sheets.filter(sheet => sheet.rows.length);
+    return sheets.filter(sheet => sheet.top.length);
   } catch (error) {
     throw error instanceof Refusal ? error : unreadable();
   }
