@@ -10,7 +10,10 @@ import { StartupError } from './config/StartupError.ts';
 try {
   if (existsSync('.env')) {
     // `process.loadEnvFile` takes a byte-order mark for part of the first name.
-    const saved = parseEnv(new TextDecoder().decode(readFileSync('.env')));
+    const text = new TextDecoder().decode(readFileSync('.env'));
+    if (text.includes('\0'))
+      throw new StartupError('The .env file is not UTF-8. Save it as UTF-8.');
+    const saved = parseEnv(text);
     for (const [name, value] of Object.entries(saved))
       process.env[name] ??= value;
   }

@@ -123,3 +123,11 @@ test('SIGTERM finishes the call in progress, closes sockets and exits 0', async 
     stdout: expect.stringContaining('Vanbook has stopped.'),
   });
 });
+
+test('a .env file that PowerShell saved as UTF-16 is refused, not ignored', async () => {
+  writeFileSync(join(home, '.env'), '\ufeffPORT=3001\r\n', 'utf16le');
+  expect(await run('key new')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Save it as UTF-8'),
+  });
+});
