@@ -21,3 +21,7 @@ export function fieldCalled(label: string): Field | undefined {
     .replace(/^(your|contact|customer)/, '');
   return (Object.keys(NAMES) as Field[]).find(field => NAMES[field].test(bare));
 }
+
+/** A form may ask for the surname first. */
+export const withNamePart = (name: string, label: string, part: string): string =>
+  /first/i.test(label) ? `${part} ${name}` : `${name} ${part}`;

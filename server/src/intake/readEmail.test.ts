@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { readEmail } from './readEmail.ts';
+import { readForm } from './readForm.ts';
 
 const STAFF = 'office@firm.example';
 const NOOR = { name: 'Noor Haddad', email: 'noor@example.com' };
@@ -133,4 +134,10 @@ test('an email with endless nesting is read as far as it is sensible', async () 
     `One piano.${'<div>'.repeat(500_000)}`,
   );
   expect(enquiry?.message).toContain('One piano.');
+});
+
+test('a form that asks for the surname first still gives the name in order', async () => {
+  const email = 'From: forms@example.com\n\nSurname: Achebe\nFirst name: Imogen\nPhone: 0491 570 006\n';
+  expect((await readEmail(Buffer.from(email), []))?.name).toBe('Imogen Achebe');
+  expect(readForm({ surname: 'Achebe', first_name: 'Imogen' }).enquiry.name).toBe('Imogen Achebe');
 });

@@ -6,7 +6,7 @@ import * as field from '@vanbook/core/records/fields';
 import { LIMITS } from '@vanbook/core/rules/limits';
 import { shorten } from '@vanbook/core/rules/shorten';
 import type { Email } from 'postal-mime';
-import { fieldCalled } from './fieldNames.ts';
+import { fieldCalled, withNamePart } from './fieldNames.ts';
 import {
   forwardedLetter,
   letterOf,
@@ -48,8 +48,8 @@ function labelledFields(text: string): Partial<Enquiry> {
     // Here begin the headers of an earlier email.
     if (name === 'from' && value.includes('@') && index > 0) break;
     if (!name || !value || (name !== 'email' && value.includes('@'))) continue;
-    if (name === 'name' && fields.name && /last|sur/i.test(label))
-      fields.name += ` ${value}`;
+    if (name === 'name' && fields.name && /first|last|sur/i.test(label))
+      fields.name = withNamePart(fields.name, label, value);
     else fields[name] ??= value;
   }
   return {

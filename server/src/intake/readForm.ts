@@ -3,7 +3,7 @@ import { HONEYPOT } from '@vanbook/core/documents/enquiryForm';
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import type { Enquiry } from '@vanbook/core/records/enquiries';
 import { z } from 'zod';
-import { fieldCalled } from './fieldNames.ts';
+import { fieldCalled, withNamePart } from './fieldNames.ts';
 
 export interface PostedForm {
   key?: string;
@@ -50,7 +50,7 @@ export function readForm(body: unknown): PostedForm {
     if (!value || MACHINERY.test(label)) continue;
     const field = fieldCalled(label);
     if (field && !enquiry[field]) enquiry[field] = value;
-    else if (field === 'name') enquiry.name += ` ${value}`;
+    else if (field === 'name' && enquiry.name) enquiry.name = withNamePart(enquiry.name, label, value);
     else others.push(`${label}: ${value}`);
   }
   enquiry.message = [enquiry.message, others.join('\n')]
