@@ -147,7 +147,11 @@ test('columns can be set by hand, and without names nothing is imported', async 
 
 test('a long preview remembers what its earlier rows would have changed', async () => {
   const owner = await server.signUp();
-  await addCustomer(owner, { name: 'Eve', email: 'e@example.com', phone: '0491 570 006' });
+  await addCustomer(owner, {
+    name: 'Eve',
+    email: 'e@example.com',
+    phone: '0491 570 006',
+  });
   const others = Array.from({ length: 300 }, (_, n) => `Person ${n},,,`);
   const file = [
     'Name,Phone,Email,Tags',
@@ -159,7 +163,9 @@ test('a long preview remembers what its earlier rows would have changed', async 
   ].join('\n');
   const counts = { added: 301, updated: 2, unchanged: 1, skipped: 0 };
   for (const query of ['?dryRun=true', ''])
-    expect(ok(await postCustomerFile(owner, file, query)).counts).toEqual(counts);
+    expect(ok(await postCustomerFile(owner, file, query)).counts).toEqual(
+      counts,
+    );
 });
 
 test('a long file is saved in parts, between which a colleague’s edit lands', async () => {
@@ -178,7 +184,7 @@ test('a long file is saved in parts, between which a colleague’s edit lands', 
 
   const commits: number[] = [];
   let edited: Promise<string> | undefined;
-  server.app.get(Ledger).onCommit((businessId, changes) => {
+  server.app.get(Ledger).onCommit(({ businessId, changes }) => {
     if (businessId !== owner.businessId) return;
     commits.push(changes.length);
     edited ??= addCustomer(owner);

@@ -9,9 +9,10 @@ import {
 import type { Period } from '../rules/calendar.ts';
 import { dueCents } from '../rules/invoices.ts';
 import { sum } from '../rules/money.ts';
+import { serialOf } from '../rules/paperNumbers.ts';
 import { dayOf } from '../rules/zones.ts';
 import { tableOf, type ExportColumn, type Notation } from './exportTable.ts';
-import { isIssued, serialOf } from './issuedInvoices.ts';
+import { isIssued } from './issuedInvoices.ts';
 
 /** An invoice with its job, as far as the books need them. */
 export interface Bill

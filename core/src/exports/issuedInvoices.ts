@@ -23,7 +23,3 @@ export const invoiceDay = (
   zone: string,
 ): string =>
   particulars?.issueDate ?? dayOf(later(createdAt, completedAt ?? ''), zone);
-
-/** Its place in the sequence. One that has no number yet has none. */
-export const serialOf = (number: string | null): number =>
-  Number(number?.replace(/\D/g, '') ?? 0);

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { deriveId } from '../engine/deriveId.ts';
-import { serialOf } from '../exports/issuedInvoices.ts';
 import { retiredNumberSchema, type RetiredNumber } from '../records/billing.ts';
 import type { Business } from '../records/business.ts';
+import { serialOf } from './paperNumbers.ts';
 
 export const givenNumberSchema = z.object({
   parentType: retiredNumberSchema.shape.parentType,

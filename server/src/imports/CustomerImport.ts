@@ -108,7 +108,12 @@ export class CustomerImport {
     const listedApart = new Set<string>();
     const unsaved = dryRun ? await UnsavedCustomers.for(chunks) : undefined;
     for (const chunk of chunks) {
-      const book = new AddressBook(country, this.clock.now(), listedApart, unsaved);
+      const book = new AddressBook(
+        country,
+        this.clock.now(),
+        listedApart,
+        unsaved,
+      );
       const place = (source: RecordSource): Promise<Placed[]> =>
         placeRows(book, source, rowsIn(chunk), answer);
       await (dryRun

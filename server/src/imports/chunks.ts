@@ -8,7 +8,11 @@ export type NumberedRow = CustomerRow & { row: number };
 const ROWS_PER_CHUNK = 100;
 
 /** All by which a row can match another. */
-export const keysOf = ({ id, email, phoneKey }: Pick<CustomerRow, 'id' | 'email' | 'phoneKey'>): string[] =>
+export const keysOf = ({
+  id,
+  email,
+  phoneKey,
+}: Pick<CustomerRow, 'id' | 'email' | 'phoneKey'>): string[] =>
   [id, email, phoneKey].filter(Boolean);
 
 /**

@@ -181,7 +181,9 @@ test('UTF-8 is read as such with one accent in a lot of English, and refused wit
 });
 
 test('empty rows do not count towards the limit, or hide what follows them', async () => {
-  const { lines } = await read(`Name,Notes\nAda,\n${',\n'.repeat(60_000)}Bo,\n`);
+  const { lines } = await read(
+    `Name,Notes\nAda,\n${',\n'.repeat(60_000)}Bo,\n`,
+  );
   expect(lines).toEqual(['Ada||', 'Bo||']);
 });
 

@@ -52,7 +52,10 @@ export function findHeadings(top: readonly SheetRow[]): SheetRow | undefined {
 }
 
 /** Gathers the first few values of each column. */
-export function addToSamples(samples: readonly string[][], { cells }: SheetRow): void {
+export function addToSamples(
+  samples: readonly string[][],
+  { cells }: SheetRow,
+): void {
   samples.forEach((sample, index) => {
     const cell = sample.length < SAMPLE_SIZE && cells[index]?.trim();
     if (cell) sample.push(cell);

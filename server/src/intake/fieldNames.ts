@@ -23,5 +23,8 @@ export function fieldCalled(label: string): Field | undefined {
 }
 
 /** A form may ask for the surname first. */
-export const withNamePart = (name: string, label: string, part: string): string =>
-  /first/i.test(label) ? `${part} ${name}` : `${name} ${part}`;
+export const withNamePart = (
+  name: string,
+  label: string,
+  part: string,
+): string => (/first/i.test(label) ? `${part} ${name}` : `${name} ${part}`);

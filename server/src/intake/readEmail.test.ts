@@ -137,7 +137,10 @@ test('an email with endless nesting is read as far as it is sensible', async () 
 });
 
 test('a form that asks for the surname first still gives the name in order', async () => {
-  const email = 'From: forms@example.com\n\nSurname: Achebe\nFirst name: Imogen\nPhone: 0491 570 006\n';
+  const email =
+    'From: forms@example.com\n\nSurname: Achebe\nFirst name: Imogen\nPhone: 0491 570 006\n';
   expect((await readEmail(Buffer.from(email), []))?.name).toBe('Imogen Achebe');
-  expect(readForm({ surname: 'Achebe', first_name: 'Imogen' }).enquiry.name).toBe('Imogen Achebe');
+  expect(
+    readForm({ surname: 'Achebe', first_name: 'Imogen' }).enquiry.name,
+  ).toBe('Imogen Achebe');
 });

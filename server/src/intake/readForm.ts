@@ -50,7 +50,8 @@ export function readForm(body: unknown): PostedForm {
     if (!value || MACHINERY.test(label)) continue;
     const field = fieldCalled(label);
     if (field && !enquiry[field]) enquiry[field] = value;
-    else if (field === 'name' && enquiry.name) enquiry.name = withNamePart(enquiry.name, label, value);
+    else if (field === 'name' && enquiry.name)
+      enquiry.name = withNamePart(enquiry.name, label, value);
     else others.push(`${label}: ${value}`);
   }
   enquiry.message = [enquiry.message, others.join('\n')]
