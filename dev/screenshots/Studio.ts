@@ -29,11 +29,17 @@ export class Studio {
   /** With no login, nobody is signed in. */
   sitter(login?: { email: string }): Sitter {
     const options = { timezone: ZONE, size: 'desk' } as const;
+    const open = async (): Promise<Visitor> => {
+      if (!login) return this.rig.visit(options);
+      const app = await this.rig.visitAs(login, options);
+      await app.screensLoaded();
+      await app
+        .text('Loading older records')
+        .waitFor({ state: 'hidden', timeout: 0 });
+      return app;
+    };
     let opened: Promise<Visitor>;
-    return () =>
-      (opened ??= login
-        ? this.rig.visitAs(login, options)
-        : this.rig.visit(options));
+    return () => (opened ??= open());
   }
 
   /** A scene that cannot be set up is reported, and the rest go on. */

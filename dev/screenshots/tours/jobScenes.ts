@@ -30,6 +30,8 @@ export function jobScenes(jobs: FeaturedJobs): Scenes {
     cancel: [today, MENU, /^Cancel/],
     delete: [jobPath(jobs.webEnquiry), MENU, 'Delete job'],
     'start-early': [jobPath(jobs.overnight), 'Start job'],
+    'confirm-unaccepted': [jobPath(jobs.sentQuote), 'Confirm job'],
+    conflict: [`${today}/date`, /^Date:/, /11 March/, 'Save date'],
     assign: [jobPath(jobs.needsCover), 'Change crew'],
     note: [today, 'Add note', 'Save note'],
     'log-call': [today, 'Log a call or reply'],
@@ -47,6 +49,9 @@ export function siteScenes(jobs: FeaturedJobs): Scenes {
   const done = jobPath(jobs.completed);
   return {
     photo: [today, 'Photo 1'],
+    'delete-photo': [today, 'Photo 1', 'Delete photo'],
+    'survey-empty': [`${jobPath(jobs.webEnquiry)}/survey`],
+    'load-list-empty': [`${jobPath(jobs.tomorrow)}/load-list`],
     survey: [`${today}/survey`],
     'survey-access': [`${today}/survey`, /Driveway/],
     'other-room': [`${today}/survey`, 'Other room'],
@@ -72,5 +77,6 @@ export const CALENDAR_SCENES: Scenes = {
   show: ['calendar?view=week', /^Showing/],
   'time-off': ['time-off'],
   'add-time-off': ['time-off', 'Add time off', 'Save time off'],
+  'remove-time-off': ['time-off', /^Remove time off/],
   link: ['calendar-link'],
 };
