@@ -4,13 +4,13 @@ import { useCloseWarning } from '../../hooks/useCloseWarning';
 import {
   askToConfirm,
   Button,
+  ButtonRow,
   Callout,
   Page,
   Sheet,
   Stack,
   type IconName,
 } from '../ui';
-import { ButtonRow } from '../ui/ButtonRow';
 import type { DialogProps } from '../ui/Dialog';
 import type { PageProps } from '../ui/Page';
 import type { FormStatus } from './useAppForm';

@@ -38,6 +38,10 @@ interface JobCardProps {
 const placeOf = (address: Address | undefined): string =>
   address?.suburb || address?.line || '';
 
+/** A word joiner keeps "08:00–15:00" on one line. */
+const narrow = (dates: string): string =>
+  stacked(dates).replace(/–(?=\d)/, '–\u2060');
+
 function Fact({
   icon,
   text,
@@ -113,7 +117,7 @@ export function JobCard({
     <>
       <Fact
         icon="calendar-outline"
-        text={compact ? stacked(datesOf(job)) : datesOf(job)}
+        text={compact ? narrow(datesOf(job)) : datesOf(job)}
         compact={compact}
       />
       {!!route && (

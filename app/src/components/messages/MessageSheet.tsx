@@ -6,8 +6,16 @@ import type { ReactElement } from 'react';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useToday } from '../../hooks/useNow';
 import type { MessageEntry } from '../../projections/messages';
-import { Button, Card, Row, Sheet, Stack, Text, type Action } from '../ui';
-import { ButtonRow } from '../ui/ButtonRow';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  type Action,
+} from '../ui';
 import { ChannelBadges } from './ChannelBadges';
 import { confirmCancel, retry } from './FailureActions';
 import { hasFailed, timeOf, titleOf } from './messageWords';

@@ -112,7 +112,9 @@ export function Section({
           >
             {title}
           </Text>
-          {action && <Button variant="quiet" {...action} />}
+          {action && (
+            <Button variant="quiet" {...action} style={styles.action} />
+          )}
         </Box>
       )}
       {ruled ? (
@@ -187,9 +189,8 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingVertical: 0,
     columnGap: 0,
   },
-  // In a narrow window its two ends wrap, and leave the body more room.
   inlineFooter: {
-    width: '21%',
+    width: 232,
     justifyContent: 'flex-end',
     borderTopWidth: 0,
     marginLeft: 0,
@@ -206,12 +207,14 @@ const useStyles = themedStyles(({ colours }) => ({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     minHeight: target.min,
     marginTop: 2,
     paddingLeft: space.md,
     paddingRight: space.sm,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
+  action: { maxWidth: '60%' },
   content: { padding: space.md, gap: space.md },
   underTitle: { paddingTop: 0 },
 }));

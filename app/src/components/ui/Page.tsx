@@ -99,6 +99,7 @@ export function Page({
             aria-level={1}
             variant={goBack && !desk ? 'heading' : 'title'}
             numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
           >
             {title ?? placement.title}
           </Text>

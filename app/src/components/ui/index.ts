@@ -3,6 +3,7 @@ export { messageOf, toast, toastError } from '../../store/toasts';
 export { Avatar, Avatars } from './Avatar';
 export { Badge, StageBadge } from './Badge';
 export { Button, IconButton, type Action } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Callout } from './Callout';
 export { Card, Section } from './Card';
 export { Chip, ChipRow, Segmented, type Option } from './Chips';

@@ -25,7 +25,7 @@ import { NewOnDay } from './NewOnDay';
 import type { Resource } from './resources';
 import { WeekBand } from './WeekBand';
 
-const NAME_WIDTH = '15%';
+const NAME_WIDTH = '16%';
 const LINES_IN_A_SQUARE = 4;
 
 /** A ruled table whose head stays while the rest scrolls. */
@@ -120,7 +120,7 @@ export function TeamWeek({
           >
             <Row align="flex-start" style={styles.name}>
               {colour ? (
-                <Avatar name={label} colour={colour} size={28} />
+                <Avatar name={label} colour={colour} size={24} />
               ) : (
                 <View style={styles.icon}>
                   <Icon name={icon} />
@@ -232,6 +232,6 @@ const useStyles = themedStyles(({ colours }) => ({
     borderRightWidth: 1,
     borderColor: colours.border,
   },
-  icon: { padding: space.xs },
+  icon: { padding: 2 },
   more: { padding: 6, borderRadius: radius.md },
 }));

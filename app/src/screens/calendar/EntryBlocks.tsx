@@ -191,7 +191,8 @@ const styles = StyleSheet.create({
   card: {
     minHeight: target.min,
     gap: 1,
-    paddingHorizontal: 6,
+    paddingLeft: 5,
+    paddingRight: 2,
     paddingVertical: space.xs,
   },
   line: {

@@ -9,6 +9,7 @@ import {
   Avatar,
   Badge,
   Button,
+  ButtonRow,
   Callout,
   Card,
   DetailPage,
@@ -19,7 +20,6 @@ import {
   Text,
   toast,
 } from '../../components/ui';
-import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDesk } from '../../hooks/useDesk';

@@ -20,13 +20,13 @@ import {
   AmountRow,
   askToConfirm,
   Button,
+  ButtonRow,
   DetailPage,
   MenuRow,
   OverflowMenu,
   Section,
   type MenuItem,
 } from '../../components/ui';
-import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useMoney } from '../../hooks/useMoney';

@@ -22,11 +22,11 @@ import {
 import {
   askToConfirm,
   Button,
+  ButtonRow,
   Callout,
   Columns,
   OverflowMenu,
   Page,
-  Split,
   toast,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -151,7 +151,7 @@ export function QuoteEditor({
           ]}
         />
       ) : (
-        <Split>
+        <ButtonRow>
           <Button
             large
             variant={maySend ? 'secondary' : 'primary'}
@@ -166,7 +166,7 @@ export function QuoteEditor({
               onPress={() => form.submitWith(send)}
             />
           )}
-        </Split>
+        </ButtonRow>
       )}
     </>
   );

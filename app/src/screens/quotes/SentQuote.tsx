@@ -18,13 +18,13 @@ import {
   AmountRow,
   askToConfirm,
   Button,
+  ButtonRow,
   DetailPage,
   OverflowMenu,
   Section,
   Text,
   type MenuItem,
 } from '../../components/ui';
-import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useMoney } from '../../hooks/useMoney';

@@ -102,12 +102,10 @@ export function BarRow({
     <Touchable onPress={onPress} style={[styles.bleed, styles.barRow]}>
       {share === undefined && <Icon name="ellipse" size={12} tint={colour} />}
       <Stack fill gap="xs">
-        <Row>
-          <Stack fill>
-            <Text variant="small" numberOfLines={3}>
-              {label}
-            </Text>
-          </Stack>
+        <Row wrap style={styles.barWords}>
+          <Text variant="small" style={styles.barLabel}>
+            {label}
+          </Text>
           <Text figures variant="label">
             {value}
           </Text>
@@ -195,6 +193,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   columnPlot: { height: PLOT_HEIGHT, marginBottom: space.xs },
+  barWords: { rowGap: 0 },
+  barLabel: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   barRow: {
     flexDirection: 'row',
     alignItems: 'center',

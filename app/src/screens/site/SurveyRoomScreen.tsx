@@ -12,6 +12,7 @@ import { NotHere } from '../../components/states/NotHere';
 import {
   AmountRow,
   Button,
+  ButtonRow,
   Chip,
   ChipRow,
   IconButton,
@@ -21,7 +22,6 @@ import {
   Sheet,
   Text,
 } from '../../components/ui';
-import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useProjection } from '../../hooks/useProjection';
