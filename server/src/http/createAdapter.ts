@@ -1,12 +1,12 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import serveFiles from '@fastify/static';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { Refusal } from '@vanbook/core/engine/Refusal';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@vanbook/core/protocol/sync';
 import type { FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import type { Clock } from '../config/Clock.ts';
 import type { Settings } from '../config/Settings.ts';
 import { applyBodyLimit, DEFAULT_BODY_LIMIT } from './bodyLimit.ts';
@@ -30,6 +30,13 @@ const CONTENT_POLICY = {
   baseUri: ["'none'"],
   frameAncestors: ["'none'"],
 };
+
+// Fastify's own plugin would build this again for every request.
+const addSecurityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+  strictTransportSecurity: { includeSubDomains: false },
+  xFrameOptions: { action: 'deny' },
+});
 
 function protocolRefusal({ headers }: FastifyRequest): Refusal | undefined {
   const theirs = Number(headers[PROTOCOL_HEADER] ?? PROTOCOL_VERSION);
@@ -65,11 +72,11 @@ export async function createAdapter(
     routerOptions: { maxParamLength: 500 },
   });
   const fastify = adapter.getInstance();
-  await fastify.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    strictTransportSecurity: { includeSubDomains: false },
-    xFrameOptions: { action: 'deny' },
-  });
+  fastify.addHook('onRequest', (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, error =>
+      done(error as Error | undefined),
+    ),
+  );
   await fastify.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1, chunkSize: 64 * 1024 },
