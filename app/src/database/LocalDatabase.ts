@@ -1,4 +1,5 @@
 import { Semaphore } from 'async-mutex';
+import { Commits, type Manner } from './Commits';
 import { migrate } from './migrations';
 import type { Sql, Sqlite } from './Sqlite';
 
@@ -8,24 +9,8 @@ const WRITTEN_TABLE =
   /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) "?(\w+)/;
 
 const LONGEST_GIVING_WAY_MS = 2000;
-const BULK_COMMIT_MS = 2000;
-/** Bulk writes go on for at least this many times as long as their last commit took. */
-const WORK_PER_COMMIT = 20;
+const LULL_MS = 200;
 const ALL_TURNS = 64;
-
-const SETTINGS = [
-  // As a browser has. SQLCipher must be told before each first read, so this can never change.
-  'page_size = 8192',
-  // With one exclusive connection the log needs no shared memory, which a browser lacks.
-  'locking_mode = EXCLUSIVE',
-  'temp_store = MEMORY',
-  // A short log is soon written over, which reaches the disk faster than making it longer.
-  'wal_autocheckpoint = 250',
-  'journal_size_limit = 4194304',
-];
-const EVERYDAY_SETTINGS = ['cache_size = -16384', 'journal_mode = WAL'];
-/** With a rollback journal a new page is written once, where a log would write it twice. The cache holds the indexes. */
-const BULK_SETTINGS = ['cache_size = -98304', 'journal_mode = TRUNCATE'];
 
 /** The device's database. Queries wait for a transaction to end, so a screen never sees half of one. */
 export class LocalDatabase {
@@ -33,21 +18,20 @@ export class LocalDatabase {
   private readonly turns = new Semaphore(ALL_TURNS);
   private readonly listeners = new Set<ChangeListener>();
   private readonly sqlite: Sqlite;
-  /** Set while a transaction is open, which it may stay between bulk writes. */
-  private begunAt?: number;
-  private lastCommitMs = 0;
-  private setForBulk = false;
+  private readonly commits: Commits;
+  private lull?: ReturnType<typeof setTimeout>;
   private queriesAsked = 0;
 
   private constructor(sqlite: Sqlite) {
     this.sqlite = sqlite;
+    this.commits = new Commits(sqlite.execute);
   }
 
   /** A database that fails to open is left as it is, because it may hold unsent work. */
   static async open(sqlite: Sqlite): Promise<LocalDatabase> {
     const database = new LocalDatabase(sqlite);
     try {
-      await database.set([...SETTINGS, ...EVERYDAY_SETTINGS]);
+      await database.commits.setUp();
       await database.transaction(migrate, { durable: true });
     } catch (error) {
       await sqlite.close();
@@ -72,14 +56,9 @@ export class LocalDatabase {
     } while (answered < this.queriesAsked && Date.now() < deadline);
   }
 
-  /**
-   * `durable` waits for the disk. What came from the server need not, since it can be pulled again. A run of `bulk`
-   * writes shares its commits, since each would otherwise rewrite most of every index. They show at once, but a crash
-   * or a failure takes back the last few seconds of them.
-   */
   async transaction<T>(
     work: (sql: Sql) => Promise<T>,
-    { durable = false, bulk = false } = {},
+    manner: Manner = {},
   ): Promise<T> {
     const { execute } = this.sqlite;
     const written = new Set<string>();
@@ -88,35 +67,10 @@ export class LocalDatabase {
       if (table) written.add(table);
       return execute(sql, parameters);
     };
-    const result = await this.turns.runExclusive(async () => {
-      try {
-        if (!bulk) await this.commit();
-        if (this.begunAt === undefined) {
-          if (bulk !== this.setForBulk) {
-            await this.set(bulk ? BULK_SETTINGS : EVERYDAY_SETTINGS);
-            this.setForBulk = bulk;
-          }
-          // Only a log is safe from a power cut without waiting for the disk.
-          await this.set([
-            `synchronous = ${durable || bulk ? 'FULL' : 'NORMAL'}`,
-          ]);
-          await execute('BEGIN');
-          this.begunAt = Date.now();
-        }
-        const answer = await work(noting);
-        const due = Math.max(
-          BULK_COMMIT_MS,
-          this.lastCommitMs * WORK_PER_COMMIT,
-        );
-        if (!bulk || Date.now() - this.begunAt > due) await this.commit();
-        return answer;
-      } catch (error) {
-        this.begunAt = undefined;
-        // On a full disk SQLite has already rolled back.
-        await execute('ROLLBACK').catch(() => {});
-        throw error;
-      }
-    }, ALL_TURNS);
+    const result = await this.alone(() =>
+      this.commits.write(() => work(noting), manner),
+    );
+    if (this.commits.checkpointDue) this.checkpointInALull();
     if (written.size)
       for (const listener of [...this.listeners]) listener(written);
     return result;
@@ -129,21 +83,22 @@ export class LocalDatabase {
   }
 
   close(): Promise<void> {
-    return this.turns.runExclusive(
-      () => this.commit().finally(() => this.sqlite.close()),
-      ALL_TURNS,
+    return this.alone(() => {
+      clearTimeout(this.lull);
+      return this.commits.commit().finally(() => this.sqlite.close());
+    });
+  }
+
+  private alone<T>(work: () => Promise<T>): Promise<T> {
+    return this.turns.runExclusive(work, ALL_TURNS);
+  }
+
+  private checkpointInALull(): void {
+    clearTimeout(this.lull);
+    this.lull = setTimeout(
+      // After a failure the log still holds every commit.
+      () => this.alone(() => this.commits.checkpoint()).catch(() => {}),
+      LULL_MS,
     );
-  }
-
-  private async commit(): Promise<void> {
-    if (this.begunAt === undefined) return;
-    const start = Date.now();
-    await this.sqlite.execute('COMMIT');
-    this.lastCommitMs = Date.now() - start;
-    this.begunAt = undefined;
-  }
-
-  private async set(pragmas: readonly string[]): Promise<void> {
-    for (const pragma of pragmas) await this.sqlite.execute(`PRAGMA ${pragma}`);
   }
 }

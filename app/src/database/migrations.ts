@@ -114,7 +114,7 @@ const MIGRATIONS: string[][] = [
     'CREATE TABLE state (name PRIMARY KEY, value) WITHOUT ROWID',
     `CREATE TABLE outbox (seq INTEGER PRIMARY KEY AUTOINCREMENT, owner, id, op, jobId, createdAt,
       attempts DEFAULT 0, verdict, refusal)`,
-    'CREATE TABLE serverCopies (id, tableName, copy, versionedBy, PRIMARY KEY (id, tableName))',
+    'CREATE TABLE serverCopies (id, tableName, copy, versionedBy, PRIMARY KEY (id, tableName)) WITHOUT ROWID',
     'CREATE TABLE gatheredPages (position INTEGER PRIMARY KEY, page)',
     'CREATE TABLE photoUploads (id PRIMARY KEY, owner, jobId, noteId, width, height, createdAt, refusal)',
     'CREATE TABLE rescuedRows (owner, tableName, id, copy, PRIMARY KEY (owner, tableName, id))',

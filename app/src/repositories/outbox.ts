@@ -35,9 +35,10 @@ export async function selectEntries(
   parameters: readonly SqlValue[] = [],
   limit = -1,
 ): Promise<OutboxEntry[]> {
+  // SQLite prepares a statement again whenever a limit is bound.
   const stored = await sql<StoredEntry>(
-    `SELECT seq, op, jobId, attempts, refusal FROM outbox WHERE owner = ? AND ${condition} ORDER BY seq LIMIT ?`,
-    [owner, ...parameters, limit],
+    `SELECT seq, op, jobId, attempts, refusal FROM outbox WHERE owner = ? AND ${condition} ORDER BY seq LIMIT ${limit}`,
+    [owner, ...parameters],
   );
   return stored.map(({ seq, op, jobId, attempts, refusal }) =>
     Object.assign(JSON.parse(op), {

@@ -182,7 +182,12 @@ export class Courier {
   }: ChangeEvent): Promise<void> {
     const { replica, onNews } = this.options;
     const page = { ...event, changes, removed, more: false, reset: false };
-    if (!since || this.eventsQueued >= MOST_EVENTS_QUEUED)
+    // Trying the event in the middle of history would force a commit, to no purpose.
+    if (
+      !since ||
+      this.pulling.running ||
+      this.eventsQueued >= MOST_EVENTS_QUEUED
+    )
       return this.exchange();
     this.eventsQueued++;
     const stored = await storePage(replica, since, page, onNews).finally(

@@ -8,6 +8,7 @@ export const backoffMs = (failures: number): number =>
 
 /** Work that runs one at a time. Asking during a run gives one more run after it, shared by all who asked. */
 export class Errand {
+  running = false;
   private readonly work: () => Promise<void>;
   private last: Promise<void> = Promise.resolve();
   private next?: Promise<void>;
@@ -20,7 +21,8 @@ export class Errand {
     if (!this.next) {
       this.next = this.last.then(() => {
         this.next = undefined;
-        return this.work();
+        this.running = true;
+        return this.work().finally(() => (this.running = false));
       });
       this.last = this.next.catch(() => {});
     }
