@@ -51,17 +51,15 @@ export class Records implements RecordSource {
     return this.overlay('jobs', stored, job => job.start !== null);
   }
 
-  async get<T extends Table>(
+  get<T extends Table>(
     table: T,
     id: string | null,
   ): Promise<Row<T> | undefined> {
-    if (!id) return undefined;
-    let source: RecordSource = this;
-    for (; source instanceof Records; source = source.source) {
-      const change = source.written.get(table)?.get(id);
-      if (change) return change.after as Row<T> | undefined;
-    }
-    return (await source.find(table, 'id', [id]))[0];
+    const change = id ? this.written.get(table)?.get(id) : undefined;
+    if (!id || change) return Promise.resolve(change?.after as Row<T>);
+    return this.source instanceof Records
+      ? this.source.get(table, id)
+      : this.source.find(table, 'id', [id]).then(rows => rows[0]);
   }
 
   async require<T extends Table>(table: T, id: string): Promise<Row<T>> {

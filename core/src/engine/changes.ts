@@ -1,6 +1,5 @@
 import { COLUMN_NAMES } from '../records/columns.ts';
 import type { Row, Table } from '../records/tables.ts';
-import { valueOf } from './source.ts';
 
 /** A new row has no `before`, and a deleted one no `after`. */
 export interface Change<T extends Table = Table> {
@@ -21,16 +20,14 @@ export const latestOf = <T extends Table>(change: Change<T>): Row<T> =>
   (change.after ?? change.before) as Row<T>;
 
 /** The columns that may differ in any of the updated rows. Setting only these spares the indexes on the others. */
-export const changedColumns = (
+export function changedColumns(
   table: Table,
   updates: readonly Pick<Change, 'before' | 'after'>[],
-): string[] =>
-  COLUMN_NAMES[table].filter(name =>
-    updates.some(
-      ({ before, after }) =>
-        before && after && valueOf(before, name) !== valueOf(after, name),
-    ),
+): string[] {
+  return (COLUMN_NAMES[table] as (keyof Row)[]).filter(name =>
+    updates.some(row => row.before?.[name] !== row.after?.[name]),
   );
+}
 
 /** For fields that hold plain values. */
 export const differIn = <R>(

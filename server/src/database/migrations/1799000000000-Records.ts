@@ -19,6 +19,7 @@ const OUTLINES: Record<string, TableOutline> = {
   verdicts: {
     columns: 'businessId memberId id outcome',
     key: 'businessId memberId id',
+    withoutRowid: true,
   },
   outboxPositions: {
     columns: 'businessId deviceId memberId seq:bigint',

@@ -6,6 +6,8 @@ export interface TableOutline {
   key: string;
   /** Each lists its columns. One that ends in `?` leaves out the rows in which its last column is null. */
   indices?: string[];
+  /** For short rows: SQLite then keeps them in the key's own tree, and writes one page fewer. */
+  withoutRowid?: true;
 }
 
 const words = (text: string): string[] => text.trim().split(/\s+/);
@@ -14,7 +16,7 @@ const words = (text: string): string[] => text.trim().split(/\s+/);
 export async function createTable(
   runner: QueryRunner,
   name: string,
-  { columns, key, indices = [] }: TableOutline,
+  { columns, key, indices = [], withoutRowid }: TableOutline,
 ): Promise<void> {
   // Instants, days and ids are compared as text, byte by byte, as SQLite does.
   const collation =
@@ -22,6 +24,7 @@ export async function createTable(
   await runner.createTable(
     new Table({
       name,
+      withoutRowid,
       columns: words(columns).map(outline => {
         const [column = '', type = 'text'] = outline
           .replace('?', '')
