@@ -15,7 +15,8 @@ import {
 } from '@vanbook/core/rules/crewScope';
 import { addMinutes } from '@vanbook/core/rules/zones';
 import type { BusinessRows } from '../database/BusinessRows.ts';
-import { REVISIONS, type Delta } from './Delta.ts';
+import type { Counter } from '../database/entities/sync.ts';
+import { movedSince, REVISIONS, type Delta } from './Delta.ts';
 
 /** Where the next slice begins. */
 export interface BacklogPosition {
@@ -35,6 +36,7 @@ export interface Slice {
 export interface Reader {
   records: RecordSource;
   stored: BusinessRows;
+  counter: Counter;
   member: Member;
   wantsPacked?: boolean;
 }
@@ -99,14 +101,14 @@ async function currentOfficeWork(
 
 /** Newest first, so that last month arrives before last year. */
 async function officeSlice(
-  { stored, member, wantsPacked }: Reader,
+  { stored, counter, member, wantsPacked }: Reader,
   { head, mark }: BacklogPosition,
 ): Promise<Slice> {
   const floor = Math.max(0, Number(mark) - REVISIONS_PER_SLICE);
   const rows: Partial<Record<Table, Row[]>> = {};
   const range = [floor, Number(mark)];
   let packed: Slice['packed'];
-  for (const table of TABLES) {
+  for (const table of TABLES.filter(movedSince(counter, floor))) {
     if (wantsPacked && seesAllOf(member, table)) {
       const found = await stored.packed(table, REVISIONS, range);
       if (found) packed = { ...packed, [table]: found };
@@ -176,11 +178,8 @@ async function firstCrewSlice(
   return whole ? { rows } : { rows, next: { head, mark: '0' }, progress: 0 };
 }
 
-export async function firstSlice(
-  reader: Reader,
-  head: number,
-  now: string,
-): Promise<Slice> {
+export async function firstSlice(reader: Reader, now: string): Promise<Slice> {
+  const head = reader.counter.rev;
   if (reader.member.role === 'crew') return firstCrewSlice(reader, head, now);
   const next = { head, mark: String(head) };
   if (head <= REVISIONS_PER_SLICE) return officeSlice(reader, next);
