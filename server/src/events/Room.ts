@@ -14,7 +14,6 @@ import type { Counters } from '../database/Counters.ts';
 import type { Counter } from '../database/entities/sync.ts';
 import {
   epochOf,
-  movedSince,
   readDelta,
   readPositions,
   viewOf,
@@ -135,7 +134,7 @@ export class Room {
         const delta = await this.deltaSince(since, counter, rows);
         const newsFor = delta && newsFrom(records, delta);
         const positionOf = await readPositions(rows);
-        if (!this.team || movedSince(counter, since)('members'))
+        if (!this.team || (counter.tableRevs.members ?? 0) > since)
           this.team = await records.all('members');
         this.rev = counter.rev;
 

@@ -23,12 +23,6 @@ export const REVISIONS = '"rev" > ? AND "rev" <= ?';
 export const epochOf = (counter: Counter, memberId: string): string =>
   `${counter.epoch}.${counter.memberEpochs[memberId] ?? memberId.slice(-12)}`;
 
-/** Tells the tables that may hold a later revision. */
-export const movedSince =
-  ({ tableRevs }: Counter, since: number) =>
-  (table: Table | 'tombstones'): boolean =>
-    (tableRevs[table] ?? 0) > since;
-
 /** What changed after revision `since`, up to revision `until`. */
 export async function readDelta(
   stored: BusinessRows,
@@ -36,7 +30,8 @@ export async function readDelta(
   since: number,
   until: number,
 ): Promise<Delta> {
-  const moved = movedSince(counter, since);
+  const moved = (table: Table | 'tombstones'): boolean =>
+    (counter.tableRevs[table] ?? 0) > since;
   const rows: Partial<Record<Table, Row[]>> = {};
   for (const table of TABLES.filter(moved))
     rows[table] = await stored.where(table, REVISIONS, [since, until]);

@@ -62,13 +62,7 @@ export class Pulls {
         const counter = await this.counters.read(manager, businessId);
         if (!counter) throw notFound('businesses');
         const member = await records.require('members', memberId);
-        const reader = {
-          records,
-          stored,
-          counter,
-          member,
-          wantsPacked: query.packed,
-        };
+        const reader = { records, stored, member, wantsPacked: query.packed };
         const epoch = epochOf(counter, memberId);
         const { rev, backlog } = readCursor(query.since);
         const foreignMark =
@@ -83,7 +77,7 @@ export class Pulls {
         const until = Math.min(since + REVISIONS_PER_PAGE, counter.rev);
         const delta = await readDelta(stored, counter, since, until);
         const slice = reset
-          ? await firstSlice(reader, this.clock.now())
+          ? await firstSlice(reader, counter.rev, this.clock.now())
           : backlog && (await nextSlice(reader, backlog, delta));
         if (slice) delta.rows.push(slice.rows);
 

@@ -15,8 +15,7 @@ import {
 } from '@vanbook/core/rules/crewScope';
 import { addMinutes } from '@vanbook/core/rules/zones';
 import type { BusinessRows } from '../database/BusinessRows.ts';
-import type { Counter } from '../database/entities/sync.ts';
-import { movedSince, REVISIONS, type Delta } from './Delta.ts';
+import { REVISIONS, type Delta } from './Delta.ts';
 
 /** Where the next slice begins. */
 export interface BacklogPosition {
@@ -36,7 +35,6 @@ export interface Slice {
 export interface Reader {
   records: RecordSource;
   stored: BusinessRows;
-  counter: Counter;
   member: Member;
   wantsPacked?: boolean;
 }
@@ -101,14 +99,14 @@ async function currentOfficeWork(
 
 /** Newest first, so that last month arrives before last year. */
 async function officeSlice(
-  { stored, counter, member, wantsPacked }: Reader,
+  { stored, member, wantsPacked }: Reader,
   { head, mark }: BacklogPosition,
 ): Promise<Slice> {
   const floor = Math.max(0, Number(mark) - REVISIONS_PER_SLICE);
   const rows: Partial<Record<Table, Row[]>> = {};
   const range = [floor, Number(mark)];
   let packed: Slice['packed'];
-  for (const table of TABLES.filter(movedSince(counter, floor))) {
+  for (const table of TABLES) {
     if (wantsPacked && seesAllOf(member, table)) {
       const found = await stored.packed(table, REVISIONS, range);
       if (found) packed = { ...packed, [table]: found };
@@ -178,8 +176,11 @@ async function firstCrewSlice(
   return whole ? { rows } : { rows, next: { head, mark: '0' }, progress: 0 };
 }
 
-export async function firstSlice(reader: Reader, now: string): Promise<Slice> {
-  const head = reader.counter.rev;
+export async function firstSlice(
+  reader: Reader,
+  head: number,
+  now: string,
+): Promise<Slice> {
   if (reader.member.role === 'crew') return firstCrewSlice(reader, head, now);
   const next = { head, mark: String(head) };
   if (head <= REVISIONS_PER_SLICE) return officeSlice(reader, next);
