@@ -9,10 +9,10 @@ import {
 } from '../records/customers.ts';
 import * as field from '../records/fields.ts';
 import { formatAddress, phoneKey } from '../rules/contacts.ts';
+import { distinctTags } from '../rules/customerDetails.ts';
 import {
   absorbDetails,
   changeCustomer,
-  distinctTags,
   requireCustomer,
 } from './steps/customerSteps.ts';
 import { changeJob, removeJob } from './steps/jobSteps.ts';

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getOrMake, type RecordSource } from '@vanbook/core/engine/source';
 import { validate } from '@vanbook/core/engine/validate';
-import { combineDetails } from '@vanbook/core/operations/steps/customerSteps';
+import { combineDetails } from '@vanbook/core/rules/customerDetails';
 import { customerSchema } from '@vanbook/core/records/customers';
 import { matchCustomer } from '@vanbook/core/rules/matching';
 import { keysOf } from './chunks.ts';

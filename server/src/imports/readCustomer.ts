@@ -4,7 +4,7 @@ import { refuse } from '@vanbook/core/engine/Refusal';
 import { getOrMake } from '@vanbook/core/engine/source';
 import { validate } from '@vanbook/core/engine/validate';
 import { splitList } from '@vanbook/core/exports/cellLists';
-import { distinctTags } from '@vanbook/core/operations/steps/customerSteps';
+import { distinctTags } from '@vanbook/core/rules/customerDetails';
 import type { ColumnUse, ImportColumn } from '@vanbook/core/protocol/imports';
 import { addressSchema, customerSchema } from '@vanbook/core/records/customers';
 import * as field from '@vanbook/core/records/fields';

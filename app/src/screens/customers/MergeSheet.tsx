@@ -1,4 +1,4 @@
-import { combineDetails } from '@vanbook/core/operations/steps/customerSteps';
+import { combineDetails } from '@vanbook/core/rules/customerDetails';
 import { formatPhone } from '@vanbook/core/rules/contacts';
 import { useState, type ReactElement } from 'react';
 import {
