@@ -326,6 +326,39 @@ test('the crew correct their start, their finish and a forgotten break', async (
   });
 });
 
+test('the office correct a finish past the start of someone’s next job, by taking them off', async () => {
+  const firm = await rig.server.signUp();
+  const { jobId: id } = await addJob(firm, {
+    stage: 'completed',
+    start: '2027-03-09T19:00:00Z',
+    crew: [firm],
+  });
+  await firm.must('job.correctTimes', {
+    id,
+    startedAt: '2027-03-09T19:00:00Z',
+    completedAt: '2027-03-09T20:00:00Z',
+  });
+  const next = await addJob(firm, {
+    title: 'Piano move',
+    start: '2027-03-09T21:00:00Z',
+    crew: [firm],
+  });
+  const office = await rig.visitAs(firm, {
+    size: 'desk',
+    path: `jobs/${id}/hours`,
+  });
+  await office.button(/^Finished/).click();
+  await office.field('Finish time').fill('9:00');
+  await office.button('Save times').click();
+  await office.text(/already booked on “Piano move”/).waitFor();
+  await office.button('Save and unassign').click();
+  await office.text('3 h').waitFor();
+  await eventually(async () => (await firm.sync()).assignments).toMatchObject([
+    { jobId: next.jobId },
+  ]);
+  await office.close();
+});
+
 test('a firm that works in cubic feet keeps its vehicles and its household list in them', async () => {
   const firm = await rig.server.signUp();
   await firm.must('business.update', { volumeUnit: 'ft3' });

@@ -35,4 +35,3 @@ export function combineDetails(
     notes: [kept.notes, ...additions].join('\n').trim(),
   };
 }
-

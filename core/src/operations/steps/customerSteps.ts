@@ -2,7 +2,11 @@ import type { Context } from '../../engine/defineOperation.ts';
 import { notFound } from '../../engine/Refusal.ts';
 import type { Customer } from '../../records/customers.ts';
 import { phoneKey } from '../../rules/contacts.ts';
-import { combineDetails, distinctTags, type CustomerDetails } from '../../rules/customerDetails.ts';
+import {
+  combineDetails,
+  distinctTags,
+  type CustomerDetails,
+} from '../../rules/customerDetails.ts';
 import { later } from '../../rules/zones.ts';
 
 /** The customer, or the one that they were merged into. */
