@@ -249,12 +249,27 @@ test('a job is deleted after a question, with its notes', async () => {
 });
 
 test('deleting a confirmed job offers to cancel it instead', async () => {
-  const { jobId } = await addJob(owner, { stage: 'confirmed' });
-  await app.open(`jobs/${jobId}`);
+  const { jobId } = await openJob('Con Firmed', { stage: 'confirmed' });
+  await app.button('Assign crew').waitFor();
   await fromMenu(app, 'Delete job');
   await answer(app, 'Cancel the job instead');
   await answer(app, 'Cancel job');
   await job(jobId).toMatchObject({ lost: true });
+});
+
+test('a job with a deposit cannot be deleted, and points to Cancel job', async () => {
+  const { invoiceId } = await openJob('Dee Posit', {
+    stage: 'confirmed',
+  });
+  await owner.create('payment.record', {
+    invoiceId,
+    amountCents: 5000,
+    paidOn: '2027-03-10',
+    method: 'card',
+  });
+  await app.button('More actions').click();
+  await app.text(/took a payment\. Cancel it instead/).waitFor();
+  await app.page.keyboard.press('Escape');
 });
 
 test('a declined quote offers to mark its job lost', async () => {

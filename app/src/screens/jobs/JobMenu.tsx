@@ -24,6 +24,9 @@ export function JobMenu({ detail }: { detail: JobDetail }): ReactElement {
   const onward = !job.lost && nextStage(job.stage);
   const back = !job.lost && previousStage(job.stage);
   const over = job.lost || hasReached(job, 'completed');
+  const whyKept = over
+    ? 'It has been invoiced. Void its invoice instead.'
+    : `Its invoice was sent or took a payment. ${hasReached(job, 'confirmed') ? 'Cancel it' : 'Mark it lost'} instead.`;
 
   async function bookAgain(): Promise<void> {
     const id = newId();
@@ -82,9 +85,7 @@ export function JobMenu({ detail }: { detail: JobDetail }): ReactElement {
             icon: 'trash-outline',
             label: 'Delete job',
             danger: true,
-            disabledReason: deletable
-              ? undefined
-              : 'It has been invoiced. Void its invoice instead.',
+            disabledReason: deletable ? undefined : whyKept,
             onPress: remove,
           },
         ]}
