@@ -147,6 +147,21 @@ test('jobs go by the business’s days, and one that spans two months is in both
   expect((await exported(owner, 'customers', FEBRUARY)).rows).toHaveLength(2);
 });
 
+test('a cancelled job shows the deposit that was kept', async () => {
+  const owner = await server.signUp();
+  const { jobId, invoiceId } = await addJob(owner, { stage: 'confirmed' });
+  await owner.create('payment.record', {
+    invoiceId,
+    amountCents: 7600,
+    paidOn: '2027-03-01',
+    method: 'card',
+  });
+  await owner.must('job.markLost', { id: jobId, money: 'keep' });
+  expect((await exported(owner, 'jobs')).rows).toMatchObject([
+    { Stage: 'Cancelled', Paid: '76.00', Invoice: '' },
+  ]);
+});
+
 describe('the books', () => {
   let owner: Client;
   const line = (unitPriceCents, taxable = true) => ({

@@ -26,7 +26,9 @@ export interface ExportedJob extends Job {
   minutesWorked?: number;
   quote?: Priced;
   /** The one that is not void. */
-  invoice?: Priced & { paidCents: number };
+  invoice?: Priced;
+  /** With what was kept on a void invoice. Absent until the job has an invoice. */
+  paidCents?: number;
 }
 
 export function jobTable(
@@ -56,7 +58,7 @@ export function jobTable(
     {
       heading: 'Paid',
       numeric: true,
-      cell: job => write.money(job.invoice?.paidCents),
+      cell: job => write.money(job.paidCents),
     },
     {
       heading: 'Hours worked',

@@ -1,10 +1,11 @@
 import type { ExportedCustomer } from '@vanbook/core/exports/customerTable';
 import type { ExportedJob } from '@vanbook/core/exports/jobTable';
-import type { Quote } from '@vanbook/core/records/billing';
+import type { Invoice, Quote } from '@vanbook/core/records/billing';
 import type { Break } from '@vanbook/core/records/jobs';
 import type { Span } from '@vanbook/core/rules/calendar';
 import { groupedBy, inOrderOf } from '@vanbook/core/rules/grouping';
 import { minutesWorked } from '@vanbook/core/rules/hours';
+import { sum } from '@vanbook/core/rules/money';
 import { mainQuote } from '@vanbook/core/rules/quotes';
 import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
@@ -101,9 +102,8 @@ export async function exportedJobs(
       perJob<
         Pick<Quote, 'id' | 'number' | 'totalCents' | 'status' | 'createdAt'>
       >('SELECT id, jobId, number, totalCents, status, createdAt FROM quotes'),
-      perJob<Part<'invoice'>>(
-        'SELECT jobId, number, totalCents, paidCents FROM invoices',
-        `AND status != 'void'`,
+      perJob<Pick<Invoice, 'number' | 'status' | 'totalCents' | 'paidCents'>>(
+        'SELECT jobId, number, status, totalCents, paidCents FROM invoices',
       ),
     ]);
   return inOrderOf(ids, jobs).map(job => ({
@@ -116,6 +116,9 @@ export async function exportedJobs(
       ? minutesWorked(job, breaks(job.id), job.completedAt)
       : undefined,
     quote: mainQuote(quotes(job.id)),
-    invoice: invoices(job.id)[0],
+    invoice: invoices(job.id).find(({ status }) => status !== 'void'),
+    paidCents: invoices(job.id).length
+      ? sum(invoices(job.id).map(({ paidCents }) => paidCents))
+      : undefined,
   }));
 }
