@@ -45,7 +45,8 @@ export async function* encodeBackup(
   const salt = randomBytes(16).toString('hex');
   const key = keyOf(settings, salt);
   let frames = 0;
-  const frameOf = async (text: string): Promise<Buffer> => {
+  // It takes bytes, since a long string that outlives one small collection stays until a full one.
+  const frameOf = async (text: Buffer): Promise<Buffer> => {
     const sealed = seal(
       key,
       String(frames++),
@@ -69,14 +70,14 @@ export async function* encodeBackup(
     for (const line of page) {
       if (lines.length >= FRAME_CHARACTERS) {
         if (previous) yield await previous;
-        previous = frameOf(lines);
+        previous = frameOf(Buffer.from(lines));
         lines = '';
       }
       lines += `${line}\n`;
     }
   }
   if (previous) yield await previous;
-  yield await frameOf(lines);
+  yield await frameOf(Buffer.from(lines));
 }
 
 async function readBytes(file: FileHandle, length: number): Promise<Buffer> {
