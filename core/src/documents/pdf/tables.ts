@@ -72,12 +72,41 @@ function columnWidths({ columns, rows }: DataTable, sheet: Sheet): number[] {
   );
 }
 
+/** At least as wide as the line is in Helvetica. */
+function mostEms(line: string): number {
+  let ems = 0;
+  for (const letter of line) {
+    if (/[ ijlftr.,:()/-]/.test(letter)) ems += 0.34;
+    else if (/[a-ln-vx-z\d$]/.test(letter)) ems += 0.56;
+    else ems += /[A-LN-VX-Z]/.test(letter) ? 0.78 : 1.02;
+  }
+  return ems;
+}
+
+/** pdfmake measures and draws each word apart, unless it is told that a line need not wrap. */
+const inWholeLines = (text: string, roomInEms: number): Content[] =>
+  text
+    .split(/(\n)/)
+    .map(line =>
+      line.includes(' ') && mostEms(line) + 1 < roomInEms
+        ? { text: line, noWrap: true }
+        : line,
+    );
+
 export function dataTable(table: DataTable, sheet: Sheet): Content {
   const { columns, rows } = table;
   const long = rows.length > MOST_ROWS_IN_INTER;
-  const cell = ({ numeric }: TableColumn, text = ''): TableCell => ({
+  const widths = columnWidths(table, sheet);
+  const cell = (
+    { numeric }: TableColumn,
+    at: number,
+    text = '',
+  ): TableCell => ({
     ...(long && IN_HELVETICA.test(text)
-      ? { text, font: 'helvetica' }
+      ? {
+          text: inWholeLines(text, (widths[at] ?? 0) / sheet.fontSize),
+          font: 'helvetica',
+        }
       : { text: sheet.set(text) }),
     ...(numeric && { style: long ? 'right' : 'figures' }),
   });
@@ -87,7 +116,7 @@ export function dataTable(table: DataTable, sheet: Sheet): Content {
     fillColor: INK.tint,
   }));
   const body = rows.map(row =>
-    columns.map((column, at) => cell(column, row[at])),
+    columns.map((column, at) => cell(column, at, row[at])),
   );
   const unbroken = rows.every(row =>
     row.every(text => text.length <= LONGEST_UNBROKEN_CELL),
@@ -98,7 +127,7 @@ export function dataTable(table: DataTable, sheet: Sheet): Content {
       headerRows: 1,
       dontBreakRows: unbroken,
       keepWithHeaderRows: unbroken ? 1 : 0,
-      widths: columnWidths(table, sheet),
+      widths,
       body: [head, ...body],
     },
     layout: {
