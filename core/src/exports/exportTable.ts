@@ -2,7 +2,7 @@ import type { DataTable, TableColumn } from '../documents/printable.ts';
 import type { Business } from '../records/business.ts';
 import { formatPhone, readPhone } from '../rules/contacts.ts';
 import { formatMoney, plainAmount } from '../rules/money.ts';
-import { formatDay, formatInstant } from '../rules/zones.ts';
+import { dayAndClockOf, formatDay, formatInstant } from '../rules/zones.ts';
 
 export type ExportFormat = 'csv' | 'pdf';
 
@@ -38,12 +38,15 @@ export function notationFor(
 ): Notation {
   const forPaper = format === 'pdf';
   const amount = forPaper ? formatMoney : plainAmount;
-  const pattern = forPaper ? 'D MMM YYYY, HH:mm' : 'YYYY-MM-DD HH:mm';
+  const moment = (at: string): string =>
+    forPaper
+      ? formatInstant(at, timezone, 'D MMM YYYY, HH:mm')
+      : dayAndClockOf(at, timezone);
   return {
     format,
     money: cents => (typeof cents === 'number' ? amount(cents, currency) : ''),
     day: day => (day && forPaper ? formatDay(day) : (day ?? '')),
-    instant: at => (at ? formatInstant(at, timezone, pattern) : ''),
+    instant: at => (at ? moment(at) : ''),
     phone: typed => (forPaper ? formatPhone : spacedPhone)(typed, country),
   };
 }

@@ -31,6 +31,10 @@ export const dayOf = (instant: string, zone: string): string =>
 export const clockOf = (instant: string, zone: string): string =>
   wallClock(instant, zone).toISOString().slice(11, 16);
 
+/** "2027-03-10 08:00". */
+export const dayAndClockOf = (instant: string, zone: string): string =>
+  wallClock(instant, zone).toISOString().slice(0, 16).replace('T', ' ');
+
 /** A time that a clock change skips moves forward; one that it repeats is the earlier. */
 export function instantAt(day: string, clock: string, zone: string): string {
   const wall = Date.parse(`${day}T${clock}:00Z`);

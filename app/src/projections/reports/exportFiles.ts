@@ -95,8 +95,17 @@ async function exportContents(
     all: readonly T[],
     tableOf: (some: T[]) => DataTable | Promise<DataTable>,
   ): Promise<undefined> {
-    for (let at = 0; !at || at < all.length; at += RECORDS_IN_A_PART)
-      take(await tableOf(all.slice(at, at + RECORDS_IN_A_PART)));
+    const partFrom = async (at: number): Promise<DataTable> =>
+      tableOf(all.slice(at, at + RECORDS_IN_A_PART));
+    let coming = partFrom(0);
+    for (let at = RECORDS_IN_A_PART; at < all.length; at += RECORDS_IN_A_PART) {
+      const part = coming;
+      // The database reads the next part meanwhile. Its failure is met when it is awaited.
+      coming = partFrom(at);
+      coming.catch(() => {});
+      take(await part);
+    }
+    take(await coming);
   }
 
   switch (dataSet) {
