@@ -1,6 +1,6 @@
 import type { Period } from '@vanbook/core/rules/calendar';
-import { formatPeriod } from '@vanbook/core/rules/reports';
-import type { ReactElement } from 'react';
+import { formatPeriod, type ReportFigures } from '@vanbook/core/rules/reports';
+import { memo, type ReactElement } from 'react';
 import { WholeHistory } from '../../components/states/WholeHistory';
 import {
   Button,
@@ -26,14 +26,9 @@ import {
   StagesCard,
 } from './ReportCards';
 
-function Figures({ period }: { period: Period }): ReactElement {
+/** They are left alone while another period is being read. */
+const Cards = memo(({ report }: { report: ReportFigures }): ReactElement => {
   const Halves = useDesk() ? Split : Stack;
-  const report = useProjection(reportFigures, {
-    period,
-    zone: useBusiness().timezone,
-    today: useToday(),
-  });
-  if (!report) return <Skeleton />;
   return (
     <>
       <Headlines report={report} />
@@ -53,6 +48,15 @@ function Figures({ period }: { period: Period }): ReactElement {
       </Halves>
     </>
   );
+});
+
+function Figures({ period }: { period: Period }): ReactElement {
+  const report = useProjection(reportFigures, {
+    period,
+    zone: useBusiness().timezone,
+    today: useToday(),
+  });
+  return report ? <Cards report={report} /> : <Skeleton />;
 }
 
 export function ReportsScreen({
