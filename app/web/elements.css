@@ -48,6 +48,7 @@
     position: absolute;
     inset: 0;
     background: var(--pressed);
+    pointer-events: none;
   }
 
   [data-kit='words'] {
