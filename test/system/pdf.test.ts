@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { toPdfDefinition } from '@vanbook/core/documents/pdf/toPdfDefinition';
+import pdfmake from 'pdfmake';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { CustomerLinks } from '../../server/src/documents/CustomerLinks.ts';
@@ -153,4 +155,37 @@ test('a logo is printed, and a corrupt one is left off', async () => {
   };
   expect(await imagesWith(png)).toBe(1);
   expect(await imagesWith(Buffer.from(png).fill(7, 60))).toBe(0);
+});
+
+test('in a long table, wide letters wrap and never reach the next column', async () => {
+  const wide = Array(6).fill('WM@wm WM@wm').join(' ');
+  const rows = Array.from({ length: 501 }, (_, at) => [
+    at < 40 ? wide.slice(0, at + 20) : 'Ann Lee\n\nFlat 2',
+    `next${at}`,
+    'a note of some length, to take up room',
+  ]);
+  const columns = ['Name', 'Next', 'Note'].map(heading => ({ heading }));
+  const { definition, fonts } = await toPdfDefinition(
+    {
+      title: 'Customers',
+      reference: 'All time',
+      paper: 'A4',
+      letterhead: { name: 'Harbour Removals', lines: [] },
+      facts: [],
+      blocks: [{ type: 'table', columns, rows }],
+    },
+    () => 'app/assets/fonts/Inter-Regular.ttf',
+  );
+  pdfmake.setFonts(fonts);
+  const pdf = await pdfmake.createPdf(definition).getBuffer();
+
+  const words = pdfWords(pdf).flat();
+  const next = words.filter(({ text }) => text.startsWith('next'));
+  expect(next).toHaveLength(501);
+  expect(words.filter(({ text }) => text === 'Flat')).toHaveLength(461);
+  expect(
+    words.filter(
+      word => word.text.startsWith('W') && word.right > next[0].left,
+    ),
+  ).toEqual([]);
 });
