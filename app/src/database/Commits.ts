@@ -20,7 +20,8 @@ const SETTINGS = [
   'wal_autocheckpoint = 400',
   'journal_size_limit = 4194304',
 ];
-const EVERYDAY_SETTINGS = ['cache_size = -16384', 'journal_mode = WAL'];
+/** The cache fills only as pages are read. In a large firm, nearly every row that a screen shows is on another. */
+const EVERYDAY_SETTINGS = ['cache_size = -49152', 'journal_mode = WAL'];
 /** With a rollback journal a new page is written once, where a log would write it twice. The cache holds the indexes. */
 const BULK_SETTINGS = ['cache_size = -98304', 'journal_mode = TRUNCATE'];
 

@@ -28,8 +28,13 @@ export const UNPAID_INVOICE = `invoices.status ${oneOf(UNPAID_STATUSES)}`;
 export const GOES_ON_JOBS =
   "active AND (role = 'crew' OR EXISTS (SELECT 1 FROM assignments WHERE memberId = members.id))";
 
-export const CUSTOMER_NAME =
-  '(SELECT name FROM customers WHERE id = jobs.customerId) AS customerName';
+export const NAME_OF_CUSTOMER =
+  '(SELECT name FROM customers WHERE id = jobs.customerId)';
+
+export const CUSTOMER_NAME = `${NAME_OF_CUSTOMER} AS customerName`;
+
+export const CREW_IDS =
+  'json((SELECT json_group_array(memberId) FROM assignments WHERE jobId = jobs.id))';
 
 /** Jobs that fall in the span or run through it. One with no date goes by when it came in. */
 export const jobsWithin = ({ start, end }: Span): [string, string[]] => [

@@ -49,6 +49,7 @@ async function invoiceCards(
   parameters: readonly SqlValue[] = [],
 ): Promise<InvoiceSummary[]> {
   const invoices = await rows('invoices', condition, parameters);
+  if (!invoices.length) return [];
   const jobs = await sql<{ id: string; title: string; name: string }>(
     `SELECT jobs.id, title, name FROM jobs CROSS JOIN customers ON customers.id = customerId WHERE jobs.id ${IN_LIST}`,
     [JSON.stringify(invoices.map(invoice => invoice.jobId))],

@@ -11,7 +11,8 @@ import {
 } from '@vanbook/core/rules/calendar';
 import { jobsAroundCondition } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
-import { CUSTOMER_NAME, GOES_ON_JOBS } from '../conditions';
+import { CREW_IDS, GOES_ON_JOBS, NAME_OF_CUSTOMER } from '../conditions';
+import { selectObjects } from '../selectObjects';
 import { allMembers } from './members';
 
 /** A job, or someone's time off. */
@@ -46,18 +47,12 @@ type DatedJob = Pick<Job, 'id' | 'title' | 'stage' | 'end' | 'completedAt'> & {
   customerName: string | null;
   fromPlace: string | null;
   toPlace: string | null;
-  /** JSON arrays. */
-  memberIds: string;
-  vehicleIds: string;
+  memberIds: string[];
+  vehicleIds: string[];
 };
 
 const placeAt = (column: string): string =>
   `(SELECT coalesce(nullif(suburb, ''), line) FROM addresses WHERE id = ${column})`;
-
-function among(list: string): (row: { id: string }) => boolean {
-  const ids = JSON.parse(list) as string[];
-  return ({ id }) => ids.includes(id);
-}
 
 export async function diary(
   { sql, rows }: Reader,
@@ -68,12 +63,20 @@ export async function diary(
   const span = spanOfPeriod(period, zone);
   const [around, bounds] = jobsAroundCondition(span);
   const [jobs, team, fleet, timeOff, workers] = await Promise.all([
-    sql<DatedJob>(
-      `SELECT id, title, stage, start, "end", ongoing, completedAt, ${CUSTOMER_NAME},
-         ${placeAt('fromAddressId')} AS fromPlace, ${placeAt('toAddressId')} AS toPlace,
-         (SELECT json_group_array(memberId) FROM assignments WHERE jobId = jobs.id) AS memberIds,
-         (SELECT json_group_array(vehicleId) FROM vehicleAssignments WHERE jobId = jobs.id) AS vehicleIds
-       FROM jobs WHERE ${around} AND NOT lost`,
+    selectObjects<DatedJob>(
+      sql,
+      {
+        columns: 'id title stage start end ongoing completedAt',
+        worked: {
+          customerName: NAME_OF_CUSTOMER,
+          fromPlace: placeAt('fromAddressId'),
+          toPlace: placeAt('toAddressId'),
+          memberIds: CREW_IDS,
+          vehicleIds:
+            'json((SELECT json_group_array(vehicleId) FROM vehicleAssignments WHERE jobId = jobs.id))',
+        },
+        from: `jobs WHERE ${around} AND NOT lost`,
+      },
       bounds,
     ),
     allMembers({ rows }),
@@ -98,14 +101,14 @@ export async function diary(
       const job = { ...row, ongoing: !!row.ongoing, lost: false };
       const days = daysCovered(job, zone, today);
       if (!days) return [];
-      const crew = team.filter(among(memberIds));
+      const crew = team.filter(({ id }) => memberIds.includes(id));
       return {
         ...job,
         days,
         name: customerName ?? job.title,
         route: [fromPlace, toPlace].filter(Boolean).join(' to '),
         crew,
-        vehicles: fleet.filter(among(vehicleIds)),
+        vehicles: fleet.filter(({ id }) => vehicleIds.includes(id)),
         unassigned: !crew.length && !job.completedAt,
         needsCover: crew.some(member => isAbsent(job, member, timeOff, zone)),
       };

@@ -7,7 +7,12 @@ import type { Reader } from '../../repositories/Reader';
 import { debtsByAge } from '../billing/invoiceCards';
 import { rescuedCounts } from '../device/rescued';
 import { messageCounts } from '../messages';
-import { jobCards, jobCardsFor, type JobSummary } from './jobCards';
+import {
+  jobCards,
+  jobCardsFor,
+  jobIdsWhere,
+  type JobSummary,
+} from './jobCards';
 
 const STALE_AFTER_DAYS = 2;
 const EXPIRING_WITHIN_DAYS = 3;
@@ -80,16 +85,8 @@ export async function concerns(
   today: string,
   zone: string,
 ): Promise<Concerns> {
-  const ids = async (
-    condition: string,
-    ...parameters: string[]
-  ): Promise<string[]> =>
-    (
-      await reader.sql<{ id: string }>(
-        `SELECT id FROM jobs WHERE ${condition}`,
-        parameters,
-      )
-    ).map(({ id }) => id);
+  const ids = (condition: string, ...parameters: string[]): Promise<string[]> =>
+    jobIdsWhere(reader, condition, parameters);
   const midnight = startOfDay(today, zone);
   const searches: Record<JobConcern, Promise<string[]>> = {
     cover: jobsNeedingCover(reader),

@@ -11,7 +11,8 @@ import { particularsOf } from '@vanbook/core/rules/particulars';
 import { addDays, startOfDay } from '@vanbook/core/rules/zones';
 import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
-import type { Condition } from '../conditions';
+import { NAME_OF_CUSTOMER, type Condition } from '../conditions';
+import { selectObjects } from '../selectObjects';
 
 interface StoredBill extends Omit<Bill, 'day'> {
   createdAt: string;
@@ -24,11 +25,19 @@ async function billsWhere(
   zone: string,
   [condition, ...parameters]: Condition,
 ): Promise<Bill[]> {
-  const found = await sql<StoredBill>(
-    `SELECT invoices.id, jobId, number, status, sentAt, dueDate, subtotalCents, taxCents, totalCents, paidCents,
-       invoices.createdAt, title, stage, completedAt, particulars ->> 'issueDate' AS issueDate,
-       coalesce(particulars ->> '$.buyer.name', (SELECT name FROM customers WHERE id = customerId), '') AS customerName
-     FROM invoices CROSS JOIN jobs ON jobs.id = jobId WHERE ${condition}`,
+  const found = await selectObjects<StoredBill>(
+    sql,
+    {
+      columns: `jobId number status sentAt dueDate subtotalCents taxCents totalCents paidCents
+        title stage completedAt`,
+      worked: {
+        id: 'invoices.id',
+        createdAt: 'invoices.createdAt',
+        issueDate: "particulars ->> 'issueDate'",
+        customerName: `coalesce(particulars ->> '$.buyer.name', ${NAME_OF_CUSTOMER}, '')`,
+      },
+      from: `invoices CROSS JOIN jobs ON jobs.id = jobId WHERE ${condition}`,
+    },
     parameters,
   );
   return found.map(bill => {

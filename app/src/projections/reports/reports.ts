@@ -15,8 +15,9 @@ import {
   type Workload,
 } from '@vanbook/core/rules/reports';
 import type { Reader } from '../../repositories/Reader';
-import { CUSTOMER_NAME, jobsWithin } from '../conditions';
+import { CREW_IDS, jobsWithin, NAME_OF_CUSTOMER } from '../conditions';
 import { allMembers } from '../crew/members';
+import { selectObjects } from '../selectObjects';
 
 export interface ReportScope {
   period: Period;
@@ -43,14 +44,18 @@ export async function completedJobs(
   const { start, end } = spanOfPeriod(period, zone);
   const completed = 'jobs WHERE completedAt >= ? AND completedAt < ?';
   const [jobs, timeOff] = await Promise.all([
-    sql<
-      Omit<CompletedJob, 'shares' | 'minutes'> &
-        Record<'crew' | 'crewChanges' | 'pauses', string>
-    >(
-      `SELECT id, title, startedAt, completedAt, crewChanges, ${CUSTOMER_NAME},
-         (SELECT json_group_array(memberId) FROM assignments WHERE jobId = jobs.id) AS crew,
-         (SELECT json_group_array(json_object('start', start, 'end', "end")) FROM breaks WHERE jobId = jobs.id) AS pauses
-       FROM ${completed} ORDER BY completedAt`,
+    selectObjects<Omit<CompletedJob, 'shares' | 'minutes'> & WorkedJob>(
+      sql,
+      {
+        columns: 'id title startedAt completedAt',
+        worked: {
+          customerName: NAME_OF_CUSTOMER,
+          memberIds: CREW_IDS,
+          crewChanges: 'json(crewChanges)',
+          breaks: `json((SELECT json_group_array(json_object('start', start, 'end', "end")) FROM breaks WHERE jobId = jobs.id))`,
+        },
+        from: `${completed} ORDER BY completedAt`,
+      },
       [start, end],
     ),
     rows(
@@ -60,20 +65,11 @@ export async function completedJobs(
     ),
   ]);
   const timeOffOf = groupedBy(timeOff, 'memberId');
-  return jobs.map(({ crew, crewChanges, pauses, ...job }) => {
-    const worked: WorkedJob = {
-      startedAt: job.startedAt,
-      completedAt: job.completedAt,
-      memberIds: JSON.parse(crew),
-      crewChanges: JSON.parse(crewChanges),
-      breaks: JSON.parse(pauses),
-    };
-    return {
-      ...job,
-      minutes: minutesWorked(job, worked.breaks, job.completedAt),
-      shares: minutesByMember(worked, timeOffOf),
-    };
-  });
+  return jobs.map(job => ({
+    ...job,
+    minutes: minutesWorked(job, job.breaks, job.completedAt),
+    shares: minutesByMember(job, timeOffOf),
+  }));
 }
 
 /** Those on which the member worked, each with the member's own minutes. */
