@@ -5,10 +5,10 @@ import {
   type Path,
   type RefCallBack,
 } from 'react-hook-form';
-import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../theme';
-import { Icon, Text, Touchable, type IconName } from '../ui';
+import { Box, Icon, Text, Touchable, type IconName } from '../ui';
 import { useInputStyles } from '../ui/Input';
 import type { AppForm, FormStatus } from './useAppForm';
 
@@ -104,7 +104,7 @@ export function Field({
 }: Labelled & { error?: string; children: ReactNode }): ReactElement {
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       {!hideLabel && (
         <Text variant="label">
           {label}
@@ -130,7 +130,7 @@ export function Field({
             </Text>
           )
         : hint}
-    </View>
+    </Box>
   );
 }
 

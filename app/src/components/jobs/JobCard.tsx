@@ -1,7 +1,7 @@
 import type { Address } from '@vanbook/core/records/customers';
 import { jobValueCents } from '@vanbook/core/rules/invoices';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { stacked, useJobDates } from '../../hooks/useDates';
 import { useDesk } from '../../hooks/useDesk';
@@ -11,6 +11,7 @@ import { useConnection } from '../../store/connection';
 import {
   Avatars,
   Badge,
+  Box,
   Card,
   Icon,
   Row,
@@ -64,9 +65,9 @@ function Fact({
   if (compact) return words;
   return (
     <Row align="flex-start">
-      <View style={styles.icon}>
+      <Box style={styles.icon}>
         <Icon name={icon} size={16} />
-      </View>
+      </Box>
       {words}
     </Row>
   );

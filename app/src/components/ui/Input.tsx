@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import {
   fonts,
   radius,
@@ -9,6 +9,7 @@ import {
   useTheme,
 } from '../../theme';
 import { IconButton } from './Button';
+import { Box } from './elements';
 import { Icon } from './Icon';
 
 export interface InputProps extends TextInputProps {
@@ -35,7 +36,7 @@ export function Input({
   const styles = useInputStyles();
   const [focused, setFocused] = useState(false);
   return (
-    <View
+    <Box
       style={[
         styles.box,
         focused && styles.focused,
@@ -43,7 +44,7 @@ export function Input({
         invalid && focused && styles.invalidFocused,
       ]}
     >
-      {!!leading && <View style={styles.leading}>{leading}</View>}
+      {!!leading && <Box style={styles.leading}>{leading}</Box>}
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
@@ -70,7 +71,7 @@ export function Input({
         }}
       />
       {trailing}
-    </View>
+    </Box>
   );
 }
 

@@ -49,8 +49,15 @@ function Agenda({ day, today, entries, onOpenDay }: ViewProps): ReactElement {
               </Touchable>
               {own.length ? (
                 <Stack fill gap="xs">
-                  {own.map(entry => (
-                    <EntryRow key={entry.id} entry={entry} day={one} />
+                  {own.map((entry, row) => (
+                    <OutOfSight
+                      key={entry.id}
+                      when={
+                        one >= day && rowsAbove.length + row >= ROWS_IN_SIGHT
+                      }
+                    >
+                      <EntryRow entry={entry} day={one} />
+                    </OutOfSight>
                   ))}
                 </Stack>
               ) : (

@@ -1,8 +1,8 @@
 import { sum } from '@vanbook/core/rules/money';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
-import { Icon, Row, Stack, Text, Touchable } from '../../components/ui';
+import { Box, Icon, Row, Stack, Text, Touchable } from '../../components/ui';
 import { radius, space, target, useTheme } from '../../theme';
 
 const PLOT_HEIGHT = 150;
@@ -37,7 +37,7 @@ export function ColumnChart({
     >
       {columns.map(({ key, label, value, caption, onPress }) => (
         <Touchable key={key} onPress={onPress} style={styles.column}>
-          <View aria-hidden style={styles.columnPlot}>
+          <Box aria-hidden style={styles.columnPlot}>
             <Svg
               width="100%"
               height={PLOT_HEIGHT}
@@ -59,7 +59,7 @@ export function ColumnChart({
                 stroke={colours.outline}
               />
             </Svg>
-          </View>
+          </Box>
           <Text variant="caption" colour="muted" align="center">
             {label}
           </Text>
@@ -116,7 +116,7 @@ export function BarRow({
           )}
         </Row>
         {share !== undefined && (
-          <View aria-hidden>
+          <Box aria-hidden>
             <Svg width="100%" height={BAR_HEIGHT}>
               <Rect
                 width="100%"
@@ -131,7 +131,7 @@ export function BarRow({
                 fill={colour}
               />
             </Svg>
-          </View>
+          </Box>
         )}
       </Stack>
       <Icon name="chevron-forward" size={16} />
@@ -159,8 +159,8 @@ export function RingChart({ parts, children }: RingChartProps): ReactElement {
   const values = parts.map(part => part.value);
   const arc = (value: number): number => (round * value) / sum(values);
   return (
-    <View style={styles.ring}>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.fromTop]}>
+    <Box style={styles.ring}>
+      <Box aria-hidden style={[StyleSheet.absoluteFill, styles.fromTop]}>
         <Svg width={RING.size} height={RING.size}>
           <Circle {...circle} stroke={colours.border} />
           {parts.map(
@@ -176,9 +176,9 @@ export function RingChart({ parts, children }: RingChartProps): ReactElement {
               ),
           )}
         </Svg>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 
