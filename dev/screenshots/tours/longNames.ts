@@ -69,10 +69,6 @@ export async function tourLongNames(studio: Studio): Promise<void> {
     crew: [owner, crew],
   });
   await owner.must('job.assignVehicle', { jobId: booked.jobId, vehicleId });
-  await owner.must('job.update', {
-    id: booked.jobId,
-    start: '2027-03-10T02:00:00Z',
-  });
   const page = server.app
     .get(CustomerLinks)
     .urlOf(owner.businessId, 'quote', quoted.quoteId);

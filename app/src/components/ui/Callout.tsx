@@ -61,7 +61,11 @@ export function Callout({
                 key={action.label}
                 variant="secondary"
                 {...action}
-                style={[styles.action, { backgroundColor: colours.page }]}
+                style={[
+                  styles.action,
+                  offered.length > 1 && styles.share,
+                  { backgroundColor: colours.page },
+                ]}
               />
             ))}
           </Row>
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
   actions: { maxWidth: '100%' },
+  share: { flexGrow: 1 },
   action: { borderRadius: radius.md },
 });

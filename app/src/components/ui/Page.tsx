@@ -232,5 +232,5 @@ const useStyles = themedStyles(({ colours }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  deskButtons: { width: widths.card },
+  deskButtons: { width: widths.card, flexShrink: 1 },
 }));

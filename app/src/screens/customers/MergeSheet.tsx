@@ -61,7 +61,6 @@ export function MergeSheet({ pair, onClose }: MergeSheetProps): ReactElement {
         title="Afterwards"
         action={{
           label: 'Use the other’s details',
-          icon: 'swap-horizontal',
           onPress: () => setSwapped(!swapped),
         }}
       >

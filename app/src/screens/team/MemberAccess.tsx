@@ -11,8 +11,9 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
+import { comingJobs } from '../../projections/crew/team';
 import type { JobSummary } from '../../projections/jobs/jobCards';
-import { edit } from '../../usecases/edit';
+import { edit, read } from '../../usecases/edit';
 import { StandingBadge } from './StandingBadge';
 
 const MOST_LISTED = 6;
@@ -38,13 +39,7 @@ function warningFor(jobs: JobSummary[], zone: string): string {
   ].join('\n');
 }
 
-export function MemberAccess({
-  member,
-  jobs,
-}: {
-  member: Member;
-  jobs: JobSummary[];
-}): ReactElement {
+export function MemberAccess({ member }: { member: Member }): ReactElement {
   const { id, name, active, authUserId } = member;
   const navigation = useAppNavigation();
   const { timezone } = useBusiness();
@@ -53,6 +48,7 @@ export function MemberAccess({
   const removal = authUserId ? 'Deactivate' : 'Withdraw invitation';
 
   async function remove(): Promise<void> {
+    const jobs = await read(comingJobs, id);
     const message =
       authUserId || jobs.length
         ? warningFor(jobs, timezone)

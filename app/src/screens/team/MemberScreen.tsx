@@ -56,7 +56,7 @@ function MemberForm({ member }: { member: Member }): ReactElement {
         }
       >
         <MemberFields form={form} joined={!!member.authUserId} />
-        <MemberAccess member={member} jobs={jobs} />
+        <MemberAccess member={member} />
       </Columns>
     </FormPage>
   );
