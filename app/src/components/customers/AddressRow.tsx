@@ -2,7 +2,7 @@ import type { Address } from '@vanbook/core/records/customers';
 import { formatAddress } from '@vanbook/core/rules/contacts';
 import type { ReactElement } from 'react';
 import { openInMaps } from '../../services/outsideApps';
-import { IconButton, InfoRow, Text, type IconName } from '../ui';
+import { IconButton, FactRow, Text, type IconName } from '../ui';
 
 interface AddressRowProps {
   icon?: IconName;
@@ -20,7 +20,7 @@ export function AddressRow({
 }: AddressRowProps): ReactElement {
   const written = formatAddress(address);
   return (
-    <InfoRow
+    <FactRow
       icon={icon}
       label={label}
       // The suburb has a line of its own, so that a postcode is never left alone on one.
@@ -42,6 +42,6 @@ export function AddressRow({
           {detail}
         </Text>
       )}
-    </InfoRow>
+    </FactRow>
   );
 }

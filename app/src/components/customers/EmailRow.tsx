@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { email as writeTo } from '../../services/outsideApps';
-import { IconButton, InfoRow, Text } from '../ui';
+import { IconButton, FactRow, Text } from '../ui';
 
 /** One that is too long breaks before its @ in a browser, and shrinks on a phone. Either way it copies whole. */
 function EmailAddress({ email }: { email: string }): ReactElement {
@@ -27,7 +27,7 @@ function EmailAddress({ email }: { email: string }): ReactElement {
 
 export function EmailRow({ email }: { email: string }): ReactElement {
   return (
-    <InfoRow
+    <FactRow
       icon="mail-outline"
       label="Email"
       trailing={
@@ -43,6 +43,6 @@ export function EmailRow({ email }: { email: string }): ReactElement {
       }
     >
       {!!email && <EmailAddress email={email} />}
-    </InfoRow>
+    </FactRow>
   );
 }

@@ -2,12 +2,12 @@ import { formatPhone } from '@vanbook/core/rules/contacts';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../hooks/useBusiness';
 import { call, text } from '../../services/outsideApps';
-import { IconButton, InfoRow } from '../ui';
+import { IconButton, FactRow } from '../ui';
 
 export function PhoneRow({ phone }: { phone: string }): ReactElement {
   const { country } = useBusiness();
   return (
-    <InfoRow
+    <FactRow
       icon="call-outline"
       label="Phone"
       value={formatPhone(phone, country)}

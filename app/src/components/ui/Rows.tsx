@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { usePress } from './usePress';
 
-interface InfoRowProps {
+interface FactRowProps {
   icon: IconName;
   label: string;
   value?: string | null;
@@ -20,17 +20,17 @@ interface InfoRowProps {
   children?: ReactNode;
 }
 
-export function InfoRow({
+export function FactRow({
   icon,
   label,
   value,
   placeholder = 'Not set',
   trailing,
   children,
-}: InfoRowProps): ReactElement {
+}: FactRowProps): ReactElement {
   return (
     <Row align="flex-start" style={styles.spaced}>
-      <Box style={styles.infoIcon}>
+      <Box style={styles.factIcon}>
         <Icon name={icon} />
       </Box>
       <Stack fill style={styles.lines}>
@@ -153,7 +153,7 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   spaced: { gap: 12 },
-  infoIcon: { paddingTop: 10 },
+  factIcon: { paddingTop: 10 },
   lines: { gap: 2 },
   shrink: { flexShrink: 1 },
   menuRow: {

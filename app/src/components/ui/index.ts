@@ -20,7 +20,7 @@ export { OverflowMenu, type MenuItem } from './OverflowMenu';
 export { Overlay } from './Overlay';
 export { DetailPage, ListPage, Page, useGutter } from './Page';
 export { PagedList } from './PagedList';
-export { AmountRow, InfoRow, MenuRow } from './Rows';
+export { AmountRow, FactRow, MenuRow } from './Rows';
 export { Sheet } from './Sheet';
 export { EmptyState, ErrorState, NoPermission, Skeleton } from './States';
 export { Text } from './Text';

@@ -3,7 +3,7 @@ import {
   Callout,
   counted,
   ErrorState,
-  InfoRow,
+  FactRow,
   Section,
   Skeleton,
   Text,
@@ -42,13 +42,13 @@ export function BackupStanding(): ReactElement {
         />
       )}
       <Section title="Daily backup">
-        <InfoRow
+        <FactRow
           icon="shield-checkmark-outline"
           label="Last good backup"
           value={lastGoodAt && when(lastGoodAt)}
           placeholder="None yet"
         />
-        <InfoRow
+        <FactRow
           icon="time-outline"
           label="Next backup"
           value={nextAt > now ? when(nextAt) : 'Due now'}

@@ -7,7 +7,7 @@ import {
   Callout,
   counted,
   FigureTile,
-  InfoRow,
+  FactRow,
   MenuRow,
   Section,
   Text,
@@ -69,9 +69,9 @@ export function ImportProblems({
       }
     >
       {problems.slice(0, shown).map(({ row, message }, index) => (
-        <InfoRow key={index} icon="warning-outline" label={`Row ${row}`}>
+        <FactRow key={index} icon="warning-outline" label={`Row ${row}`}>
           <Text variant="small">{message}</Text>
-        </InfoRow>
+        </FactRow>
       ))}
       {problems.length > shown && (
         <Button

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import {
   Button,
   counted,
-  InfoRow,
+  FactRow,
   Section,
   Sheet,
   toast,
@@ -64,24 +64,24 @@ export function MergeSheet({ pair, onClose }: MergeSheetProps): ReactElement {
           onPress: () => setSwapped(!swapped),
         }}
       >
-        <InfoRow icon="person-outline" label="Name" value={kept.name} />
-        <InfoRow
+        <FactRow icon="person-outline" label="Name" value={kept.name} />
+        <FactRow
           icon="call-outline"
           label="Phone"
           value={formatPhone(phone, country)}
         />
-        <InfoRow icon="mail-outline" label="Email" value={email} />
+        <FactRow icon="mail-outline" label="Email" value={email} />
         {tags.length > 0 && (
-          <InfoRow
+          <FactRow
             icon="pricetag-outline"
             label="Tags"
             value={tags.join(', ')}
           />
         )}
         {!!notes && (
-          <InfoRow icon="document-text-outline" label="Notes" value={notes} />
+          <FactRow icon="document-text-outline" label="Notes" value={notes} />
         )}
-        <InfoRow
+        <FactRow
           icon="albums-outline"
           label="From both"
           value={`${counted(together('jobs'), 'job')}, ${counted(together('invoices'), 'invoice')}, ${counted(together('addresses'), 'address', 'addresses')} and all messages`}

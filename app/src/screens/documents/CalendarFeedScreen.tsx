@@ -6,7 +6,7 @@ import {
   Callout,
   EmptyState,
   ErrorState,
-  InfoRow,
+  FactRow,
   MenuRow,
   Page,
   Row,
@@ -82,12 +82,12 @@ function FeedLink({ url, onChange }: FeedLinkProps): ReactElement {
         message="Anyone with this link can see your jobs, with customers’ names, phone numbers and addresses. Keep it to yourself."
       />
       <Section title="Where to paste it">
-        <InfoRow
+        <FactRow
           icon="logo-google"
           label="Google Calendar, on a computer"
           value="Other calendars › From URL"
         />
-        <InfoRow
+        <FactRow
           icon="logo-microsoft"
           label="Outlook"
           value="Add calendar › Subscribe from web"

@@ -8,7 +8,7 @@ import {
   Button,
   Callout,
   counted,
-  InfoRow,
+  FactRow,
   Page,
   ProgressBar,
   Section,
@@ -120,7 +120,7 @@ function ExportChoices({
           }}
         >
           {dataSet === 'xero' && (
-            <InfoRow
+            <FactRow
               icon="book-outline"
               label="Sales account code"
               value={business.accountCode}
@@ -139,7 +139,7 @@ function ExportChoices({
             />
           )}
           {(dataSet === 'xero' || taxColumns) && (
-            <InfoRow
+            <FactRow
               icon="pricetags-outline"
               label="Tax names"
               value={[business.taxedTaxType, business.untaxedTaxType]
@@ -147,7 +147,7 @@ function ExportChoices({
                 .join('\n')}
             />
           )}
-          <InfoRow
+          <FactRow
             icon="help-circle-outline"
             label="If the import asks"
             value={`Prices exclude tax, and dates are ${accountingDayPattern(business.country)}.`}

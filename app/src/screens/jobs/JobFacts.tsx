@@ -7,7 +7,7 @@ import { tradeWords } from '../../components/jobs/tradeWords';
 import {
   Button,
   IconButton,
-  InfoRow,
+  FactRow,
   Section,
   Text,
 } from '../../components/ui';
@@ -59,7 +59,7 @@ export function JobPlaces({
         }
       }
     >
-      <InfoRow
+      <FactRow
         icon="calendar-outline"
         label="Date"
         value={job.start && stacked(datesOf(job))}

@@ -17,7 +17,7 @@ import { NotHere } from '../../components/states/NotHere';
 import {
   Button,
   Callout,
-  InfoRow,
+  FactRow,
   Page,
   Section,
   Text,
@@ -149,7 +149,7 @@ function Signed({
         title={SECTION}
         action={{ label: 'Sign again', onPress: onSignAgain }}
       >
-        <InfoRow
+        <FactRow
           icon="checkmark-circle-outline"
           label={formatInstant(signOff.createdAt, timezone)}
           value={`Signed by ${signOff.name}`}
