@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { searchCustomers } from '../../app/src/projections/customers/customerSearch.ts';
 import { jobSummary } from '../../app/src/projections/jobs/jobCards.ts';
 import { jobNotes } from '../../app/src/projections/jobs/jobDetail.ts';
 import { SharedAnswers } from '../../app/src/projections/SharedAnswers.ts';
@@ -59,4 +61,19 @@ test('a save outdates only the answers that read its tables', async () => {
   expect(card.outdated).toHaveBeenCalled();
   expect((await card.read()).customer.name).toBe('Zoë Nguyễn');
   expect(queries).toHaveBeenCalledTimes(1);
+});
+
+test('a search on screen finds the first customer in a new suburb', async () => {
+  const { show, edit, customerId } = await phoneWithJob();
+  const search = show(reader => searchCustomers(reader, { text: 'woy w' }, 9));
+  expect(await search.read()).toEqual([]);
+
+  await edit('address.save', {
+    id: randomUUID(),
+    customerId,
+    line: '3 Gecko St',
+    suburb: 'Woy Woy',
+  });
+  expect(search.outdated).toHaveBeenCalled();
+  expect(await search.read()).toMatchObject([{ id: customerId }]);
 });

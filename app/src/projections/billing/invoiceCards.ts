@@ -12,7 +12,7 @@ import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
 import { fold } from '../../repositories/searchText';
 import { allOf, oneOf, UNPAID_INVOICE, type Condition } from '../conditions';
-import { fewCustomers } from '../customers/customerSearch';
+import { containing, fewCustomers } from '../customers/customerSearch';
 
 /** The title and name are missing only while a first sync is still under way. */
 export interface InvoiceSummary {
@@ -66,8 +66,8 @@ async function matching(reader: Reader, word: string): Promise<Condition> {
   );
   // SQLite settles a constant first, so a name is not looked for in every number.
   const inNumber = `${couldBeInNumber} AND instr(lower(number), ?)`;
-  const inDetails = 'instr(search, ?)';
-  const ids = await fewCustomers(reader, [inDetails, word]);
+  const inDetails = 'search GLOB ?';
+  const ids = await fewCustomers(reader, [inDetails, containing(word)]);
   return [
     ids
       ? `rowid IN (SELECT rowid FROM invoices WHERE ${inNumber}
@@ -75,7 +75,7 @@ async function matching(reader: Reader, word: string): Promise<Condition> {
       : `(${inNumber} OR EXISTS (SELECT 1 FROM jobs CROSS JOIN customers ON customers.id = customerId
            WHERE jobs.id = jobId AND ${inDetails}))`,
     word,
-    ids ?? word,
+    ids ?? containing(word),
   ];
 }
 

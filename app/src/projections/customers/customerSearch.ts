@@ -28,7 +28,7 @@ const DIGITS_IN_A_WHOLE_NUMBER = 10;
 const LETTERS_IN_MOST_SUBURBS = 2;
 const FEW_CUSTOMERS = 400;
 
-const containing = (text: string): string =>
+export const containing = (text: string): string =>
   `*${text.replace(/[*?[]/g, '[$&]')}*`;
 
 async function otherSpellings(reader: Reader, word: string): Promise<string[]> {
@@ -41,24 +41,36 @@ async function otherSpellings(reader: Reader, word: string): Promise<string[]> {
   return spellings.filter(spelling => spelling !== word);
 }
 
-async function matching(reader: Reader, word: string): Promise<Condition> {
-  const pattern = containing(word);
-  const phones = (await otherSpellings(reader, word)).map(
-    spelling => `*${PHONES_MARK}${containing(spelling)}`,
+/** A condition on `customers` whose parameter is the word's pattern, or none if no suburb has the word. */
+async function livingThere({ sql }: Reader, word: string): Promise<string[]> {
+  // A trigger fills that table, so the query names the one whose changes it must follow.
+  const [known] = await sql<{ suburbs: string | null }>(
+    'SELECT group_concat(suburb, char(10)) AS suburbs FROM suburbs /* of addresses */',
   );
+  if (!known?.suburbs?.includes(word)) return [];
   // When most customers match, the page is full after asking about a few. When few do, it is quicker to list them.
-  const livesThere =
+  return [
     word.length <= LETTERS_IN_MOST_SUBURBS
       ? 'EXISTS (SELECT 1 FROM addresses WHERE customerId = customers.id AND addresses.search GLOB ?)'
       : `rowid IN (SELECT resident.rowid FROM addresses CROSS JOIN customers resident ON resident.id = customerId
-           WHERE addresses.search IN (SELECT suburb FROM suburbs WHERE suburb GLOB ?))`;
+           WHERE addresses.search IN (SELECT suburb FROM suburbs WHERE suburb GLOB ?))`,
+  ];
+}
+
+async function matching(reader: Reader, word: string): Promise<Condition> {
+  const pattern = containing(word);
+  const [spellings, places] = await Promise.all([
+    otherSpellings(reader, word),
+    livingThere(reader, word),
+  ]);
+  const inDetails = [
+    pattern,
+    ...spellings.map(spelling => `*${PHONES_MARK}${containing(spelling)}`),
+  ];
   return [
-    `(search GLOB ? ${'OR search GLOB ? '.repeat(phones.length)}
-      OR (EXISTS (SELECT 1 FROM suburbs WHERE suburb GLOB ?) AND ${livesThere}))`,
-    pattern,
-    ...phones,
-    pattern,
-    pattern,
+    `(${[...inDetails.map(() => 'search GLOB ?'), ...places].join(' OR ')})`,
+    ...inDetails,
+    ...places.map(() => pattern),
   ];
 }
 
