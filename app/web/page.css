@@ -46,7 +46,7 @@ body {
 }
 
 /* A covered screen is not drawn, but keeps its layout and its place in a list. */
-[inert] {
+#root [inert] {
   content-visibility: hidden;
   opacity: 0;
 }

@@ -82,7 +82,8 @@ test('a sheet slides away with its content, unless motion is reduced', async () 
     await app.page.evaluate(`{
       window.moved = [];
       new MutationObserver(() =>
-        moved.push(...document.getAnimations().map(({ effect }) => effect.target.textContent)),
+        moved.push(...document.getAnimations().map(({ effect: { target } }) =>
+          target.checkVisibility({ opacityProperty: true }) && target.firstChild.clientHeight && target.innerText)),
       ).observe(document.body, { childList: true });
     }`);
     await app.radio('All crew').click();

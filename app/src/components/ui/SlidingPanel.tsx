@@ -80,7 +80,7 @@ export function SlidingPanel({ tall, ...panel }: DialogProps): ReactElement {
 
 const useStyles = themedStyles(({ colours }) => ({
   fill: { flex: 1 },
-  slider: { flex: 1, pointerEvents: 'box-none' },
+  slider: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   sheet: {
     backgroundColor: colours.raised,
     borderTopLeftRadius: radius.xl,
