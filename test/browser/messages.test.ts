@@ -79,7 +79,7 @@ test('a moved or cancelled job needs attention until its customer is told', asyn
   await app.text(/still expect you on Fri 12 Mar, 09:00/).waitFor();
   await app.button('Told by phone').click();
   await app.text('Told that the job is cancelled.').waitFor();
-  expect(await app.button('Send cancellation').count()).toBe(0);
+  await app.button('Send cancellation').waitFor({ state: 'detached' });
   expect(app.errors).toEqual([]);
 });
 
