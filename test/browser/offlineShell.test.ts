@@ -1,5 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { addJob } from '../support/apiBuilders.ts';
 import { startBrowserRig, type BrowserRig } from '../support/browser.ts';
+import { answer } from '../support/screenSteps.ts';
+import { waitFor } from '../support/waitFor.ts';
 
 let rig: BrowserRig;
 beforeAll(async () => {
@@ -49,5 +52,35 @@ test('a second tab takes over, and hands back, with the data whole', async () =>
     await giving.getByText('Open in another tab').waitFor();
   }
   expect(app.errors).toEqual([]);
+  await app.close();
+});
+
+test('a phone whose clock is an hour slow takes no hour off a job that it completes after reopening offline', async () => {
+  const owner = await rig.server.signUp();
+  const { jobId } = await addJob(owner, {
+    stage: 'in_progress',
+    start: rig.server.clock.now(),
+  });
+  rig.server.clock.advance({ hours: 1 });
+  const app = await rig.visitAs(owner, {
+    path: `jobs/${jobId}`,
+    serviceWorker: true,
+  });
+  await app.button('Complete').waitFor();
+  await app.page.evaluate('navigator.serviceWorker.ready');
+  await app.setOffline(true);
+  await app.page.reload();
+  await app.button('Complete').click();
+  await answer(app, 'Complete job');
+  await app.button('Open invoice').waitFor();
+  await app.setOffline(false);
+
+  const { startedAt, completedAt } = await waitFor('completion', async () => {
+    const job = await owner.row('jobs', jobId);
+    return job.completedAt ? job : undefined;
+  });
+  expect(Date.parse(completedAt!) - Date.parse(startedAt!)).toBeGreaterThan(
+    59 * 60_000,
+  );
   await app.close();
 });

@@ -26,6 +26,9 @@ export interface ClientOptions {
   onRefreshed?(signedIn: SignedIn): Promise<void> | void;
   /** No refresh can cure the 401. `revoked` says that someone ended the session on purpose. */
   onSignedOut?(revoked: boolean): void;
+  /** How many milliseconds the server's clock was ahead of the device's, when last heard. */
+  clockOffset?: number;
+  onClockCorrected?(clockOffset: number): void;
   http?: CreateAxiosDefaults;
 }
 
@@ -51,12 +54,13 @@ export class ServerClient {
   private readonly http: AxiosInstance;
   private tokens: Tokens;
   private refreshing?: Promise<SignedIn>;
-  private clockOffset = 0;
+  private clockOffset: number;
 
   constructor(options: ClientOptions) {
     this.options = options;
     this.server = options.server;
     this.tokens = options.tokens ?? {};
+    this.clockOffset = options.clockOffset ?? 0;
     this.http = axios.create({
       baseURL: options.server,
       allowAbsoluteUrls: false,
@@ -150,8 +154,10 @@ export class ServerClient {
     if (!request.responseType) {
       const offset = Date.parse(response.headers.date) - Date.now();
       // Following every small difference would let a later edit bear an earlier time.
-      if (Math.abs(offset - this.clockOffset) > CLOCK_TOLERANCE_MS)
+      if (Math.abs(offset - this.clockOffset) > CLOCK_TOLERANCE_MS) {
         this.clockOffset = offset;
+        this.options.onClockCorrected?.(offset);
+      }
     }
     return response;
   }

@@ -32,6 +32,8 @@ interface Session {
 }
 
 const LAST_SERVER = 'last-server';
+/** Kept so that a job begun with a signal, and completed after a restart with none, is timed by one clock. */
+const CLOCK_OFFSET = 'clock-offset';
 
 let database: LocalDatabase | undefined;
 let starting: Promise<void> | undefined;
@@ -67,12 +69,15 @@ async function leave(
   }
 }
 
-function openSession(account: Account): void {
+async function openSession(account: Account): Promise<void> {
   const opened: Session = {
     account,
     client: new ServerClient({
       server: account.server,
       tokens: account,
+      clockOffset: Number(await readPreference(CLOCK_OFFSET)) || 0,
+      onClockCorrected: offset =>
+        void writePreference(CLOCK_OFFSET, String(offset)),
       onRefreshed: signedIn =>
         session === opened ? updateAccount(signedIn) : undefined,
       onSignedOut(revoked) {
@@ -117,7 +122,7 @@ async function restoreSession(): Promise<void> {
   if (!lastServer && !USES_COOKIE) await deleteAccount();
   const account = await readAccount();
   if (account) {
-    openSession(account);
+    await openSession(account);
     await enter();
   } else {
     useSession.setState({
@@ -169,7 +174,7 @@ export async function signIn(
   const account = { ...signedIn, server, email };
   await writeAccount(account);
   await writePreference(LAST_SERVER, server);
-  openSession(account);
+  await openSession(account);
   await enter();
 }
 
