@@ -126,8 +126,8 @@ test('a wrong payment is corrected, and the balance paid', async () => {
   await recordPayment(office, '500');
   await amountDue(office, '$261.77');
   await fromMenu(office, 'Correct payment', 'Actions for $500.00');
-  await office.field('Amount').fill('50');
-  await office.button('Save correction').click();
+  await office.button('Save correction').click({ trial: true });
+  await office.page.keyboard.type('50\n');
   await amountDue(office, '$711.77');
   await recordPayment(office);
   await amountDue(office, '$0.00');

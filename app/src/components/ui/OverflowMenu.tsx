@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   ScrollView,
   useWindowDimensions,
@@ -64,6 +64,7 @@ export function OverflowMenu({
   const styles = useStyles();
   const screen = useWindowDimensions();
   const anchor = useRef<View>(null);
+  const chosen = useRef<MenuItem>(undefined);
   const [place, setPlace] = useState<ViewStyle>();
   const offered = items.filter(item => !!item);
   const close = (): void => setPlace(undefined);
@@ -80,9 +81,16 @@ export function OverflowMenu({
   }
 
   function choose(item: MenuItem): void {
+    chosen.current = item;
     close();
-    Promise.resolve(item.onPress()).catch(toastError);
   }
+
+  // A closing menu hands the focus back to its button, so it goes first, or a sheet that opens would lose the cursor.
+  useEffect(() => {
+    const item = chosen.current;
+    chosen.current = undefined;
+    (async () => item?.onPress())().catch(toastError);
+  }, [place]);
 
   if (offered.length === 0) return null;
   return (
