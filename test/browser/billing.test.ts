@@ -50,7 +50,7 @@ test('a typed quote keeps its lines while an email is added, and becomes a three
   await lineField(2, 'Unit price').fill('-15.48');
   await app.button('Add line').click();
   await app.button('Ask for a deposit').click();
-  await app.field('Deposit percentage').fill('20');
+  await app.page.keyboard.type('20');
   await app.text('$55.00 is due').waitFor();
   await app.text('Add an email first').waitFor();
   expect(await app.button('Send by email').isDisabled()).toBe(true);

@@ -31,6 +31,8 @@ export function DepositFields({
     taxRatePct,
   );
   const [kind, setKind] = useState<Kind>();
+  // A deposit that the quote already had does not take the cursor.
+  const [chosen, setChosen] = useState(false);
   const held = pct ? 'percentage' : cents ? 'amount' : kind;
   if (held !== kind) setKind(held);
 
@@ -39,6 +41,7 @@ export function DepositFields({
     form.setValue('depositPct', null, { shouldDirty: true });
     form.setValue('depositCents', 0, { shouldDirty: true });
     setKind(next);
+    setChosen(true);
   }
 
   if (!kind)
@@ -66,6 +69,7 @@ export function DepositFields({
       />
       {kind === 'percentage' ? (
         <DecimalField
+          autoFocus={chosen}
           form={form}
           name="depositPct"
           label="Deposit percentage"
@@ -77,6 +81,7 @@ export function DepositFields({
         />
       ) : (
         <AmountField
+          autoFocus={chosen}
           form={form}
           name="depositCents"
           label="Deposit amount"
