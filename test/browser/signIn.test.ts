@@ -28,7 +28,7 @@ test('a newcomer creates a business, with guesses from where they are', async ()
   await app.field('Business name').fill('Tūī Movers');
   await app.field('Tax rate').fill('12,5');
   await app.button('Create business').click();
-  await app.text('cannot be empty').waitFor();
+  await app.text('Your name cannot be empty').waitFor();
   expect(await app.text('Check the marked field').count()).toBe(0);
   expect(await app.accessFaults()).toEqual([]);
   await app.field('Your name').fill('Hana Parata');

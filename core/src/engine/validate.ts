@@ -16,7 +16,11 @@ const TYPES: Record<string, string> = {
   string: 'text',
 };
 
-const LABELS: Record<string, string> = { body: 'The text', qty: 'Quantity' };
+const LABELS: Record<string, string> = {
+  body: 'The text',
+  ownerName: 'Your name',
+  qty: 'Quantity',
+};
 
 /** "unitPriceCents" reads "Unit price". */
 export function labelOf(path: readonly PropertyKey[] = []): string {
