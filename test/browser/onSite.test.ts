@@ -251,9 +251,7 @@ test('waiting photos count towards the 30, and a 31st lands in Not saved', async
   await app.setOffline(false);
   await app.group('Photos').getByRole('button', { name: 'See why' }).click();
   await app.button('Save a copy').waitFor();
-  await app.page
-    .getByRole('img', { name: 'The photo' })
-    .waitFor({ state: 'attached' });
+  await app.page.getByAltText('The photo').waitFor({ state: 'attached' });
   expect(await photosOf(jobId)).toHaveLength(30);
 });
 

@@ -56,6 +56,7 @@ export function PhotoStage({
         >
           {!!uri && (
             <Animated.Image
+              role="img"
               accessibilityLabel="The photo"
               source={{ uri }}
               resizeMode="contain"

@@ -35,6 +35,7 @@ function WaitingPhoto({ id }: { id: string }): ReactElement {
     <>
       {!!uri && (
         <Image
+          role="img"
           accessibilityLabel="The photo"
           source={{ uri }}
           style={styles.photo}

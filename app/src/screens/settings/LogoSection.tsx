@@ -26,6 +26,7 @@ export function LogoSection(): ReactElement {
             <Image
               source={{ uri }}
               alt="Your logo"
+              role="img"
               accessibilityLabel="Your logo"
               resizeMode="contain"
               style={styles.logo}
