@@ -53,7 +53,7 @@ const FIRST_TABLES: Record<string, string> = {
 
 const FIRST_INDEXES: Record<string, string[]> = {
   unavailabilities: ['memberId', 'end'],
-  customers: ['email', 'phoneKey', 'archived sortName search'],
+  customers: ['email', 'phoneKey', 'archived', 'archived sortName search'],
   addresses: ['customerId search', 'search'],
   jobs: [
     'customerId',
