@@ -389,6 +389,23 @@ test('the last day moves with the first, and only once when the form is brought 
   });
 });
 
+test('a cancelled job shows the deposit that was kept', async () => {
+  const { jobId, invoiceId } = await addJob(owner, { stage: 'confirmed' });
+  await owner.must('payment.record', {
+    id: crypto.randomUUID(),
+    invoiceId,
+    amountCents: 10_000,
+    paidOn: '2027-01-05',
+    method: 'card',
+  });
+  await owner.must('invoice.void', { id: invoiceId, money: 'keep' });
+  await owner.must('job.markLost', { id: jobId });
+  await app.goto(`jobs/${jobId}`);
+  await expect
+    .poll(() => app.group('Quote and invoice').innerText())
+    .toMatch(/Paid, and not refunded\s+\$100\.00/);
+});
+
 test.each(['void', 'sent'])(
   'cancelling a job can leave its unpaid invoice %s',
   async status => {

@@ -1,4 +1,5 @@
 import { dueCents, overpaidCents } from '@vanbook/core/rules/invoices';
+import { sum } from '@vanbook/core/rules/money';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -33,6 +34,7 @@ export function JobBilling({ jobId }: { jobId: string }): ReactElement | null {
   const live = invoices.find(
     ({ status }) => status !== 'void' && !(job.lost && status === 'draft'),
   );
+  const paid = sum(invoices.map(invoice => invoice.paidCents));
   return (
     <Section
       ruled={quotes.length > 0}
@@ -75,6 +77,11 @@ export function JobBilling({ jobId }: { jobId: string }): ReactElement | null {
         <Text variant="small" tone="warning" style={styles.balance}>
           Nothing will be billed until you open the last invoice and reissue it.
         </Text>
+      )}
+      {!live && paid > 0 && (
+        <Stack style={styles.balance}>
+          <AmountRow label="Paid, and not refunded" value={money(paid)} />
+        </Stack>
       )}
       {live && (
         <Stack gap="sm" style={styles.balance}>
