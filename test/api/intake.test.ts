@@ -85,13 +85,13 @@ describe('a form', () => {
     expect(jobs).toHaveLength(2);
   });
 
-  test.each(['after Easter', '31/02/2027', '2020-01-01', '9999-01-01'])(
+  test.each([['after Easter', 'after Easter'], ['31/02/2027', '31/02/2027'], ['2020-01-01', '1 Jan 2020'], ['9999-01-01', '9999-01-01']])(
     'keeps the date "%s" in the note only',
-    async date => {
+    async (date, noted) => {
       ok(await post({ ...NOOR, date }));
       const { jobs, notes } = await owner.sync();
       expect(jobs).toMatchObject([{ start: null }]);
-      expect(notes[0]!.body).toContain(`Date: ${date}`);
+      expect(notes[0]!.body).toContain(`Date: ${noted}`);
     },
   );
 

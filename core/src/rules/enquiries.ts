@@ -5,6 +5,7 @@ import * as field from '../records/fields.ts';
 import { LIMITS } from './limits.ts';
 import { contactKeys } from './matching.ts';
 import { shorten } from './shorten.ts';
+import { formatDay } from './zones.ts';
 
 /** A job's title until someone gives it one. The customer reads it on the quote and the invoice. */
 export const usualTitle = ({ trade }: Business): string =>
@@ -46,7 +47,7 @@ export function enquiryNote(
     labelled([
       ['From', from],
       ['To', to],
-      ['Date', date],
+      ['Date', field.day.safeParse(date).success ? formatDay(date) : date],
     ]),
     different &&
       `Not in the customer’s record, so check with them:\n${different}`,
