@@ -85,15 +85,17 @@ describe('a form', () => {
     expect(jobs).toHaveLength(2);
   });
 
-  test.each([['after Easter', 'after Easter'], ['31/02/2027', '31/02/2027'], ['2020-01-01', '1 Jan 2020'], ['9999-01-01', '9999-01-01']])(
-    'keeps the date "%s" in the note only',
-    async (date, noted) => {
-      ok(await post({ ...NOOR, date }));
-      const { jobs, notes } = await owner.sync();
-      expect(jobs).toMatchObject([{ start: null }]);
-      expect(notes[0]!.body).toContain(`Date: ${noted}`);
-    },
-  );
+  test.each([
+    ['after Easter', 'after Easter'],
+    ['31/02/2027', '31/02/2027'],
+    ['2020-01-01', '1 Jan 2020'],
+    ['9999-01-01', '9999-01-01'],
+  ])('keeps the date "%s" in the note only', async (date, noted) => {
+    ok(await post({ ...NOOR, date }));
+    const { jobs, notes } = await owner.sync();
+    expect(jobs).toMatchObject([{ start: null }]);
+    expect(notes[0]!.body).toContain(`Date: ${noted}`);
+  });
 
   test('with a mistyped email is kept if it has a phone', async () => {
     ok(await post({ ...NOOR, email: 'noor at example', message: 'a\0b' }));

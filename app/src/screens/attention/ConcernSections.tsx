@@ -1,5 +1,6 @@
 import { relativeDay } from '@vanbook/core/rules/dayWords';
 import { dueCents } from '@vanbook/core/rules/invoices';
+import { listed } from '@vanbook/core/rules/listed';
 import { dayOf, daysBetween } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { invoiceName, quoteName } from '../../components/billing/standing';
@@ -78,7 +79,7 @@ export function JobConcerns({
     switch (concern) {
       case 'cover':
         return [
-          `${dates}\nWithout ${absent.map(member => member.name).join(' and ')}`,
+          `${dates}\nWithout ${listed(absent.map(member => member.name))}`,
           assign,
         ];
       case 'crew':

@@ -1,4 +1,5 @@
 import { STAGES } from '@vanbook/core/records/jobs';
+import { listed } from '@vanbook/core/rules/listed';
 import { hasReached, lostLabel } from '@vanbook/core/rules/stages';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
@@ -65,7 +66,7 @@ export function JobHeader({
         <Callout
           tone="danger"
           title="Needs cover"
-          message={`${absent.map(member => member.name).join(' and ')} cannot work this job.`}
+          message={`${listed(absent.map(member => member.name))} cannot work this job.`}
           actions={[{ label: 'Find cover', onPress: onAssign }]}
         />
       )}

@@ -12,6 +12,7 @@ import {
 } from '../../rules/availability.ts';
 import { formatJobDates } from '../../rules/calendar.ts';
 import { formatTimeOff } from '../../rules/dayWords.ts';
+import { listed } from '../../rules/listed.ts';
 
 const MOST_NAMED = 3;
 
@@ -47,7 +48,7 @@ async function refuseClashes(
   }
   const sentences = [...namesFor].map(
     ([reason, names]) =>
-      `${names.join(' and ')} ${names.length > 1 ? 'are' : 'is'} ${reason}.`,
+      `${listed(names)} ${names.length > 1 ? 'are' : 'is'} ${reason}.`,
   );
   const unnamed = sentences.splice(MOST_NAMED).length;
   if (unnamed) sentences.push(`And ${unnamed} more.`);
