@@ -65,10 +65,8 @@ export const customerList = async (
 export async function customerCounts({
   sql,
 }: Reader): Promise<{ total: number; archived: number }> {
-  // With no condition, SQLite would count through an index that is five times the size.
   const [counts] = await sql<{ total: number; archived: number }>(
-    `SELECT (SELECT count(*) FROM customers WHERE archived IN (0, 1)) AS total,
-       (SELECT count(*) FROM customers WHERE archived = 1) AS archived`,
+    'SELECT (SELECT count(*) FROM customers) AS total, (SELECT count(*) FROM customers WHERE archived = 1) AS archived',
   );
   return counts ?? { total: 0, archived: 0 };
 }
