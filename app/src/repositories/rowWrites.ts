@@ -6,7 +6,7 @@ import {
   type PackedPage,
   type PackedRows,
 } from '@vanbook/core/protocol/packedRows';
-import { COLUMN_NAMES } from '@vanbook/core/records/columns';
+import { COLUMN_NAMES, jsonCell } from '@vanbook/core/records/columns';
 import { TABLES, type Row, type Table } from '@vanbook/core/records/tables';
 import type { Sql } from '../database/Sqlite';
 import { IN_LIST } from './cachedRows';
@@ -18,9 +18,6 @@ const withDerived = (table: Table, fields: string[]): string[] => [
   ...fields,
   ...Object.keys(DERIVED[table] ?? {}),
 ];
-
-/** A value from a packed row. Given a bare number, SQLite would build this path again for every row. */
-const cell = (index: number): string => `value ->> '$[${index}]'`;
 
 function pack(
   table: Table,
@@ -49,7 +46,7 @@ async function store(
   );
   await sql(
     `INSERT OR REPLACE INTO ${table} (${known.map(name => `"${name}"`)})
-     SELECT ${known.map(name => cell(columns.indexOf(name)))} FROM jsonb_each(?)`,
+     SELECT ${known.map(name => jsonCell(columns.indexOf(name)))} FROM jsonb_each(?)`,
     [rows],
   );
 }
@@ -60,9 +57,11 @@ async function update(
   table: Table,
   { columns, rows }: PackedRows,
 ): Promise<void> {
-  const settings = columns.map((name, index) => `"${name}" = ${cell(index)}`);
+  const settings = columns.map(
+    (name, index) => `"${name}" = ${jsonCell(index)}`,
+  );
   await sql(
-    `UPDATE ${table} SET ${settings.slice(1)} FROM jsonb_each(?) WHERE ${table}.id = ${cell(0)}`,
+    `UPDATE ${table} SET ${settings.slice(1)} FROM jsonb_each(?) WHERE ${table}.id = ${jsonCell(0)}`,
     [rows],
   );
 }

@@ -68,3 +68,6 @@ export const parseRows = <T extends Table>(
 export const NAMED_VALUES = byTable(table =>
   COLUMN_NAMES[table].map(name => `'${name}', "${name}"`).join(),
 );
+
+/** SQLite's way to a value in a row that `jsonb_each` gives as a list. Given a bare number, it would build this path again for every row. */
+export const jsonCell = (index: number): string => `value ->> '$[${index}]'`;

@@ -1,5 +1,6 @@
 import { closeSync, mkdirSync, openSync, existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { jsonCell } from '@vanbook/core/records/columns';
 import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 import { StartupError } from '../config/StartupError.ts';
@@ -12,9 +13,6 @@ export function isUnreadable(error: unknown): boolean {
   const { code, cause } = Object(error);
   return /^SQLITE_(NOTADB|CORRUPT)/.test(code ?? cause?.code);
 }
-
-/** Given a bare number, SQLite would build this path again for every row. */
-const cell = (index: number): string => `value ->> '$[${index}]'`;
 
 function unlock(connection: Sqlite.Database, key: string): void {
   connection.pragma("cipher='chacha20'");
@@ -79,17 +77,17 @@ export function sqliteDialect(dataDir: string, key: string): Dialect {
     async insert(manager, { table, columns, rows, suffix = '' }) {
       await manager.query(
         `INSERT INTO "${table}" (${quoted(columns)})
-         SELECT ${columns.map((_, index) => cell(index))} FROM jsonb_each(?) WHERE TRUE ${suffix}`,
+         SELECT ${columns.map((_, index) => jsonCell(index))} FROM jsonb_each(?) WHERE TRUE ${suffix}`,
         [JSON.stringify(rows)],
       );
     },
     async update(manager, { table, columns, rows }) {
       const settings = columns.map(
-        (name, index) => `"${name}" = ${cell(index)}`,
+        (name, index) => `"${name}" = ${jsonCell(index)}`,
       );
       await manager.query(
         `UPDATE "${table}" AS found SET ${settings.slice(2)} FROM jsonb_each(?)
-         WHERE found."businessId" = ${cell(0)} AND found."id" = ${cell(1)}`,
+         WHERE found."businessId" = ${jsonCell(0)} AND found."id" = ${jsonCell(1)}`,
         [JSON.stringify(rows)],
       );
     },
