@@ -10,6 +10,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
+  useCallback,
   useContext,
   useEffect,
   useMemo,
@@ -17,7 +18,8 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { Box } from '../components/ui';
 import {
   Destinations,
   OpenToMe,
@@ -118,9 +120,13 @@ export function AppNavigator(): ReactElement {
       ),
     [role],
   );
-  const names: (string | undefined)[] = destinations
-    .filter(({ group }) => group !== 'Account')
-    .map(({ name }) => name);
+  const names = useMemo(
+    (): (string | undefined)[] =>
+      destinations
+        .filter(({ group }) => group !== 'Account')
+        .map(({ name }) => name),
+    [destinations],
+  );
   const followTrail = (): void => setTrail(trailOf(container.getRootState()));
 
   // A browser fetches the other screens once the first is up, so that none keeps a person waiting.
@@ -148,26 +154,29 @@ export function AppNavigator(): ReactElement {
     );
   }, [ready, container]);
 
-  function open({ name, inTabs }: Pick<Destination, 'name' | 'inTabs'>): void {
-    if (inTabs)
-      return container.navigate(
-        'Tabs',
-        { screen: name as keyof TabRoutes },
-        { pop: true },
+  const open = useCallback(
+    ({ name, inTabs }: Pick<Destination, 'name' | 'inTabs'>): void => {
+      if (inTabs)
+        return container.navigate(
+          'Tabs',
+          { screen: name as keyof TabRoutes },
+          { pop: true },
+        );
+      const state = container.getRootState() as NavigationState;
+      // Details and forms close. Other destinations stay underneath, for the browser's Back.
+      const kept = state.routes.filter(
+        route =>
+          route.name === 'Tabs' ||
+          (route.name !== name && names.includes(route.name)),
       );
-    const state = container.getRootState() as NavigationState;
-    // Details and forms close. Other destinations stay underneath, for the browser's Back.
-    const kept = state.routes.filter(
-      route =>
-        route.name === 'Tabs' ||
-        (route.name !== name && names.includes(route.name)),
-    );
-    container.resetRoot({
-      ...state,
-      routes: [...kept, { key: name, name }],
-      index: kept.length,
-    });
-  }
+      container.resetRoot({
+        ...state,
+        routes: [...kept, { key: name, name }],
+        index: kept.length,
+      });
+    },
+    [container, names],
+  );
 
   return (
     <Destinations value={destinations}>
@@ -183,7 +192,7 @@ export function AppNavigator(): ReactElement {
           onReady={followTrail}
           onStateChange={followTrail}
         >
-          <View testID="signed-in" style={styles.desk}>
+          <Box testID="signed-in" style={styles.desk}>
             {desk && (
               <SideBar
                 current={
@@ -195,10 +204,10 @@ export function AppNavigator(): ReactElement {
                 onOpen={open}
               />
             )}
-            <View style={styles.screens}>
+            <Box style={styles.screens}>
               <UnsentWatch>{SCREEN_STACK}</UnsentWatch>
-            </View>
-          </View>
+            </Box>
+          </Box>
         </NavigationContainer>
       </OpenToMe>
     </Destinations>

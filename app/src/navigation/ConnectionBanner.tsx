@@ -1,6 +1,7 @@
 import { useContext, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
+  Box,
   counted,
   Icon,
   ProgressBar,
@@ -78,14 +79,14 @@ function Strip({ tone, icon, title, detail }: Trouble): ReactElement {
       ]}
     >
       <Icon name={icon} size={18} tone={tone} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="label" tone={tone}>
           {title}
         </Text>
         <Text variant="small" tone={tone}>
           {detail}
         </Text>
-      </View>
+      </Box>
       <Icon name="chevron-forward" size={16} tone={tone} />
     </Touchable>
   );
@@ -94,7 +95,7 @@ function Strip({ tone, icon, title, detail }: Trouble): ReactElement {
 function HistoryProgress({ progress }: { progress: number }): ReactElement {
   const { tones } = useTheme();
   return (
-    <View
+    <Box
       style={[
         styles.strip,
         { backgroundColor: tones.info.soft, paddingHorizontal: useGutter() },
@@ -103,10 +104,10 @@ function HistoryProgress({ progress }: { progress: number }): ReactElement {
       <Text variant="label" tone="info">
         Loading older records
       </Text>
-      <View style={styles.fill}>
+      <Box style={styles.fill}>
         <ProgressBar label="Older records" tone="info" value={progress} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -117,7 +118,7 @@ export function ConnectionBanner(): ReactElement {
   const progress = useConnection(state => state.historyProgress);
   const trouble = troubleWith(status, problem, waiting);
   return (
-    <View aria-live="polite">
+    <Box aria-live="polite">
       {trouble && <Strip {...trouble} />}
       {!trouble && progress !== undefined && (
         <HistoryProgress progress={progress} />
@@ -129,7 +130,7 @@ export function ConnectionBanner(): ReactElement {
           title={`${counted(notSaved, 'change')} not saved`}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
-import { useOnShow } from '../hooks/useOnShow';
 
 /** A browser keeps a covered screen in the page, where the keyboard could otherwise still reach it. */
 export function Coverable({ style, ...rest }: ViewProps): ReactElement {
-  const covered = !useOnShow() && Platform.OS === 'web' && { inert: true };
+  const covered = !useIsFocused() && Platform.OS === 'web' && { inert: true };
   return <View {...rest} {...covered} style={[styles.fill, style]} />;
 }
 

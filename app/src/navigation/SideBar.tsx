@@ -1,9 +1,10 @@
 import { ROLE_LABELS } from '@vanbook/core/records/labels';
-import { useContext, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { memo, useContext, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Avatar,
+  Box,
   Icon,
   Logo,
   Row,
@@ -28,30 +29,25 @@ interface SideBarProps {
   onOpen: (destination: Pick<Destination, 'name' | 'inTabs'>) => void;
 }
 
-export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const me = useMe();
-  const { width, height } = useWindowDimensions();
-  const slim = width < ROOMY_WIDTH;
-  const linkHeight = height < ROOMY_HEIGHT ? target.dense + 2 : target.min;
-  const business = useBusiness();
-  const destinations = useContext(Destinations).filter(
-    ({ name }) => name !== 'More',
-  );
+interface LinkProps extends Pick<SideBarProps, 'onOpen'> {
+  destination: Destination;
+  active: boolean;
+  slim: boolean;
+  height: number;
+}
 
-  function renderLink(destination: Destination): ReactElement {
-    const active = destination.name === current;
+const Link = memo(
+  ({ destination, active, slim, height, onOpen }: LinkProps): ReactElement => {
+    const styles = useStyles();
     const tone = active ? 'success' : undefined;
     return (
       <Touchable
-        key={destination.name}
         role="link"
         aria-current={active && 'page'}
         onPress={() => onOpen(destination)}
         style={[
           slim ? styles.slimLink : styles.link,
-          { minHeight: linkHeight },
+          { minHeight: height },
           active && styles.active,
         ]}
       >
@@ -70,10 +66,23 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
         </Text>
       </Touchable>
     );
-  }
+  },
+);
+
+export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const me = useMe();
+  const { width, height } = useWindowDimensions();
+  const slim = width < ROOMY_WIDTH;
+  const linkHeight = height < ROOMY_HEIGHT ? target.dense + 2 : target.min;
+  const business = useBusiness();
+  const destinations = useContext(Destinations).filter(
+    ({ name }) => name !== 'More',
+  );
 
   return (
-    <View
+    <Box
       role="navigation"
       style={[
         styles.bar,
@@ -81,7 +90,7 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
         { paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
-      <View style={slim ? styles.slimBrand : styles.brand}>
+      <Box style={slim ? styles.slimBrand : styles.brand}>
         <Logo size={36} />
         {!slim && (
           <Stack fill gap="none">
@@ -91,7 +100,7 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
             </Text>
           </Stack>
         )}
-      </View>
+      </Box>
       <ScrollView
         contentContainerStyle={slim ? styles.slimLinks : styles.links}
       >
@@ -101,19 +110,28 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
           );
           return (
             links.length > 0 && (
-              <View key={group} style={slim && styles.slimGroup}>
+              <Box key={group} style={slim && styles.slimGroup}>
                 {!slim && group !== 'Tabs' && (
                   <Text variant="overline" colour="muted" style={styles.group}>
                     {group}
                   </Text>
                 )}
-                {links.map(renderLink)}
-              </View>
+                {links.map(destination => (
+                  <Link
+                    key={destination.name}
+                    destination={destination}
+                    active={destination.name === current}
+                    slim={slim}
+                    height={linkHeight}
+                    onOpen={onOpen}
+                  />
+                ))}
+              </Box>
             )
           );
         })}
       </ScrollView>
-      <View style={styles.foot}>
+      <Box style={styles.foot}>
         <Touchable
           role="link"
           onPress={() => onOpen({ name: 'More', inTabs: true })}
@@ -137,15 +155,15 @@ export function SideBar({ current, onOpen }: SideBarProps): ReactElement {
                 <Text variant="caption" colour="muted">
                   {ROLE_LABELS[me.role]}
                 </Text>
-                <View role="img" aria-label="More">
+                <Box role="img" aria-label="More">
                   <Icon name="ellipsis-horizontal" size={16} />
-                </View>
+                </Box>
               </Row>
             </Stack>
           )}
         </Touchable>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

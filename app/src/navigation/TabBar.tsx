@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../components/ui';
+import { Box, Icon, Text, Touchable } from '../components/ui';
 import { Destinations, type Destination } from '../components/ui/destinations';
 import { useDesk } from '../hooks/useDesk';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
@@ -53,12 +52,12 @@ export function TabBar({
   const tabs = useContext(Destinations).filter(({ group }) => group === 'Tabs');
   const typing = useKeyboardOpen();
   if (useDesk()) return null;
-  if (typing) return <View style={{ height: insets.bottom }} />;
+  if (typing) return <Box style={{ height: insets.bottom }} />;
   const current =
     tabs.find(({ name }) => name === state.routes[state.index]?.name)?.name ??
     'More';
   return (
-    <View
+    <Box
       role="tablist"
       style={[
         styles.bar,
@@ -77,7 +76,7 @@ export function TabBar({
           navigation={navigation}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 // Offsets come from moment-timezone's data: dayjs's own timezone plugin is wrong across clock changes and fails on
 // Hermes. An instant is an ISO string in UTC, a day is YYYY-MM-DD and a clock time is HH:mm, so all compare as text.
-import dayjs, { type Dayjs } from 'dayjs';
+import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import moment from 'moment-timezone';
 
@@ -20,9 +20,9 @@ function rulesOf(zone: string): moment.MomentZone {
 }
 
 /** What a clock in the zone shows, held as if it were UTC. */
-function wallClock(instant: string, zone: string): Dayjs {
+function wallClock(instant: string, zone: string): Date {
   const time = Date.parse(instant);
-  return dayjs.utc(time - rulesOf(zone).utcOffset(time) * MINUTE);
+  return new Date(time - rulesOf(zone).utcOffset(time) * MINUTE);
 }
 
 export const dayOf = (instant: string, zone: string): string =>
@@ -97,4 +97,4 @@ export const formatInstant = (
   instant: string,
   zone: string,
   pattern = 'ddd D MMM YYYY, HH:mm',
-): string => wallClock(instant, zone).format(pattern);
+): string => dayjs.utc(wallClock(instant, zone)).format(pattern);

@@ -1,12 +1,12 @@
 import { lineTotal } from '@vanbook/core/rules/money';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
 import { useMoney } from '../../hooks/useMoney';
 import { space, target } from '../../theme';
 import { AmountField, CheckboxField, DecimalField, TextField } from '../forms';
-import { Row, Stack, Text } from '../ui';
+import { Box, Row, Stack, Text } from '../ui';
 import { pricedSoFar, type LinesForm, type TypedLine } from './typedLines';
 
 // A phone's text box grows with its text by itself.
@@ -94,14 +94,14 @@ export function LineFields({
     />
   );
   const tick = (name: 'taxable' | 'hourly', label: string): ReactElement => (
-    <View style={desk && [styles.tick, styles.tickInset]}>
+    <Box style={desk && [styles.tick, styles.tickInset]}>
       <CheckboxField
         form={form}
         name={`${path}.${name}`}
         label={desk ? '' : label}
         spokenLabel={label}
       />
-    </View>
+    </Box>
   );
   const amount = (
     <Text
@@ -116,9 +116,9 @@ export function LineFields({
 
   return desk ? (
     <Row {...group} align="flex-start">
-      <View style={styles.description}>{description}</View>
-      <View style={styles.qty}>{qty}</View>
-      <View style={styles.price}>{price}</View>
+      <Box style={styles.description}>{description}</Box>
+      <Box style={styles.qty}>{qty}</Box>
+      <Box style={styles.price}>{price}</Box>
       {taxed && tick('taxable', 'Taxable')}
       {tick('hourly', 'Hourly')}
       {amount}
@@ -127,11 +127,11 @@ export function LineFields({
   ) : (
     <Stack {...group} gap="sm">
       <Row gap="none" align="flex-start">
-        <View style={styles.description}>{description}</View>
-        <View style={styles.menu}>{menu}</View>
+        <Box style={styles.description}>{description}</Box>
+        <Box style={styles.menu}>{menu}</Box>
       </Row>
       <Row align="flex-start">
-        <View style={styles.qty}>{qty}</View>
+        <Box style={styles.qty}>{qty}</Box>
         <Stack fill>{price}</Stack>
       </Row>
       <Row wrap gap="none" style={styles.ticks}>

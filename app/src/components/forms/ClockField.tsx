@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues, Path, PathValue } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Chip, IconButton, Row, Sheet } from '../ui';
+import { StyleSheet } from 'react-native';
+import { Box, Chip, IconButton, Row, Sheet } from '../ui';
 import { readClock } from './readClock';
 import { ReadField } from './ReadField';
 import type { TextFieldProps } from './TextFields';
@@ -50,14 +50,14 @@ export function ClockField<In extends FieldValues, Out>(
         <Sheet width="card" title={label} onClose={() => setPicking(false)}>
           <Row wrap role="radiogroup">
             {USUAL_TIMES.map(clock => (
-              <View key={clock} style={styles.time}>
+              <Box key={clock} style={styles.time}>
                 <Chip
                   exclusive
                   label={clock}
                   selected={clock === form.getValues(name)}
                   onPress={() => pick(clock)}
                 />
-              </View>
+              </Box>
             ))}
           </Row>
         </Sheet>

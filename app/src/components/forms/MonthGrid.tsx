@@ -1,11 +1,10 @@
 import { monthOf, weekOf } from '@vanbook/core/rules/calendar';
 import { addDays, addMonths, formatDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useToday } from '../../hooks/useNow';
 import { radius, target, themedStyles } from '../../theme';
 import { Weekdays } from '../calendar/Weekdays';
-import { IconButton, Row, Text, Touchable } from '../ui';
+import { Box, IconButton, Row, Text, Touchable } from '../ui';
 
 // Always six weeks, so that the arrows stay under the finger from month to month.
 const DAYS_SHOWN = 42;
@@ -66,7 +65,7 @@ export function MonthGrid({
   }
 
   return (
-    <View>
+    <Box>
       <Row spread>
         <IconButton
           icon="chevron-back"
@@ -86,7 +85,7 @@ export function MonthGrid({
       <Row wrap gap="none">
         {days.map(renderDay)}
       </Row>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
 import { hasEveryWord } from '../../projections/hasEveryWord';
 import { space, target } from '../../theme';
 import {
+  Box,
   Icon,
   SearchField,
   Sheet,
@@ -63,7 +64,7 @@ export function OptionSheet<T>({
         )
       }
     >
-      <View role="radiogroup">
+      <Box role="radiogroup">
         {found.slice(0, MOST_SHOWN).map(option => (
           <Touchable
             key={JSON.stringify([option.value])}
@@ -88,7 +89,7 @@ export function OptionSheet<T>({
             )}
           </Touchable>
         ))}
-      </View>
+      </Box>
       {(found.length === 0 || found.length > MOST_SHOWN) && (
         <Text variant="small" colour="muted" align="center" style={styles.note}>
           {found.length

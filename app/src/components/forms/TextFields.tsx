@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { typeScale } from '../../theme';
 import { Input, type InputProps } from '../ui/Input';
@@ -7,7 +7,7 @@ import { Field, submitOnEnter, useField, type FieldProps } from './Field';
 export type TextFieldProps<In extends FieldValues, Out> = FieldProps<In, Out> &
   Omit<InputProps, 'value' | 'onBlur' | 'ref'>;
 
-export function TextField<In extends FieldValues, Out>({
+function BoundTextField<In extends FieldValues, Out>({
   form,
   name,
   hint,
@@ -41,6 +41,9 @@ export function TextField<In extends FieldValues, Out>({
     </Field>
   );
 }
+
+/** It follows its own value, so it is left alone when the rest of the form is drawn again. */
+export const TextField = memo(BoundTextField) as typeof BoundTextField;
 
 export function MultilineField<In extends FieldValues, Out>({
   lines = 3,

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 import { radius, space, target, themedStyles } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Box, Icon, Text, Touchable } from '../ui';
 import { Field, useField, type FieldProps } from './Field';
 
 interface ToggleWords {
@@ -57,18 +56,18 @@ function Toggle({
           colour={value ? 'action' : 'muted'}
         />
       )}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text weight="medium">{label}</Text>
         {!!hint && (
           <Text variant="small" colour="muted">
             {hint}
           </Text>
         )}
-      </View>
+      </Box>
       {role === 'switch' && (
-        <View style={[styles.track, value && styles.trackOn]}>
-          <View style={[styles.thumb, value && styles.thumbOn]} />
-        </View>
+        <Box style={[styles.track, value && styles.trackOn]}>
+          <Box style={[styles.thumb, value && styles.thumbOn]} />
+        </Box>
       )}
     </Touchable>
   );

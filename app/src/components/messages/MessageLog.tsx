@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useProjection } from '../../hooks/useProjection';
 import { messageLog } from '../../projections/messages';
 import { space } from '../../theme';
-import { Button, Section, Text, Touchable } from '../ui';
+import { Box, Button, Section, Text, Touchable } from '../ui';
 import { FailureActions } from './FailureActions';
 import { LogContactSheet } from './LogContactSheet';
 import { MessageSheet } from './MessageSheet';
@@ -44,7 +44,7 @@ export function MessageLog({
           </Text>
         )}
         {page?.entries.map(entry => (
-          <View key={entry.lead.groupId}>
+          <Box key={entry.lead.groupId}>
             <Touchable
               style={styles.entry}
               onPress={() => setOpenId(entry.lead.groupId)}
@@ -52,11 +52,11 @@ export function MessageLog({
               <MessageSummary entry={entry} />
             </Touchable>
             {entry.channels.some(hasFailed) && (
-              <View style={styles.actions}>
+              <Box style={styles.actions}>
                 <FailureActions failed={entry.channels.filter(hasFailed)} />
-              </View>
+              </Box>
             )}
-          </View>
+          </Box>
         ))}
         {page?.more && (
           <Button

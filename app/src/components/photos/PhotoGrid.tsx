@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { JobPhoto } from '../../projections/site/photos';
 import type { PickedPhoto } from '../../services/photoPicker';
 import { useConnection } from '../../store/connection';
 import { radius, space, themedStyles, useTheme } from '../../theme';
-import { Badge, Icon, ProgressBar, Text, Touchable } from '../ui';
+import { Badge, Box, Icon, ProgressBar, Text, Touchable } from '../ui';
 import { usePhotoFile } from './usePhotoFile';
 
 interface TileProps {
@@ -27,7 +27,7 @@ function Tile({
 }: TileProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
         {uri ? (
           <Image
@@ -39,8 +39,8 @@ function Tile({
           children
         )}
       </Touchable>
-      {!!mark && <View style={styles.mark}>{mark}</View>}
-    </View>
+      {!!mark && <Box style={styles.mark}>{mark}</Box>}
+    </Box>
   );
 }
 
@@ -100,11 +100,11 @@ export function PhotoGrid({
   const styles = useStyles();
   if (!photos.length) return null;
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {photos.map((photo, index) => (
         <Thumbnail key={photo.id} photo={photo} label={`Photo ${index + 1}`} />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -119,7 +119,7 @@ export function PickedPhotos({
   const styles = useStyles();
   if (!photos.length) return null;
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {photos.map((photo, index) => (
         <Tile
           key={photo.uri}
@@ -129,7 +129,7 @@ export function PickedPhotos({
           onPress={() => onChange(photos.filter(other => other !== photo))}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

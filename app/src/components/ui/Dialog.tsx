@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnShow } from '../../hooks/useOnShow';
 import { radius, shadows, space, themedStyles, widths } from '../../theme';
+import { Box } from './elements';
 import { Overlay } from './Overlay';
 import { Backdrop, Panel, type PanelProps } from './Panel';
 
@@ -24,13 +24,13 @@ export function Dialog({
   return (
     <Overlay label={panel.title} onClose={panel.onClose}>
       <Backdrop onPress={panel.onClose} />
-      <View
+      <Box
         style={[
           styles.centre,
           { marginTop: insets.top, marginBottom: insets.bottom },
         ]}
       >
-        <View
+        <Box
           style={[
             styles.dialog,
             tall && styles.tall,
@@ -38,8 +38,8 @@ export function Dialog({
           ]}
         >
           <Panel {...panel} />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Overlay>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDesk } from '../../hooks/useDesk';
 import { radius, useTheme, type Tone } from '../../theme';
 import { Card } from './Card';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -64,9 +65,9 @@ export function FigureTile({
 /** Figure tiles: two across on a phone, and as many as fit at a desk. */
 export function Tiles({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View style={[styles.tiles, !useDesk() && styles.phoneTiles]}>
+    <Box style={[styles.tiles, !useDesk() && styles.phoneTiles]}>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -86,7 +87,7 @@ export function ProgressBar({
   const { colours, tones } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -95,13 +96,13 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: colours.pressed }]}
     >
-      <View
+      <Box
         style={[
           styles.bar,
           { width: `${percent}%`, backgroundColor: tones[tone].solid },
         ]}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
+import { Box } from './elements';
 
 // The same drawing as assets/logo.svg.
 const VAN =
@@ -10,11 +10,11 @@ const VAN =
 export function Logo({ size }: { size: number }): ReactElement {
   const { colours } = useTheme();
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 96 96">
         <Rect width={96} height={96} rx={22} fill={colours.brand} />
         <Path d={VAN} fill={colours.onSolid} fillRule="evenodd" />
       </Svg>
-    </View>
+    </Box>
   );
 }

@@ -6,8 +6,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme';
+import { Box } from './elements';
 import { useGutter } from './Page';
 import { Skeleton } from './States';
 import { usePress } from './usePress';
@@ -60,7 +61,7 @@ export function PagedList<T>({
   }, [topWhen]);
   const renderRow = useCallback(
     ({ item, index }: { item: T; index: number }) => (
-      <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+      <Box style={{ paddingBottom: gap }}>{renderItem(item, index)}</Box>
     ),
     [renderItem, gap],
   );
@@ -74,9 +75,9 @@ export function PagedList<T>({
       renderItem={renderRow}
       drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : null
+        header ? <Box style={styles.header}>{header}</Box> : null
       }
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      ListFooterComponent={<Box style={styles.footer}>{footer}</Box>}
       ListEmptyComponent={items ? empty : <Skeleton />}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}

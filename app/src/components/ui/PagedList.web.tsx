@@ -49,6 +49,7 @@ export function PagedList<T>({
   const rows = useRef<HTMLDivElement>(null);
   const [drawn, setDrawn] = useState({ topWhen, count: FIRST_ROWS });
   const inOneWindow = useRef(FIRST_ROWS);
+  const scrolled = useRef(false);
   if (drawn.topWhen !== topWhen)
     setDrawn({ topWhen, count: inOneWindow.current });
 
@@ -76,7 +77,9 @@ export function PagedList<T>({
     startTransition(() => fill(WINDOWS_READY)),
   );
   useLayoutEffect(() => {
-    frame.current?.scrollTo(0, 0);
+    // Even a scroll that goes nowhere lays the page out.
+    if (scrolled.current) frame.current?.scrollTo(0, 0);
+    scrolled.current = false;
   }, [topWhen]);
   useLayoutEffect(() => fillSight(), [items, drawn]);
 
@@ -92,7 +95,10 @@ export function PagedList<T>({
     <div
       ref={frame}
       data-kit="list"
-      onScroll={() => fill(WINDOWS_READY)}
+      onScroll={() => {
+        scrolled.current = true;
+        fill(WINDOWS_READY);
+      }}
       style={{ paddingInline: inset ?? gutter }}
     >
       {!!header && <Box style={styles.header}>{header}</Box>}

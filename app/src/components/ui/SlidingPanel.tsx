@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useId, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, radius, space, themedStyles, widths } from '../../theme';
 import type { DialogProps } from './Dialog';
+import { Box } from './elements';
 import { Leaving } from './Leaving';
 import { Backdrop, Panel } from './Panel';
 
@@ -14,9 +15,9 @@ const SLIDE = { duration: MOTION_MS };
 function Grip(): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.grip}>
-      <View style={styles.gripBar} />
-    </View>
+    <Box style={styles.grip}>
+      <Box style={styles.gripBar} />
+    </Box>
   );
 }
 
@@ -63,14 +64,14 @@ export function SlidingPanel({ tall, ...panel }: DialogProps): ReactElement {
           ]}
         >
           <BottomSheetView>
-            <View
+            <Box
               style={[
                 { maxHeight, paddingBottom: insets.bottom },
                 tall && { height: maxHeight },
               ]}
             >
               <Panel {...panel} />
-            </View>
+            </Box>
           </BottomSheetView>
         </BottomSheet>
       </Leaving>

@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { dismissToast, useToasts, type Toast } from '../../store/toasts';
@@ -13,6 +12,7 @@ import {
 } from '../../theme';
 import { IconButton } from './Button';
 import { TONE_ICONS } from './Callout';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { TopLayer } from './Overlay';
 import { Text } from './Text';
@@ -42,8 +42,8 @@ function ToastBar({ id, message, tone, action }: Toast): ReactElement {
   }, [id, lingers]);
 
   return (
-    <View role="alert" style={[styles.toast, action && styles.wrap]}>
-      <View style={styles.words}>
+    <Box role="alert" style={[styles.toast, action && styles.wrap]}>
+      <Box style={styles.words}>
         {tone && <Icon name={TONE_ICONS[tone]} colour="page" />}
         <Text
           variant="small"
@@ -53,9 +53,9 @@ function ToastBar({ id, message, tone, action }: Toast): ReactElement {
         >
           {message}
         </Text>
-      </View>
+      </Box>
       {lingers && (
-        <View style={styles.buttons}>
+        <Box style={styles.buttons}>
           {action && (
             <Touchable onPress={tap.press} style={styles.action}>
               <Text variant="label" colour="page" style={styles.actionLabel}>
@@ -69,9 +69,9 @@ function ToastBar({ id, message, tone, action }: Toast): ReactElement {
             colour="page"
             onPress={() => dismissToast(id)}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -82,11 +82,11 @@ export function ToastHost(): ReactElement | null {
   if (toasts.length === 0) return null;
   return (
     <TopLayer>
-      <View style={[styles.pile, { bottom: insets.bottom + LIFT }]}>
+      <Box style={[styles.pile, { bottom: insets.bottom + LIFT }]}>
         {toasts.map(shown => (
           <ToastBar key={shown.id} {...shown} />
         ))}
-      </View>
+      </Box>
     </TopLayer>
   );
 }

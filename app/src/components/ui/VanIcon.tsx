@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Box } from './elements';
 
 const BODY =
   'M88 368H64a40 40 0 0 1-40-40V144a48 48 0 0 1 48-48h250a48 48 0 0 1 39 20l77 108 23 8a40 40 0 0 1 27 38v58a40 40 0 0 1-40 40h-24M200 368h112';
@@ -17,7 +17,7 @@ export function VanIcon({
   color: string;
 }): ReactElement {
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 512 512">
         <Path
           d={BODY + WINDOW + WHEELS}
@@ -28,6 +28,6 @@ export function VanIcon({
           strokeLinejoin="round"
         />
       </Svg>
-    </View>
+    </Box>
   );
 }

@@ -1,4 +1,5 @@
 import glyphs from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
+import { getOrMake } from '@vanbook/core/engine/source';
 import type { ReactElement } from 'react';
 import { unstable_createElement as element } from 'react-native-web';
 import { fonts } from '../../theme';
@@ -8,11 +9,30 @@ import type {
   InitialsProps,
   WordsProps,
 } from './elements';
+import { lookOf } from './lookOf.web';
 
-// Their `data-kit` looks are in web/elements.css. Props that only a phone knows are dropped.
+// Their `data-kit` looks are in web/elements.css. Props that only a phone knows are dropped. Only an element with a role
+// or a name needs react-native-web to choose its tag and attributes.
 
-export const Box = ({ accessible: _, ...props }: BoxProps): ReactElement =>
-  element('div', { ...props, 'data-kit': 'box' });
+const clamps = new Map<number, object>();
+const clampTo = (lines: number): object =>
+  getOrMake(clamps, lines, () => ({ WebkitLineClamp: lines }));
+
+export function Box({
+  accessible: _,
+  style,
+  children,
+  ...meaning
+}: BoxProps): ReactElement {
+  if (Object.keys(meaning).length)
+    return element('div', { 'data-kit': 'box', style, children, ...meaning });
+  const look = lookOf(style);
+  return (
+    <div data-kit="box" className={look.className} style={look.style}>
+      {children}
+    </div>
+  );
+}
 
 export function Words({
   accessible: _accessible,
@@ -21,17 +41,22 @@ export function Words({
   minimumFontScale: _smallest,
   numberOfLines = 0,
   selectable,
-  style,
-  ...props
+  style: given,
+  children,
+  ...meaning
 }: WordsProps): ReactElement {
-  return element('span', {
-    ...props,
+  const props = {
     'data-kit': 'words',
     'data-lines': numberOfLines || undefined,
     'data-selectable': selectable,
-    style:
-      numberOfLines > 1 ? [{ WebkitLineClamp: numberOfLines }, style] : style,
-  });
+    children,
+  };
+  const style = numberOfLines > 1 ? [clampTo(numberOfLines), given] : given;
+  return Object.keys(meaning).length ? (
+    element('span', { style, ...props, ...meaning })
+  ) : (
+    <span {...props} {...lookOf(style)} />
+  );
 }
 
 export function Glyph({ name, size, color }: GlyphProps): ReactElement {

@@ -60,7 +60,11 @@ async function invoiceCards(
   });
 }
 
-async function matching(reader: Reader, word: string): Promise<Condition> {
+/** `few` says that the condition is a short list of invoices. */
+async function matching(
+  reader: Reader,
+  word: string,
+): Promise<{ few: boolean; condition: Condition }> {
   const couldBeInNumber = fold(paperNumber('invoices', 0)).includes(
     word.replace(/\d/g, ''),
   );
@@ -68,7 +72,7 @@ async function matching(reader: Reader, word: string): Promise<Condition> {
   const inNumber = `${couldBeInNumber} AND instr(lower(number), ?)`;
   const inDetails = 'search GLOB ?';
   const ids = await fewCustomers(reader, [inDetails, containing(word)]);
-  return [
+  const condition: Condition = [
     ids
       ? `rowid IN (SELECT rowid FROM invoices WHERE ${inNumber}
            UNION ALL SELECT invoices.rowid FROM jobs CROSS JOIN invoices ON jobId = jobs.id WHERE customerId ${IN_LIST})`
@@ -77,6 +81,7 @@ async function matching(reader: Reader, word: string): Promise<Condition> {
     word,
     ids ?? containing(word),
   ];
+  return { few: !!ids && !couldBeInNumber, condition };
 }
 
 /** Debts come oldest first, and the rest newest first. Every word must be in the number or the customer's details. */
@@ -99,14 +104,17 @@ export async function findInvoices(
     all: [ANY_INVOICE],
   };
   const words = fold(text.slice(0, LIMITS.nameLength)).match(/\S+/g) ?? [];
+  const matches = await Promise.all(words.map(word => matching(reader, word)));
   const [condition, ...parameters] = allOf([
     filters[filter],
-    ...(await Promise.all(words.map(word => matching(reader, word)))),
+    ...matches.map(match => match.condition),
   ]);
+  // A plus before the status keeps SQLite from going through every invoice that has it.
+  const plus = matches.some(({ few }) => few) ? '+' : '';
   const direction = filter === 'paid' || filter === 'all' ? 'DESC' : 'ASC';
   return invoiceCards(
     reader,
-    `${condition} ORDER BY dueDate ${direction} LIMIT ?`,
+    `${plus}${condition} ORDER BY dueDate ${direction} LIMIT ?`,
     [...parameters, limit],
   );
 }

@@ -1,8 +1,9 @@
+import { FOR_EVER } from '@vanbook/core/rules/availability';
 import { untoldChange } from '@vanbook/core/rules/bookingNews';
 import { sum } from '@vanbook/core/rules/money';
 import { totalOf } from '@vanbook/core/rules/reports';
 import { addDays, startOfDay } from '@vanbook/core/rules/zones';
-import { IN_LIST } from '../../repositories/cachedRows';
+import { IN_LIST, jobsAroundCondition } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
 import { debtsByAge } from '../billing/invoiceCards';
 import { rescuedCounts } from '../device/rescued';
@@ -61,13 +62,17 @@ async function jobsWithUntoldChange(
   { rows, records }: Reader,
   midnight: string,
 ): Promise<string[]> {
+  const [ahead, bounds] = jobsAroundCondition({
+    start: midnight,
+    end: FOR_EVER,
+  });
   const jobs = await rows(
     'jobs',
-    `lost IN (0, 1) AND stage IN ('quoted', 'confirmed') AND start >= ? AND EXISTS (
+    `${ahead} AND stage IN ('quoted', 'confirmed') AND start >= ? AND EXISTS (
        SELECT 1 FROM messages WHERE jobId = jobs.id AND sentAt IS NOT NULL AND jobStart IS NOT NULL
          AND (lost OR jobStart != start OR kind = 'cancellation'))
      ORDER BY start`,
-    [midnight],
+    [...bounds, midnight],
   );
   const messages = await records.find(
     'messages',

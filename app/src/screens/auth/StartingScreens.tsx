@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Button, Callout, Logo } from '../../components/ui';
+import { Box, Button, Callout, Logo } from '../../components/ui';
 import { useConnection } from '../../store/connection';
 import { syncNow } from '../../usecases/device/unsent';
 import { confirmSignOut } from './confirmSignOut';
@@ -9,14 +9,14 @@ import { Doorway } from './Doorway';
 
 export function Splash(): ReactElement {
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label="Opening Vanbook"
       style={styles.splash}
     >
       <Logo size={72} />
-    </View>
+    </Box>
   );
 }
 

@@ -2,9 +2,10 @@ import { weekOf } from '@vanbook/core/rules/calendar';
 import { formatPeriod } from '@vanbook/core/rules/reports';
 import { formatDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MonthGrid, OptionSheet, optionsOf } from '../../components/forms';
 import {
+  Box,
   Button,
   Chip,
   Icon,
@@ -66,16 +67,16 @@ export function CalendarToolbar({
   const close = (): void => setSheet(undefined);
   const page = view === 'team' ? 'week' : view;
   return (
-    <View style={desk ? styles.desk : styles.phone}>
+    <Box style={desk ? styles.desk : styles.phone}>
       <Row wrap>
-        <View style={desk ? styles.deskViews : styles.grow}>
+        <Box style={desk ? styles.deskViews : styles.grow}>
           <Segmented
             label="View"
             options={desk ? DESK_VIEWS : PHONE_VIEWS}
             value={view}
             onChange={onView}
           />
-        </View>
+        </Box>
         <Chip
           label={(only ?? EVERYONE).label}
           spokenLabel={`Showing ${(only ?? EVERYONE).label}`}
@@ -127,7 +128,7 @@ export function CalendarToolbar({
           onClose={close}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { weekOf } from '@vanbook/core/rules/calendar';
 import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Stack, Text, useGutter } from '../../components/ui';
+import { ScrollView } from 'react-native';
+import { Box, Stack, Text, useGutter } from '../../components/ui';
 import { useDesk } from '../../hooks/useDesk';
 import { space, themedStyles } from '../../theme';
 import { entriesOn, isJob, type ViewProps } from './days';
@@ -21,11 +21,11 @@ export function DayView(props: ViewProps): ReactElement {
   );
   return (
     <>
-      <View style={[styles.strip, gutter]}>
+      <Box style={[styles.strip, gutter]}>
         <WeekStrip week={weekOf(day)} {...props} />
-      </View>
+      </Box>
       <ScrollView tabIndex={0} contentContainerStyle={[styles.content, gutter]}>
-        <View role="group" aria-label={dayName(day)}>
+        <Box role="group" aria-label={dayName(day)}>
           <Stack gap="xs">
             {!own.some(isJob) && (
               <Text variant="small" colour="muted" align="center">
@@ -39,7 +39,7 @@ export function DayView(props: ViewProps): ReactElement {
               ))}
           </Stack>
           <TimeGrid day={day} jobs={starting} />
-        </View>
+        </Box>
       </ScrollView>
     </>
   );

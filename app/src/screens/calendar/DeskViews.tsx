@@ -1,9 +1,11 @@
+// Entries are keyed by their place, so that turning the page rewords them instead of building them again.
 import { daysOf, weekOf } from '@vanbook/core/rules/calendar';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Weekdays } from '../../components/calendar/Weekdays';
 import {
   Avatar,
+  Box,
   counted,
   Icon,
   Row,
@@ -43,7 +45,7 @@ function Board({
       style={styles.board}
       contentContainerStyle={styles.grow}
     >
-      <View style={styles.head}>{head}</View>
+      <Box style={styles.head}>{head}</Box>
       {children}
     </ScrollView>
   );
@@ -81,8 +83,8 @@ export function DeskWeek(props: ViewProps): ReactElement {
         entries={props.entries}
         renderDay={(day, entries) => (
           <>
-            {entries.map(entry => (
-              <EntryCard key={entry.id} entry={entry} day={day} />
+            {entries.map((entry, place) => (
+              <EntryCard key={place} entry={entry} day={day} />
             ))}
             <Stack align="center">
               <NewOnDay day={day} />
@@ -103,9 +105,9 @@ export function TeamWeek({
   return (
     <Board
       head={
-        <View style={styles.pastNames}>
+        <Box style={styles.pastNames}>
           <DayHeads {...props} />
-        </View>
+        </Box>
       }
     >
       {resources.map(({ value, label, icon, colour, holds }) => {
@@ -122,9 +124,9 @@ export function TeamWeek({
               {colour ? (
                 <Avatar name={label} colour={colour} size={24} />
               ) : (
-                <View style={styles.icon}>
+                <Box style={styles.icon}>
                   <Icon name={icon} />
-                </View>
+                </Box>
               )}
               <Stack fill gap="none">
                 <Text variant="label" numberOfLines={2}>
@@ -141,8 +143,8 @@ export function TeamWeek({
               entries={own}
               style={styles.fill}
               renderDay={(day, entries) =>
-                entries.map(entry => (
-                  <EntryCard key={entry.id} brief entry={entry} day={day} />
+                entries.map((entry, place) => (
+                  <EntryCard key={place} brief entry={entry} day={day} />
                 ))
               }
             />
@@ -186,8 +188,8 @@ export function DeskMonth({
                 : own;
             return (
               <>
-                {shown.map(entry => (
-                  <EntryLine key={entry.id} entry={entry} />
+                {shown.map((entry, place) => (
+                  <EntryLine key={place} entry={entry} />
                 ))}
                 {shown !== own && (
                   <Touchable onPress={() => onOpenDay(one)} style={styles.more}>

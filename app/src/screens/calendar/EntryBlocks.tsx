@@ -1,8 +1,9 @@
 import { clockOf } from '@vanbook/core/rules/zones';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import {
   Avatars,
+  Box,
   Icon,
   Row,
   Stack,
@@ -149,9 +150,9 @@ export function EntryLine({ entry }: EntryProps): ReactElement {
   return (
     <Block entry={entry} style={styles.line}>
       {flag && (
-        <View accessible role="img" aria-label={flag.label}>
+        <Box accessible role="img" aria-label={flag.label}>
           <Icon name={flag.icon} size={13} tone={flag.tone} />
-        </View>
+        </Box>
       )}
       <Text
         variant="caption"

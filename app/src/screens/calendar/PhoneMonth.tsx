@@ -1,8 +1,8 @@
 import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Weekdays } from '../../components/calendar/Weekdays';
-import { Stack, Text } from '../../components/ui';
+import { Box, Stack, Text } from '../../components/ui';
 import { space, themedStyles } from '../../theme';
 import { entriesOn, isJob, weeksOfMonth, type ViewProps } from './days';
 import { EntryRow } from './EntryBlocks';
@@ -17,9 +17,9 @@ export function PhoneMonth(props: ViewProps): ReactElement {
     <ScrollView contentContainerStyle={styles.content}>
       <Weekdays day={day} />
       {weeksOfMonth(day).map((week, row) => (
-        <View key={row} style={styles.ruled}>
+        <Box key={row} style={styles.ruled}>
           <WeekStrip inMonth week={week} {...props} />
-        </View>
+        </Box>
       ))}
       <Stack
         role="group"

@@ -1,7 +1,8 @@
 import { daysOf, type Period } from '@vanbook/core/rules/calendar';
 import { dayName } from '@vanbook/core/rules/dayWords';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box } from '../../components/ui';
 import type { CalendarEntry } from '../../projections/crew/calendar';
 import { radius, themedStyles } from '../../theme';
 import { entriesOn, spansDays } from './days';
@@ -32,10 +33,10 @@ export function WeekBand({
   const days = daysOf(week);
   const single = entries.filter(entry => !spansDays(entry));
   return (
-    <View style={[styles.band, style]}>
-      <View style={[StyleSheet.absoluteFill, styles.row]}>
+    <Box style={[styles.band, style]}>
+      <Box style={[StyleSheet.absoluteFill, styles.row]}>
         {days.map((day, index) => (
-          <View
+          <Box
             key={index}
             style={[
               styles.column,
@@ -44,40 +45,40 @@ export function WeekBand({
             ]}
           />
         ))}
-      </View>
+      </Box>
       {renderHead && (
-        <View style={styles.row}>
+        <Box style={styles.row}>
           {days.map((day, index) => (
-            <View key={index} style={styles.column}>
+            <Box key={index} style={styles.column}>
               {renderHead(day)}
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       )}
       {barRows(entries, week).map((bars, index) => (
-        <View key={index} style={styles.row}>
+        <Box key={index} style={styles.row}>
           {bars.map(({ entry, box }) => (
-            <View key={entry.id} style={[styles.inset, box]}>
-              <View style={styles.backing}>
+            <Box key={entry.id} style={[styles.inset, box]}>
+              <Box style={styles.backing}>
                 <EntryLine entry={entry} />
-              </View>
-            </View>
+              </Box>
+            </Box>
           ))}
-        </View>
+        </Box>
       ))}
-      <View style={styles.row}>
+      <Box style={styles.row}>
         {days.map((day, index) => (
-          <View
+          <Box
             key={index}
             role="group"
             aria-label={dayName(day)}
             style={[styles.column, styles.inset]}
           >
             {renderDay(day, entriesOn(single, day))}
-          </View>
+          </Box>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { DocumentKind } from '@vanbook/core/documents/buildDocument';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, Platform, View } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 import {
+  Box,
   Button,
   EmptyState,
   ErrorState,
@@ -94,19 +95,19 @@ export function PreviewScreen({ route }: ScreenProps<'Preview'>): ReactElement {
       actions={desk && share}
       footer={!desk && share}
     >
-      <View style={[styles.table, desk && styles.deskTable]}>
+      <Box style={[styles.table, desk && styles.deskTable]}>
         {preview ? (
           <PdfViewer uri={preview.pdf.uri} onError={setFailure} />
         ) : (
-          <View style={styles.waiting}>
+          <Box style={styles.waiting}>
             <ActivityIndicator
               aria-label="Making the PDF"
               color={colours.action}
             />
             <Text colour="muted">Making the PDF…</Text>
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
     </Page>
   );
 }

@@ -5,12 +5,13 @@ import {
 } from '@vanbook/core/records/labels';
 import { formatDay } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DepositRow } from '../../components/billing/DepositRow';
 import { saySent } from '../../components/billing/saySent';
 import { useWhyNotSend } from '../../components/billing/SendNotices';
 import {
   askToConfirm,
+  Box,
   OverflowMenu,
   Row,
   Section,
@@ -81,7 +82,7 @@ function PaymentRow({
       >
         {amount}
       </Text>
-      <View style={styles.menu}>
+      <Box style={styles.menu}>
         <OverflowMenu
           label={`Actions for ${amount}`}
           items={[
@@ -110,7 +111,7 @@ function PaymentRow({
             },
           ]}
         />
-      </View>
+      </Box>
     </Row>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Badge,
+  Box,
   Icon,
   Row,
   Section,
@@ -49,9 +50,9 @@ export function JobCrew({
         ))}
         {vehicles.map(vehicle => (
           <Row key={vehicle.id}>
-            <View style={styles.mark}>
+            <Box style={styles.mark}>
               <Icon name="van" size={22} />
-            </View>
+            </Box>
             <Text weight="medium" style={styles.name}>
               {vehicle.name}
             </Text>

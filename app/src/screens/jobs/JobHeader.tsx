@@ -3,10 +3,9 @@ import { listed } from '@vanbook/core/rules/listed';
 import { hasReached, lostLabel } from '@vanbook/core/rules/stages';
 import { formatInstant } from '@vanbook/core/rules/zones';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { JobHeading } from '../../components/jobs/JobHeading';
 import { WaitingBadge } from '../../components/jobs/WaitingBadge';
-import { Callout, Card, Row, StageBadge } from '../../components/ui';
+import { Box, Callout, Card, Row, StageBadge } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import type { JobDetail } from '../../projections/jobs/jobDetail';
 import { useConnection } from '../../store/connection';
@@ -39,7 +38,7 @@ export function JobHeader({
         {onAssign && (
           <Row aria-hidden gap="xs" style={styles.steps}>
             {STAGES.map(stage => (
-              <View
+              <Box
                 key={stage}
                 style={[
                   styles.step,

@@ -1,8 +1,8 @@
 import { STAGES, type Stage } from '@vanbook/core/records/jobs';
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Text, Touchable } from '../../components/ui';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Box, Text, Touchable } from '../../components/ui';
 import type { JobSummary } from '../../projections/jobs/jobCards';
 import { radius, space, target, themedStyles, useTheme } from '../../theme';
 import { PipelineCard } from './PipelineCard';
@@ -39,7 +39,7 @@ export function PhoneBoard({
 
   return (
     <>
-      <View role="radiogroup" aria-label="Stage" style={styles.tiles}>
+      <Box role="radiogroup" aria-label="Stage" style={styles.tiles}>
         {columns.map((column, index) => {
           const { solid, soft } = tones[column.stage];
           const tone = index === shown ? column.stage : undefined;
@@ -71,7 +71,7 @@ export function PhoneBoard({
             </Touchable>
           );
         })}
-      </View>
+      </Box>
       <ScrollView
         ref={pages}
         horizontal

@@ -5,14 +5,14 @@ import { quoteStatusOn } from '@vanbook/core/rules/quotes';
 import { nextStage } from '@vanbook/core/rules/stages';
 import { dayOf } from '@vanbook/core/rules/zones';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   invoiceStanding,
   quoteStanding,
 } from '../../components/billing/standing';
 import { JobCard } from '../../components/jobs/JobCard';
 import { useStageMove } from '../../components/jobs/useStageMove';
-import { Badge, Button, IconButton, toast } from '../../components/ui';
+import { Badge, Box, Button, IconButton, toast } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
 import { jobSummary, type JobSummary } from '../../projections/jobs/jobCards';
 import { space } from '../../theme';
@@ -48,9 +48,9 @@ function Onward({
     onPress: () => moveOn(stage),
   } as const;
   return compact ? (
-    <View style={styles.arrow}>
+    <Box style={styles.arrow}>
       <IconButton colour="action" {...action} />
-    </View>
+    </Box>
   ) : (
     <Button variant="quiet" {...action} />
   );

@@ -1,7 +1,7 @@
 import { STAGE_LABELS } from '@vanbook/core/records/labels';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { OutOfSight, PagedList, Text } from '../../components/ui';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Box, OutOfSight, PagedList, Text } from '../../components/ui';
 import type { JobSummary } from '../../projections/jobs/jobCards';
 import type { PipelineColumn } from '../../projections/jobs/pipeline';
 import { radius, space, themedStyles } from '../../theme';
@@ -33,14 +33,14 @@ export function StageColumn({
 }: StageColumnProps): ReactElement {
   const styles = useStyles();
   const empty = (
-    <View style={styles.empty}>
+    <Box style={styles.empty}>
       <Text variant="small" colour="muted" align="center">
         No jobs here
       </Text>
-    </View>
+    </Box>
   );
   return (
-    <View role="group" aria-label={STAGE_LABELS[column.stage]} style={style}>
+    <Box role="group" aria-label={STAGE_LABELS[column.stage]} style={style}>
       {heading}
       {!(distance > 1 && column.count) && (
         <OutOfSight when={distance > 0}>
@@ -56,7 +56,7 @@ export function StageColumn({
           />
         </OutOfSight>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
-import { Button, Row, Section, Text } from '../../components/ui';
+import { Image } from 'react-native';
+import { Box, Button, Row, Section, Text } from '../../components/ui';
 import { useProjection } from '../../hooks/useProjection';
 import { businessLogo } from '../../projections/businessLogo';
 import { pickLogo } from '../../services/photoPicker';
@@ -22,7 +22,7 @@ export function LogoSection(): ReactElement {
     >
       {uri ? (
         <Row spread>
-          <View style={styles.paper}>
+          <Box style={styles.paper}>
             <Image
               source={{ uri }}
               alt="Your logo"
@@ -31,7 +31,7 @@ export function LogoSection(): ReactElement {
               resizeMode="contain"
               style={styles.logo}
             />
-          </View>
+          </Box>
           <Button
             danger
             variant="quiet"

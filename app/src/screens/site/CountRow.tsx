@@ -1,8 +1,8 @@
 import type { SurveyItem } from '@vanbook/core/records/site';
 import { formatVolume } from '@vanbook/core/rules/volumes';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import {
+  Box,
   Icon,
   IconButton,
   Row,
@@ -74,7 +74,7 @@ export function CountRow({
         onPress={() => count(1)}
         style={styles.more}
       >
-        <View style={[styles.tally, item && styles.counted]}>
+        <Box style={[styles.tally, item && styles.counted]}>
           {item ? (
             <Text figures variant="strong" colour="onAction" selectable={false}>
               {item.count}
@@ -82,7 +82,7 @@ export function CountRow({
           ) : (
             <Icon name="add" colour="action" />
           )}
-        </View>
+        </Box>
       </Touchable>
     </Row>
   );
