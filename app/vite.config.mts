@@ -29,6 +29,9 @@ const worklets = {
   rolldown: { filter: { code: /react-native-reanimated/ } },
 };
 
+// Every start needs one of them, and apart they would be some thirty small files.
+const homeScreens = { name: 'home', test: /(Pipeline|MySchedule)Screen/ };
+
 const offlineCopy = VitePWA({
   injectRegister: false,
   manifest: {
@@ -68,5 +71,6 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 2500,
+    rolldownOptions: { output: { codeSplitting: { groups: [homeScreens] } } },
   },
 }));

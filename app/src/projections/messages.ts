@@ -22,6 +22,9 @@ interface MessagePage {
   more: boolean;
 }
 
+/** How many entries a log shows until more are asked for. */
+export const LOGGED_AT_FIRST = 4;
+
 const OUT = "direction = 'out' AND status";
 // Written as the index of failed messages has it.
 const SKIPPED = `(error = '${NO_CONTACT}')`;
@@ -96,7 +99,7 @@ export async function messageList(
 /** A job's messages, its crew's notices among them, or without a job all of the customer's. Failures come first, then the newest. */
 export async function messageLog(
   reader: Reader,
-  { customerId, jobId }: { customerId: string; jobId?: string },
+  { customerId = '', jobId }: { customerId?: string; jobId?: string },
   limit: number,
 ): Promise<MessagePage> {
   const rows = await reader.rows(

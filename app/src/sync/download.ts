@@ -54,8 +54,10 @@ export async function storePage(
   let news: Change[] = [];
   const covered = await replica.database.transaction(
     async sql => {
-      const cursor = await readState(sql, 'cursor');
-      const gathering = await readState(sql, 'gathering');
+      const [cursor, gathering] = await Promise.all([
+        readState(sql, 'cursor'),
+        readState(sql, 'gathering'),
+      ]);
       const place = gathering ?? cursor;
       if (page.reset) {
         // The page's `seq` cannot vouch for them: a later edit may have reached a restored server first.

@@ -8,9 +8,9 @@ import { Row, Text } from '../ui';
 export function Weekdays({ day }: { day: string }): ReactElement {
   return (
     <Row aria-hidden gap="none">
-      {daysOf(weekOf(day)).map(one => (
+      {daysOf(weekOf(day)).map((one, place) => (
         <Text
-          key={one}
+          key={place}
           variant="caption"
           colour="muted"
           align="center"

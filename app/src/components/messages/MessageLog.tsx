@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProjection } from '../../hooks/useProjection';
-import { messageLog } from '../../projections/messages';
+import { LOGGED_AT_FIRST, messageLog } from '../../projections/messages';
 import { space } from '../../theme';
 import { Box, Button, Section, Text, Touchable } from '../ui';
 import { FailureActions } from './FailureActions';
@@ -10,7 +10,6 @@ import { MessageSheet } from './MessageSheet';
 import { MessageSummary } from './MessageSummary';
 import { hasFailed } from './messageWords';
 
-const SHOWN_AT_FIRST = 4;
 const PAGE_SIZE = 20;
 
 interface MessageLogProps {
@@ -23,7 +22,7 @@ export function MessageLog({
   customerId,
   jobId,
 }: MessageLogProps): ReactElement {
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
+  const [limit, setLimit] = useState(LOGGED_AT_FIRST);
   const [logging, setLogging] = useState(false);
   const [openId, setOpenId] = useState<string>();
   const page = useProjection(messageLog, { customerId, jobId }, limit);

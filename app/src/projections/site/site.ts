@@ -40,9 +40,11 @@ export async function jobHours(
   { records, rows }: Reader,
   jobId: string,
 ): Promise<JobHours | null> {
-  const job = await records.get('jobs', jobId);
+  const [job, breaks] = await Promise.all([
+    records.get('jobs', jobId),
+    rows('breaks', 'jobId = ? ORDER BY start', [jobId]),
+  ]);
   if (!job) return null;
-  const breaks = await rows('breaks', 'jobId = ? ORDER BY start', [jobId]);
   const open = job.completedAt ? undefined : breaks.find(pause => !pause.end);
   return {
     job,

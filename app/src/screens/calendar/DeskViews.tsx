@@ -1,4 +1,4 @@
-// Entries are keyed by their place, so that turning the page rewords them instead of building them again.
+// Days and entries are keyed by their place, so that turning the page rewords them instead of building them again.
 import { daysOf, weekOf } from '@vanbook/core/rules/calendar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
@@ -55,9 +55,9 @@ function DayHeads({ day, today, entries, onOpenDay }: ViewProps): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="none">
-      {daysOf(weekOf(day)).map(one => (
+      {daysOf(weekOf(day)).map((one, place) => (
         <Touchable
-          key={one}
+          key={place}
           onPress={() => onOpenDay(one)}
           style={styles.dayHead}
         >

@@ -16,6 +16,7 @@ import { useDesk } from '../../hooks/useDesk';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
 import { jobDetail, type JobDetail } from '../../projections/jobs/jobDetail';
+import { readSectionsAhead } from '../../projections/jobs/jobSections';
 import { JobCrew } from './JobCrew';
 import { JobCustomer, JobInstructions, JobPlaces } from './JobFacts';
 import { JobHeader } from './JobHeader';
@@ -152,6 +153,7 @@ export function JobScreen({
   navigation,
 }: ScreenProps<'Job'>): ReactElement {
   const detail = useProjection(jobDetail, route.params.jobId);
+  useProjection(readSectionsAhead, route.params.jobId);
   const isCrew = useMe().role === 'crew';
   if (!detail) return <NotHere noun="job" found={detail} />;
   if (isCrew) return <CrewView detail={detail} />;
