@@ -81,3 +81,28 @@ test('a job leaves a crew phone, live, with its customer', async () => {
   await expect.poll(() => jobOn(phone, jobId)).toBeUndefined();
   expect(await phone.replica.reader().rows('customers', 'TRUE')).toEqual([]);
 });
+
+test('an edit that comes back as it was made rewrites no row, and one that comes back changed does', async () => {
+  const { owner, desk, jobId: id } = await crewedJob();
+  const written = new Set();
+  const editThenSync = async (type, args) => {
+    await desk.edit(run => run(type, args));
+    written.clear();
+    await desk.courier.sync();
+  };
+  desk.replica.database.onChange(tables =>
+    tables.forEach(table => written.add(table)),
+  );
+
+  await editThenSync('job.update', { id, instructions: 'Use the rear lane' });
+  expect(written).toContain('outbox');
+  expect(written).not.toContain('jobs');
+
+  await owner.must('job.update', { id, title: 'Piano only' });
+  await editThenSync('job.update', { id, instructions: 'Ring first' });
+  expect(written).toContain('jobs');
+  expect(await jobOn(desk, id)).toMatchObject({
+    title: 'Piano only',
+    instructions: 'Ring first',
+  });
+});

@@ -25,24 +25,19 @@ export async function saveLocalChanges(
   await writeRows(sql, changes);
 }
 
-/** Gives the ids of the rows that it put back. */
-export async function undoLocalChanges(sql: Sql): Promise<string[]> {
+/** Forgets the copies, and gives the writes that would put them back. */
+export async function takeServerCopies(sql: Sql): Promise<Change[]> {
   const copies = await sql<{
     tableName: Table;
     id: string;
     copy: string | null;
   }>('SELECT tableName, id, copy FROM serverCopies');
-  if (!copies.length) return [];
-  await sql('DELETE FROM serverCopies');
-  await writeRows(
-    sql,
-    copies.map(({ tableName, id, copy }) => ({
-      table: tableName,
-      id,
-      after: copy ? JSON.parse(copy) : undefined,
-    })),
-  );
-  return copies.map(({ id }) => id);
+  if (copies.length) await sql('DELETE FROM serverCopies');
+  return copies.map(({ tableName, id, copy }) => ({
+    table: tableName,
+    id,
+    after: copy ? JSON.parse(copy) : undefined,
+  }));
 }
 
 /** The unsent edit that gave the row the version which it shows, if any did. */

@@ -22,11 +22,11 @@ import {
   type OutboxEntry,
 } from '../repositories/outbox';
 import { readerOf, type Reader } from '../repositories/Reader';
-import { clearRows } from '../repositories/rowWrites';
+import { clearRows, writeRows } from '../repositories/rowWrites';
 import {
   editBehindVersion,
   saveLocalChanges,
-  undoLocalChanges,
+  takeServerCopies,
 } from '../repositories/serverCopies';
 import { readState, writeState } from '../repositories/state';
 
@@ -148,16 +148,19 @@ export class Replica {
     });
   }
 
-  /** Undoes the local edits, lets `underneath` change the server's rows, then runs again the edits after `seq`. */
+  /**
+   * Undoes the local edits, then runs again those after `seq`. `underneath` makes the writes that undo them, and may
+   * change the server's rows with that.
+   */
   async rebase(
     sql: Sql,
     seq: number,
-    underneath?: (undoneIds: string[]) => Promise<void>,
+    underneath = (undoing: Change[]): Promise<void> => writeRows(sql, undoing),
   ): Promise<void> {
-    if (!(await hasLocalEdits(sql))) return underneath?.([]);
-    const undoneIds = await undoLocalChanges(sql);
+    if (!(await hasLocalEdits(sql))) return underneath([]);
+    const undoing = await takeServerCopies(sql);
     await dropIncluded(sql, this.owner, seq);
-    await underneath?.(undoneIds);
+    await underneath(undoing);
 
     const edits = await selectEntries(
       sql,

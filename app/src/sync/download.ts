@@ -4,17 +4,11 @@ import {
   readPackedPage,
   type PackedPage,
 } from '@vanbook/core/protocol/packedRows';
-import { TABLES, type Row } from '@vanbook/core/records/tables';
 import type { ServerClient } from '../api/ServerClient';
-import type { Sql } from '../database/Sqlite';
-import { cachedRows } from '../repositories/cachedRows';
 import { requeueAccepted } from '../repositories/outbox';
-import {
-  applyRows,
-  writeRows,
-  type RowChanges,
-} from '../repositories/rowWrites';
+import { applyRows, writeRows } from '../repositories/rowWrites';
 import { readState, writeState, type Cursor } from '../repositories/state';
+import { mergePage } from './mergePage';
 import type { Replica } from './Replica';
 import { gatherReset } from './reset';
 
@@ -22,24 +16,6 @@ import { gatherReset } from './reset';
 export type NewsListener = (changes: Change[]) => void;
 
 type Place = Pick<Cursor, 'epoch' | 'version'>;
-
-/** Pairs each row that a page names with the one that is stored. */
-async function changesIn(sql: Sql, page: RowChanges): Promise<Change[]> {
-  const changes: Change[] = [];
-  for (const table of TABLES) {
-    if (!page.changes[table] && !page.removed[table]) continue;
-    const incoming = new Map<string, Row | undefined>();
-    for (const id of page.removed[table] ?? []) incoming.set(id, undefined);
-    for (const row of page.changes[table] ?? []) incoming.set(row.id, row);
-    const found = await cachedRows(sql).find(table, 'id', [...incoming.keys()]);
-    const stored = new Map(found.map(row => [row.id, row]));
-    incoming.forEach((after, id) => {
-      const before = stored.get(id);
-      if (before || after) changes.push({ table, id, before, after });
-    });
-  }
-  return changes;
-}
 
 /**
  * Stores a page that was read from `since`, whether it came by a pull or in an event. Says whether the device now has
@@ -79,14 +55,13 @@ export async function storePage(
       const { epoch, version, progress } = page;
       const seq = Math.max(page.seq ?? 0, cursor?.seq ?? 0);
       const settled = cursor && cursor.progress === undefined;
-      await replica.rebase(sql, seq, async undoneIds => {
-        if (!settled) return applyRows(sql, page);
-        const changes = await changesIn(sql, page);
-        await writeRows(sql, changes);
-        // A deleted job leaves no history to show that its crew were taken off by this very person.
-        news = changes.filter(
-          ({ table, id }) => table !== 'assignments' || !undoneIds.includes(id),
-        );
+      await replica.rebase(sql, seq, async undoing => {
+        if (settled) {
+          news = await mergePage(sql, undoing, page);
+        } else {
+          await writeRows(sql, undoing);
+          await applyRows(sql, page);
+        }
       });
       await writeState(sql, 'cursor', { epoch, version, seq, progress });
       return true;

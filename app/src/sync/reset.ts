@@ -4,7 +4,7 @@ import { backupIncludes } from '@vanbook/core/protocol/restoredEpoch';
 import { restoreMarkOf } from '@vanbook/core/protocol/sync';
 import type { Sql } from '../database/Sqlite';
 import { forEachGathered } from '../repositories/gatheredPages';
-import { applyRows, clearRows } from '../repositories/rowWrites';
+import { applyRows, clearRows, writeRows } from '../repositories/rowWrites';
 import { writeState, type Cursor } from '../repositories/state';
 import type { Replica } from './Replica';
 import { reportLostNumbers, rescue, unlikeTheServers } from './rescue';
@@ -31,8 +31,9 @@ export async function gatherReset(
     restoreMarkOf(epoch) !== restoreMarkOf(cursor.epoch) &&
     !backupIncludes(epoch, cursor);
   const unlike = mayHoldMore && (await unlikeTheServers(sql, replica));
-  await replica.rebase(sql, seq, async undoneIds => {
-    if (unlike) await rescue(sql, replica, unlike, undoneIds.length > 0);
+  await replica.rebase(sql, seq, async undoing => {
+    await writeRows(sql, undoing);
+    if (unlike) await rescue(sql, replica, unlike, undoing.length > 0);
     await clearRows(sql);
     await forEachGathered(sql, gathered => applyRows(sql, gathered));
     if (unlike) await reportLostNumbers(sql, replica);

@@ -19,13 +19,16 @@ export const changesTo = <T extends Table>(
 export const latestOf = <T extends Table>(change: Change<T>): Row<T> =>
   (change.after ?? change.before) as Row<T>;
 
-/** The columns that may differ in any of the updated rows. Setting only these spares the indexes on the others. */
+const differ = (a: unknown, b: unknown): boolean =>
+  a !== b && (typeof a !== 'object' || JSON.stringify(a) !== JSON.stringify(b));
+
+/** The columns that differ in any of the updated rows. Setting only these spares the indexes on the others. */
 export function changedColumns(
   table: Table,
   updates: readonly Pick<Change, 'before' | 'after'>[],
 ): string[] {
   return (COLUMN_NAMES[table] as (keyof Row)[]).filter(name =>
-    updates.some(row => row.before?.[name] !== row.after?.[name]),
+    updates.some(row => differ(row.before?.[name], row.after?.[name])),
   );
 }
 

@@ -68,6 +68,8 @@ export async function createAdapter(
     bodyLimit: DEFAULT_BODY_LIMIT,
     requestTimeout: 5 * 60_000,
     trustProxy: settings.trustedProxies,
+    // It is for Nest's middleware, of which there is none.
+    skipMiddie: true,
     frameworkErrors: answerError,
     routerOptions: { maxParamLength: 500 },
   });
