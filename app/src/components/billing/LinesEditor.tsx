@@ -1,6 +1,6 @@
 import { priceItemSchema, type Line } from '@vanbook/core/records/billing';
 import { isTaxed } from '@vanbook/core/rules/money';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, memo, useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/useBusiness';
@@ -41,7 +41,7 @@ interface LinesEditorProps {
 
 type Saved = Option<string> & { lines: Partial<Line>[] };
 
-export function LinesEditor({
+function Lines({
   form,
   taxRatePct,
   offerPackages,
@@ -195,6 +195,9 @@ export function LinesEditor({
     </>
   );
 }
+
+/** It follows its own values, so it is left alone when the rest of the form is drawn again. */
+export const LinesEditor = memo(Lines);
 
 const styles = StyleSheet.create({
   between: { marginBottom: space.sm },

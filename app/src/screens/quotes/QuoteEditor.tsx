@@ -1,5 +1,5 @@
 import type { Line } from '@vanbook/core/records/billing';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { LinesEditor } from '../../components/billing/LinesEditor';
 import { PreviewButton } from '../../components/billing/PaperParts';
 import { saySent } from '../../components/billing/saySent';
@@ -28,6 +28,7 @@ import {
   OverflowMenu,
   Page,
   toast,
+  type Action,
 } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
@@ -117,10 +118,16 @@ export function QuoteEditor({
     onSaved(copy.id);
   }
 
-  async function pack(): Promise<void> {
-    if (await form.trigger('items', { shouldFocus: true }))
-      setPacking(typedLinesSchema.parse(form.getValues('items')));
-  }
+  const pack = useMemo(
+    (): Action => ({
+      label: 'Save as package',
+      async onPress() {
+        if (await form.trigger('items', { shouldFocus: true }))
+          setPacking(typedLinesSchema.parse(form.getValues('items')));
+      },
+    }),
+    [form],
+  );
 
   async function remove(): Promise<void> {
     const sure = await askToConfirm({
@@ -205,7 +212,7 @@ export function QuoteEditor({
         offerPackages
         form={linesFormOf(form)}
         taxRatePct={taxRatePct}
-        action={maySend && { label: 'Save as package', onPress: pack }}
+        action={maySend && pack}
       />
       <Columns
         side={
