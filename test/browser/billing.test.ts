@@ -35,6 +35,25 @@ const pay = (invoiceId: string, amountCents: number) =>
     method: 'cash',
   });
 
+test('a fault that Save as package marks goes when it is mended', async () => {
+  const { jobId } = await addJob(owner);
+  await app.goto(`jobs/${jobId}/quote`);
+  await typeLine(app, 1, '', '1', '90');
+  await app.button('Save as package').click();
+  const fault = app.text('Description cannot be empty.');
+  await fault.waitFor();
+  await lineField(1, 'Description').fill('Piano');
+  await fault.waitFor({ state: 'detached' });
+
+  await lineField(1, 'Unit price').fill('abc');
+  await app.button('Save draft').click();
+  await app.group('Line 1').getByRole('alert').waitFor();
+  expect(await app.text('Check the marked field').count()).toBe(0);
+  await lineField(1, 'Unit price').fill('90');
+  await app.button('Save draft').click();
+  await app.text('Draft saved').waitFor();
+});
+
 test('a typed quote keeps its lines while an email is added, and becomes a three-tap package', async () => {
   const { jobId } = await addJob(owner, { customer: { email: '' } });
   await app.goto(`jobs/${jobId}/quote`);

@@ -158,6 +158,14 @@ test('a desk has a row for each member, which follows a change live', async () =
   await app.group('Big Blue').getByText('Needs cover').waitFor();
 });
 
+test('the focus stays on its job when a colleague books an earlier one', async () => {
+  await app.button(/Evening/).focus();
+  const dawn = await book('Dawn', '01-28 06:00', '01-28 07:00');
+  await app.button(/Dawn/).waitFor();
+  expect(await app.page.locator(':focus').innerText()).toContain('Evening');
+  await owner.must('job.markLost', { id: dawn.jobId });
+});
+
 test('an ongoing job shows until 90 days from today', async () => {
   await app.restyle('small');
   await app.goto('calendar?view=week&day=2027-04-26');

@@ -38,17 +38,22 @@ function availabilityOf({ assigned, clash, row }: BookingChoice): {
     : { label: 'Free', tone: 'success' };
 }
 
-function detailOf(
+function detailsOf(
   { row, clash, bookedFor }: BookingChoice,
   { timezone, volumeUnit }: Business,
-): string {
+): string[] {
   if (clash?.job)
-    return `${bookedFor ?? clash.job.title}\n${formatJobDates(clash.job, timezone, 'D MMM')}`;
-  if (clash?.unavailability) return clash.unavailability.reason || 'Time off';
+    return [
+      bookedFor ?? clash.job.title,
+      formatJobDates(clash.job, timezone, 'D MMM'),
+    ];
+  if (clash?.unavailability) return [clash.unavailability.reason || 'Time off'];
   if ('role' in row)
-    return `${ROLE_LABELS[row.role]}${row.authUserId ? '' : ' · Not joined yet'}`;
+    return [
+      `${ROLE_LABELS[row.role]}${row.authUserId ? '' : ' · Not joined yet'}`,
+    ];
   const litres = capacityLitres([row]);
-  return litres ? formatVolume(litres, volumeUnit) : '';
+  return litres ? [formatVolume(litres, volumeUnit)] : [];
 }
 
 export function BookingRow({
@@ -57,7 +62,7 @@ export function BookingRow({
   onToggle,
 }: BookingRowProps): ReactElement {
   const { row, assigned } = choice;
-  const detail = detailOf(choice, useBusiness());
+  const details = detailsOf(choice, useBusiness());
   const tap = usePress(onToggle);
   return (
     <Box>
@@ -78,11 +83,16 @@ export function BookingRow({
         )}
         <Stack fill gap="none">
           <Text weight="medium">{row.name}</Text>
-          {!!detail && (
-            <Text variant="caption" colour="muted">
+          {details.map((detail, line) => (
+            <Text
+              key={detail}
+              variant="caption"
+              colour="muted"
+              numberOfLines={line ? undefined : 2}
+            >
               {detail}
             </Text>
-          )}
+          ))}
         </Stack>
         <Badge {...availabilityOf(choice)} />
       </Touchable>

@@ -37,6 +37,8 @@ export interface AppForm<In extends FieldValues, Out = In>
   extends UseFormReturn<In, unknown, Out>, FormStatus {
   /** Submits to another action than the form's own, such as Send beside Save draft. */
   submitWith: (save: Save<Out>) => Promise<void>;
+  /** Marks the faults, and from then on checks each field as it is typed. */
+  markFaults: () => Promise<void>;
   shownFields: ShownFields;
 }
 
@@ -120,7 +122,7 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
     );
   }
 
-  /** Marks the faults, and from then on checks each field as it is typed. It draws every field again, so a save that goes well skips it. */
+  // It draws every field again, so a save that goes well skips it.
   const markFaults = (): Promise<void> =>
     form.handleSubmit(() => {}, showHiddenFault)();
 
@@ -148,12 +150,14 @@ export function useAppForm<In extends FieldValues, Out extends FieldValues>({
     name => (get(errors, name) as FieldError | undefined) ?? [],
   );
   const mayBeUnseen =
-    faults.length > 0 && !faults.some(fault => fault.ref?.focus);
+    faults.length > 0 &&
+    !faults.some(({ type, ref }) => type === 'unreadable' || ref?.focus);
 
   // Added to the library's own object, which keeps its identity between renders.
   return Object.assign(form, {
     submit: () => submitWith(onSubmit),
     submitWith,
+    markFaults,
     busy,
     dirty: isDirty,
     failure:

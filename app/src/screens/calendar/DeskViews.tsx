@@ -1,4 +1,3 @@
-// Days and entries are keyed by their place, so that turning the page rewords them instead of building them again.
 import { daysOf, weekOf } from '@vanbook/core/rules/calendar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
@@ -83,8 +82,8 @@ export function DeskWeek(props: ViewProps): ReactElement {
         entries={props.entries}
         renderDay={(day, entries) => (
           <>
-            {entries.map((entry, place) => (
-              <EntryCard key={place} entry={entry} day={day} />
+            {entries.map(entry => (
+              <EntryCard key={entry.id} entry={entry} day={day} />
             ))}
             <Stack align="center">
               <NewOnDay day={day} />
@@ -143,8 +142,8 @@ export function TeamWeek({
               entries={own}
               style={styles.fill}
               renderDay={(day, entries) =>
-                entries.map((entry, place) => (
-                  <EntryCard key={place} brief entry={entry} day={day} />
+                entries.map(entry => (
+                  <EntryCard key={entry.id} brief entry={entry} day={day} />
                 ))
               }
             />
@@ -188,8 +187,8 @@ export function DeskMonth({
                 : own;
             return (
               <>
-                {shown.map((entry, place) => (
-                  <EntryLine key={place} entry={entry} />
+                {shown.map(entry => (
+                  <EntryLine key={entry.id} entry={entry} />
                 ))}
                 {shown !== own && (
                   <Touchable onPress={() => onOpenDay(one)} style={styles.more}>

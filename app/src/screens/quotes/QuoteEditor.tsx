@@ -122,8 +122,9 @@ export function QuoteEditor({
     (): Action => ({
       label: 'Save as package',
       async onPress() {
-        if (await form.trigger('items', { shouldFocus: true }))
+        if (await form.trigger('items'))
           setPacking(typedLinesSchema.parse(form.getValues('items')));
+        else await form.markFaults();
       },
     }),
     [form],
