@@ -36,10 +36,11 @@ export const REVENUE_BETWEEN = "paidOn BETWEEN ? AND ? AND kind != 'moved'";
 
 export const JOB_STANDING = "iif(lost, 'lost', stage)";
 
-/** In the order in which they were completed. */
+/** In the order in which they were completed. Their customers lie all over the database, so totals go without the names. */
 export async function completedJobs(
   { sql, rows }: Reader,
   { period, zone }: ReportScope,
+  { named = true } = {},
 ): Promise<CompletedJob[]> {
   const { start, end } = spanOfPeriod(period, zone);
   const completed = 'jobs WHERE completedAt >= ? AND completedAt < ?';
@@ -49,7 +50,7 @@ export async function completedJobs(
       {
         columns: 'id title startedAt completedAt',
         worked: {
-          customerName: NAME_OF_CUSTOMER,
+          customerName: named ? NAME_OF_CUSTOMER : "''",
           memberIds: CREW_IDS,
           crewChanges: 'json(crewChanges)',
           breaks: `json((SELECT json_group_array(json_object('start', start, 'end', "end")) FROM breaks WHERE jobId = jobs.id))`,
@@ -131,7 +132,7 @@ export async function reportFigures(
       'SELECT status, validUntil, count(*) AS count FROM quotes WHERE firstSentAt >= ? AND firstSentAt < ? GROUP BY 1, 2',
       [span.start, span.end],
     ),
-    completedJobs(reader, scope),
+    completedJobs(reader, scope, { named: false }),
     allMembers(reader),
   ]);
   const takenIn = ({ first, last }: Period): number =>
