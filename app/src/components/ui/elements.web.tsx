@@ -1,6 +1,6 @@
 import glyphs from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import { getOrMake } from '@vanbook/core/engine/source';
-import type { ReactElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { unstable_createElement as element } from 'react-native-web';
 import { fonts } from '../../theme';
 import type {
@@ -11,8 +11,18 @@ import type {
 } from './elements';
 import { lookOf } from './lookOf.web';
 
-// Their `data-kit` looks are in web/elements.css. Props that only a phone knows are dropped. Only an element with a role
-// or a name needs react-native-web to choose its tag and attributes.
+// Their `data-kit` looks are in web/elements.css. Props that only a phone knows are dropped.
+
+/** Only an element with a role or a name needs react-native-web to choose its tag and attributes. */
+const draw = (
+  tag: string,
+  props: object,
+  style: unknown,
+  meaning: object,
+): ReactElement =>
+  Object.keys(meaning).length
+    ? element(tag, { style, ...props, ...meaning })
+    : createElement(tag, Object.assign(props, lookOf(style)));
 
 const clamps = new Map<number, object>();
 const clampTo = (lines: number): object =>
@@ -24,14 +34,7 @@ export function Box({
   children,
   ...meaning
 }: BoxProps): ReactElement {
-  if (Object.keys(meaning).length)
-    return element('div', { 'data-kit': 'box', style, children, ...meaning });
-  const look = lookOf(style);
-  return (
-    <div data-kit="box" className={look.className} style={look.style}>
-      {children}
-    </div>
-  );
+  return draw('div', { 'data-kit': 'box', children }, style, meaning);
 }
 
 export function Words({
@@ -52,11 +55,7 @@ export function Words({
     children,
   };
   const style = numberOfLines > 1 ? [clampTo(numberOfLines), given] : given;
-  return Object.keys(meaning).length ? (
-    element('span', { style, ...props, ...meaning })
-  ) : (
-    <span {...props} {...lookOf(style)} />
-  );
+  return draw('span', props, style, meaning);
 }
 
 export function Glyph({ name, size, color }: GlyphProps): ReactElement {
