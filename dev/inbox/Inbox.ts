@@ -1,9 +1,4 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { buffer } from 'node:stream/consumers';
 import Fastify, { type FastifyInstance } from 'fastify';
-import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
 import { bounces } from '../sample/Diary.ts';
 import {
   inboxPage,
@@ -11,6 +6,7 @@ import {
   type InboxView,
   type Letter,
 } from './inboxPage.ts';
+import { listenForMail, type MailListener } from './listenForMail.ts';
 
 const HTML = 'text/html; charset=utf-8';
 
@@ -19,50 +15,34 @@ export class Inbox implements InboxView {
   readonly letters: Letter[] = [];
   logins: InboxView['logins'] = {};
   private readonly web = this.routes();
-  private readonly smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onRcptTo: ({ address }, _session, done) =>
-      done(bounces(address) ? new Error('No such mailbox') : null),
-    onData: async (stream, { envelope }, done) => {
-      const {
-        from,
-        subject,
-        text = '',
-        html,
-        attachments,
-      } = await PostalMime.parse(await buffer(stream));
-      const to = envelope.rcptTo.map(({ address }) => address).join(', ');
-      this.keep({
-        channel: 'Email',
-        to,
-        from: from?.name,
-        subject,
-        text,
-        html,
-        attachments,
-      });
-      done();
-    },
-  });
+  private smtp?: MailListener;
 
   constructor(readonly appUrl: string) {}
 
   /** Gives the settings that lead a server here. */
   async start(port: number): Promise<{ SMTP_URL: string; SMS_URL: string }> {
     const url = await this.web.listen({ host: '127.0.0.1', port });
-    const listener = this.smtp.listen(0, '127.0.0.1');
-    await once(listener, 'listening');
+    this.smtp = await listenForMail({
+      refusal: address => (bounces(address) ? 550 : undefined),
+      keep: ({ recipients, from, subject, text = '', html, attachments }) =>
+        this.keep({
+          channel: 'Email',
+          to: recipients.join(', '),
+          from: from?.name,
+          subject,
+          text,
+          html,
+          attachments,
+        }),
+    });
     return {
-      SMTP_URL: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+      SMTP_URL: `smtp://127.0.0.1:${this.smtp.port}`,
       SMS_URL: `${url}/sms?to={to}&text={text}`,
     };
   }
 
   async stop(): Promise<void> {
-    this.smtp.close();
+    await this.smtp?.stop();
     await this.web.close();
   }
 

@@ -1,11 +1,9 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { buffer } from 'node:stream/consumers';
-import PostalMime, { type Email } from 'postal-mime';
-import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+import {
+  listenForMail,
+  type Mail,
+  type MailListener,
+} from '../../dev/inbox/listenForMail.ts';
 import { waitFor } from './waitFor.ts';
-
-export type Mail = Email & { recipients: string[]; raw: string };
 
 /** A real SMTP listener on loopback that keeps, parsed, all that it is sent. */
 export class Mailbox {
@@ -14,53 +12,29 @@ export class Mailbox {
   /** Return an SMTP status, such as 450 or 550, to turn a recipient away. */
   reject?: (address: string) => number | undefined;
   private readonly taken = new Set<Mail>();
-  private server?: SMTPServer;
+  private server?: MailListener;
 
   get url() {
     return `smtp://127.0.0.1:${this.port}`;
   }
 
   /** After `stop`, it comes back on the same port. */
-  async start(options: SMTPServerOptions = {}) {
-    this.server = new SMTPServer({
-      authOptional: true,
-      disabledCommands: ['STARTTLS'],
-      disableReverseLookup: true,
-      closeTimeout: 1,
-      onRcptTo: ({ address }, _session, done) => {
-        const responseCode = this.reject?.(address);
-        done(
-          responseCode
-            ? Object.assign(new Error(`No mail for ${address}`), {
-                responseCode,
-              })
-            : null,
-        );
+  async start() {
+    this.server = await listenForMail(
+      {
+        refusal: address => this.reject?.(address),
+        keep: mail => this.all.push(mail),
       },
-      onData: async (stream, { envelope }, done) => {
-        const recipients = envelope.rcptTo.map(({ address }) => address);
-        const raw = await buffer(stream);
-        this.all.push({
-          ...(await PostalMime.parse(raw)),
-          recipients,
-          raw: raw.toString(),
-        });
-        done();
-      },
-      ...options,
-    });
-    // A sender that is killed resets its connection.
-    this.server.on('error', () => {});
-    const listener = this.server.listen(this.port, '127.0.0.1');
-    await once(listener, 'listening');
-    this.port = (listener.address() as AddressInfo).port;
+      this.port,
+    );
+    this.port = this.server.port;
     return this;
   }
 
   async stop() {
     const { server } = this;
     this.server = undefined;
-    if (server) await new Promise<void>(resolve => server.close(resolve));
+    await server?.stop();
   }
 
   to(address: string, subject = /(?:)/) {
