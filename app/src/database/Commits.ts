@@ -16,6 +16,8 @@ const SETTINGS = [
   // With one exclusive connection the log needs no shared memory, which a browser lacks.
   'locking_mode = EXCLUSIVE',
   'temp_store = MEMORY',
+  // Otherwise a row that is replaced stays in the text indexes.
+  'recursive_triggers = ON',
   // A short log is soon written over, which reaches the disk faster than making it longer.
   'wal_autocheckpoint = 400',
   'journal_size_limit = 4194304',

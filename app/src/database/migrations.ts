@@ -84,8 +84,25 @@ const list = (names: string): string =>
     .map(name => `"${name}"`)
     .join(', ');
 
+/** Finds rows by any three letters or more of a column. */
+function textIndex(table: string, column: string): string[] {
+  const index = `${table}Text`;
+  const add = `INSERT INTO ${index} (rowid, ${column}) VALUES (new.rowid, new.${column});`;
+  const drop = `INSERT INTO ${index} (${index}, rowid, ${column}) VALUES ('delete', old.rowid, old.${column});`;
+  return [
+    `CREATE VIRTUAL TABLE ${index}
+      USING fts5(${column}, content = ${table}, columnsize = 0, tokenize = 'trigram case_sensitive 1')`,
+    // 'rebuild' would take the rows in another index's order, which is several times slower.
+    `INSERT INTO ${index} (rowid, ${column}) SELECT rowid, ${column} FROM ${table} ORDER BY rowid`,
+    `CREATE TRIGGER "${index} on INSERT" AFTER INSERT ON ${table} BEGIN ${add} END`,
+    `CREATE TRIGGER "${index} on DELETE" AFTER DELETE ON ${table} BEGIN ${drop} END`,
+    `CREATE TRIGGER "${index} on UPDATE" AFTER UPDATE OF ${column} ON ${table}
+      WHEN old.${column} IS NOT new.${column} BEGIN ${drop} ${add} END`,
+  ];
+}
+
 /** Numbered by position. One that adds synced tables or columns must also set the `cursor` state's version to '0', so that everything is pulled again. */
-const MIGRATIONS: string[][] = [
+export const MIGRATIONS: string[][] = [
   [
     ...Object.entries(FIRST_TABLES).map(
       ([table, columns]) =>
@@ -121,6 +138,7 @@ const MIGRATIONS: string[][] = [
     'CREATE TABLE notices (id PRIMARY KEY, jobId, title, body, createdAt, seen DEFAULT 0)',
     'CREATE TABLE formDrafts (name PRIMARY KEY, value)',
   ],
+  [...textIndex('customers', 'search'), ...textIndex('invoices', 'number')],
 ];
 
 /** Runs inside a transaction, so a failure leaves the database as it was. */

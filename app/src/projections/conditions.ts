@@ -6,10 +6,16 @@ import type { SqlValue } from '../database/Sqlite';
 
 export type Condition = [sql: string, ...parameters: SqlValue[]];
 
-export const allOf = (conditions: readonly Condition[]): Condition => [
-  conditions.map(([sql]) => sql).join(' AND '),
-  ...conditions.flatMap(([, ...parameters]) => parameters),
+export const joined = (
+  parts: readonly Condition[],
+  by: 'AND' | 'OR' | 'UNION ALL',
+): Condition => [
+  parts.map(([sql]) => sql).join(` ${by} `),
+  ...parts.flatMap(([, ...parameters]) => parameters),
 ];
+
+export const allOf = (conditions: readonly Condition[]): Condition =>
+  joined(conditions, 'AND');
 
 /** Only for core's own words, such as stages. Whatever a person typed goes in a parameter. */
 export const oneOf = (words: readonly string[]): string =>

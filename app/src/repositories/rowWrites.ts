@@ -10,7 +10,7 @@ import { COLUMN_NAMES, jsonCell } from '@vanbook/core/records/columns';
 import { TABLES, type Row, type Table } from '@vanbook/core/records/tables';
 import type { Sql } from '../database/Sqlite';
 import { IN_LIST } from './cachedRows';
-import { DERIVED } from './searchText';
+import { DERIVED, INDEXED_TEXT } from './searchText';
 
 export type RowChanges = Pick<PackedPage, 'changes' | 'removed' | 'packed'>;
 
@@ -116,4 +116,7 @@ export async function writeRows(
 
 export async function clearRows(sql: Sql): Promise<void> {
   for (const table of [...TABLES, 'suburbs']) await sql(`DELETE FROM ${table}`);
+  // An index remembers the text that was deleted from it.
+  for (const table of Object.keys(INDEXED_TEXT))
+    await sql(`INSERT INTO ${table}Text (${table}Text) VALUES ('delete-all')`);
 }

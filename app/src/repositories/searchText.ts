@@ -53,3 +53,6 @@ export const DERIVED: {
     search: ({ suburb }) => fold(suburb),
   },
 };
+
+/** Each of these columns has a text index, named for its table: `customersText`. */
+export const INDEXED_TEXT = { customers: 'search', invoices: 'number' };

@@ -51,8 +51,11 @@ test('Android codegen writes the interface of every native library', () => {
   );
 });
 
-test('the database is built with SQLCipher', () => {
-  expect(readPackage(APP)['op-sqlite'].sqlcipher).toBe(true);
+test('the database is built with SQLCipher and text indexes', () => {
+  expect(readPackage(APP)['op-sqlite']).toEqual({
+    sqlcipher: true,
+    fts5: true,
+  });
 });
 
 test('the image resizer is patched, so that its pod installs and links', () => {

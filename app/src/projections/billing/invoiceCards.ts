@@ -5,14 +5,19 @@ import {
 } from '@vanbook/core/records/billing';
 import { LIMITS } from '@vanbook/core/rules/limits';
 import { sum } from '@vanbook/core/rules/money';
-import { paperNumber } from '@vanbook/core/rules/paperNumbers';
 import { daysBetween } from '@vanbook/core/rules/zones';
 import type { SqlValue } from '../../database/Sqlite';
 import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
 import { fold } from '../../repositories/searchText';
 import { allOf, oneOf, UNPAID_INVOICE, type Condition } from '../conditions';
-import { containing, fewCustomers } from '../customers/customerSearch';
+import {
+  containing,
+  fewRows,
+  holding,
+  matchAll,
+  type WordSearch,
+} from '../textSearch';
 
 /** The title and name are missing only while a first sync is still under way. */
 export interface InvoiceSummary {
@@ -60,28 +65,31 @@ async function invoiceCards(
   });
 }
 
-/** `few` says that the condition is a short list of invoices. */
-async function matching(
-  reader: Reader,
-  word: string,
-): Promise<{ few: boolean; condition: Condition }> {
-  const couldBeInNumber = fold(paperNumber('invoices', 0)).includes(
-    word.replace(/\d/g, ''),
-  );
-  // SQLite settles a constant first, so a name is not looked for in every number.
-  const inNumber = `${couldBeInNumber} AND instr(lower(number), ?)`;
-  const inDetails = 'search GLOB ?';
-  const ids = await fewCustomers(reader, [inDetails, containing(word)]);
-  const condition: Condition = [
-    ids
-      ? `rowid IN (SELECT rowid FROM invoices WHERE ${inNumber}
-           UNION ALL SELECT invoices.rowid FROM jobs CROSS JOIN invoices ON jobId = jobs.id WHERE customerId ${IN_LIST})`
-      : `(${inNumber} OR EXISTS (SELECT 1 FROM jobs CROSS JOIN customers ON customers.id = customerId
-           WHERE jobs.id = jobId AND ${inDetails}))`,
+function searchFor(reader: Reader, word: string): WordSearch {
+  const capitals = word.toUpperCase();
+  return {
     word,
-    ids ?? containing(word),
-  ];
-  return { few: !!ids && !couldBeInNumber, condition };
+    test: [
+      `(number GLOB ? OR EXISTS (SELECT 1 FROM jobs CROSS JOIN customers ON customers.id = customerId
+         WHERE jobs.id = jobId AND search GLOB ?))`,
+      containing(capitals),
+      containing(word),
+    ],
+    async listed() {
+      const [numbered, customers] = await Promise.all([
+        fewRows(reader, holding('invoices', capitals)),
+        fewRows(reader, holding('customers', word)),
+      ]);
+      if (!numbered || !customers) return null;
+      return [
+        `rowid IN (SELECT value FROM json_each(?) UNION ALL SELECT invoices.rowid
+           FROM customers CROSS JOIN jobs ON customerId = customers.id CROSS JOIN invoices ON jobId = jobs.id
+           WHERE customers.rowid ${IN_LIST})`,
+        numbered,
+        customers,
+      ];
+    },
+  };
 }
 
 /** Debts come oldest first, and the rest newest first. Every word must be in the number or the customer's details. */
@@ -104,17 +112,17 @@ export async function findInvoices(
     all: [ANY_INVOICE],
   };
   const words = fold(text.slice(0, LIMITS.nameLength)).match(/\S+/g) ?? [];
-  const matches = await Promise.all(words.map(word => matching(reader, word)));
+  const match = await matchAll(words.map(word => searchFor(reader, word)));
   const [condition, ...parameters] = allOf([
     filters[filter],
-    ...matches.map(match => match.condition),
+    ...(match ? [match.condition] : []),
   ]);
   // A plus before the status keeps SQLite from going through every invoice that has it.
-  const plus = matches.some(({ few }) => few) ? '+' : '';
+  const plus = match?.few ? '+' : '';
   const direction = filter === 'paid' || filter === 'all' ? 'DESC' : 'ASC';
   return invoiceCards(
     reader,
-    `${plus}${condition} ORDER BY dueDate ${direction} LIMIT ?`,
+    `${plus}${condition} ORDER BY dueDate ${direction}, rowid ${direction} LIMIT ?`,
     [...parameters, limit],
   );
 }

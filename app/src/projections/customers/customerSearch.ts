@@ -1,9 +1,24 @@
 import type { Customer } from '@vanbook/core/records/customers';
 import { phoneKey } from '@vanbook/core/rules/contacts';
 import { LIMITS } from '@vanbook/core/rules/limits';
+import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
 import { digitsOf, fold, PHONES_MARK } from '../../repositories/searchText';
-import { allOf, OPEN_JOB, UNPAID_INVOICE, type Condition } from '../conditions';
+import {
+  allOf,
+  joined,
+  OPEN_JOB,
+  UNPAID_INVOICE,
+  type Condition,
+} from '../conditions';
+import {
+  containing,
+  fewRows,
+  holding,
+  matchAll,
+  type Match,
+  type WordSearch,
+} from '../textSearch';
 
 export interface CustomerQuery {
   text: string;
@@ -25,11 +40,16 @@ const PHONE = /^[+(]*\d[\d\s().-]*[\d)]$/;
 /** A phone number stays one word, however it is spaced. */
 const WORDS = /[+(]*\d[\d\s().-]*[\d)](?![^\s,])|[^\s,]+/g;
 const DIGITS_IN_A_WHOLE_NUMBER = 10;
-const LETTERS_IN_MOST_SUBURBS = 2;
-const FEW_CUSTOMERS = 400;
 
-export const containing = (text: string): string =>
-  `*${text.replace(/[*?[]/g, '[$&]')}*`;
+/** The search text settles ties, so that namesakes keep their places while a name is typed. */
+export const BY_NAME = 'archived, sortName, search';
+
+// The parameter of each is a word's pattern.
+const SUBURBS = 'SELECT suburb FROM suburbs WHERE suburb GLOB ?';
+const RESIDENTS = `SELECT customers.rowid FROM addresses CROSS JOIN customers ON customers.id = customerId
+  WHERE addresses.search IN (${SUBURBS})`;
+const LIVES_THERE =
+  'EXISTS (SELECT 1 FROM addresses WHERE customerId = customers.id AND addresses.search GLOB ?)';
 
 async function otherSpellings(reader: Reader, word: string): Promise<string[]> {
   if (!PHONE.test(word)) return [];
@@ -41,67 +61,46 @@ async function otherSpellings(reader: Reader, word: string): Promise<string[]> {
   return spellings.filter(spelling => spelling !== word);
 }
 
-/** A condition on `customers` whose parameter is the word's pattern, or none if no suburb has the word. */
-async function livingThere({ sql }: Reader, word: string): Promise<string[]> {
-  // A trigger fills that table, so the query names the one whose changes it must follow.
-  const [known] = await sql<{ suburbs: string | null }>(
-    'SELECT group_concat(suburb, char(10)) AS suburbs FROM suburbs /* of addresses */',
-  );
-  if (!known?.suburbs?.includes(word)) return [];
-  // When most customers match, the page is full after asking about a few. When few do, it is quicker to list them.
-  return [
-    word.length <= LETTERS_IN_MOST_SUBURBS
-      ? 'EXISTS (SELECT 1 FROM addresses WHERE customerId = customers.id AND addresses.search GLOB ?)'
-      : `rowid IN (SELECT resident.rowid FROM addresses CROSS JOIN customers resident ON resident.id = customerId
-           WHERE addresses.search IN (SELECT suburb FROM suburbs WHERE suburb GLOB ?))`,
-  ];
-}
-
-async function matching(reader: Reader, word: string): Promise<Condition> {
+async function searchFor(reader: Reader, word: string): Promise<WordSearch> {
   const pattern = containing(word);
-  const [spellings, places] = await Promise.all([
-    otherSpellings(reader, word),
-    livingThere(reader, word),
-  ]);
-  const inDetails = [
-    pattern,
-    ...spellings.map(spelling => `*${PHONES_MARK}${containing(spelling)}`),
-  ];
-  return [
-    `(${[...inDetails.map(() => 'search GLOB ?'), ...places].join(' OR ')})`,
-    ...inDetails,
-    ...places.map(() => pattern),
-  ];
+  const spellings = await otherSpellings(reader, word);
+  const [test, ...parameters] = joined(
+    [
+      ['search GLOB ?', pattern],
+      ...spellings.map((spelling): Condition => [
+        'search GLOB ?',
+        `*${PHONES_MARK}${containing(spelling)}`,
+      ]),
+      // The first is asked only once, and spares the second when no suburb has the word.
+      [`EXISTS (${SUBURBS}) AND ${LIVES_THERE}`, pattern, pattern],
+    ],
+    'OR',
+  );
+  return {
+    word,
+    test: [`(${test})`, ...parameters],
+    async listed() {
+      const candidates = await fewRows(
+        reader,
+        ...[word, ...spellings].map(text => holding('customers', text)),
+        [RESIDENTS, pattern],
+      );
+      return candidates
+        ? [`rowid ${IN_LIST} AND (${test})`, candidates, ...parameters]
+        : null;
+    },
+  };
 }
 
-/** Conditions on `customers`, one for each word that was typed. */
-export async function wordConditions(
+/** A condition on `customers`, unless no word was typed. */
+export async function matchCustomers(
   reader: Reader,
   typed: string,
-): Promise<Condition[]> {
-  const conditions: Condition[] = [];
-  const text = fold(typed.slice(0, LIMITS.nameLength));
-  for (const word of new Set(text.match(WORDS))) {
-    conditions.push(await matching(reader, word));
-  }
-  return conditions;
-}
-
-/**
- * The ids of the customers who meet a condition, for `IN_LIST`, or null if many do. It is quickest to go from a few
- * customers to their records. When many match, a list read in its own order fills its page after asking about a few.
- */
-export async function fewCustomers(
-  { sql }: Reader,
-  [condition, ...parameters]: Condition,
-): Promise<string | null> {
-  const [found] = await sql<{ ids: string }>(
-    `SELECT json_group_array(id) AS ids
-     FROM (SELECT id FROM customers WHERE ${condition} ORDER BY archived, sortName LIMIT ${FEW_CUSTOMERS})
-     HAVING count(*) < ${FEW_CUSTOMERS}`,
-    parameters,
+): Promise<Match | null> {
+  const words = new Set(fold(typed.slice(0, LIMITS.nameLength)).match(WORDS));
+  return matchAll(
+    await Promise.all([...words].map(word => searchFor(reader, word))),
   );
-  return found?.ids ?? null;
 }
 
 function filtersOf(query: CustomerQuery): Condition[] {
@@ -125,20 +124,21 @@ function filtersOf(query: CustomerQuery): Condition[] {
 }
 
 /**
- * By name, those who have every word somewhere in their name, phone, email or suburbs. It walks an index that is in
- * that order and holds the search text, so it stops as soon as it has enough.
+ * By name, those who have every word somewhere in their name, phone, email or suburbs. When many do, it walks an index
+ * that is in that order and holds the search text, so it stops as soon as it has enough.
  */
 export async function customersSought(
   reader: Reader,
   query: CustomerQuery,
   limit: number,
 ): Promise<Condition> {
+  const match = await matchCustomers(reader, query.text);
   const [condition, ...parameters] = allOf([
     ...filtersOf(query),
-    ...(await wordConditions(reader, query.text)),
+    ...(match ? [match.condition] : []),
   ]);
   return [
-    `${condition || 'archived = 0'} ORDER BY archived, sortName LIMIT ${limit}`,
+    `${condition || 'archived = 0'} ORDER BY ${BY_NAME} LIMIT ${limit}`,
     ...parameters,
   ];
 }

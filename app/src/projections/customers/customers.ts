@@ -15,6 +15,7 @@ import type { Reader } from '../../repositories/Reader';
 import { fold } from '../../repositories/searchText';
 import { OPEN_JOB, UNPAID_INVOICE, type Condition } from '../conditions';
 import {
+  BY_NAME,
   customersSought,
   type CustomerQuery,
   type FoundCustomer,
@@ -45,7 +46,7 @@ async function summarise(
        (SELECT total(${OPEN_JOB}) FROM jobs WHERE customerId = found.id) AS openJobs,
        (SELECT total((totalCents - paidCents) * (${UNPAID_INVOICE})) FROM jobs CROSS JOIN invoices ON jobId = jobs.id
          WHERE customerId = found.id) AS dueCents
-     FROM (SELECT * FROM customers WHERE ${condition}) found ORDER BY archived, sortName`,
+     FROM (SELECT * FROM customers WHERE ${condition}) found ORDER BY ${BY_NAME}`,
     parameters,
   );
   return rows.map(row => ({

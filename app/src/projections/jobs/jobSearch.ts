@@ -1,7 +1,6 @@
 import { paperNumber } from '@vanbook/core/rules/paperNumbers';
 import type { Reader } from '../../repositories/Reader';
-import { allOf } from '../conditions';
-import { wordConditions } from '../customers/customerSearch';
+import { BY_NAME, matchCustomers } from '../customers/customerSearch';
 import { jobCards, jobCardsFor, type JobSummary } from './jobCards';
 
 /** "Q-0042", "inv 42", "#42". */
@@ -28,17 +27,17 @@ async function byCustomer(
   text: string,
   limit: number,
 ): Promise<JobSummary[]> {
-  const words = await wordConditions(reader, text);
-  if (!words.length) return [];
-  const [matching, ...parameters] = allOf(words);
+  const match = await matchCustomers(reader, text);
+  if (!match) return [];
+  const [matching, ...parameters] = match.condition;
   // Customers are walked in name order, so a word that matches most of them stops at the first page.
   const found = await reader.sql<{ id: string }>(
     `SELECT jobs.id FROM (
-      SELECT id, archived, sortName FROM customers
+      SELECT id, ${BY_NAME} FROM customers
       WHERE ${matching} AND EXISTS (SELECT 1 FROM jobs WHERE customerId = customers.id)
-      ORDER BY archived, sortName LIMIT ${limit}
+      ORDER BY ${BY_NAME} LIMIT ${limit}
     ) AS found CROSS JOIN jobs ON customerId = found.id
-    ORDER BY archived, sortName, found.id, createdAt DESC LIMIT ${limit}`,
+    ORDER BY ${BY_NAME}, found.id, createdAt DESC LIMIT ${limit}`,
     parameters,
   );
   return jobCardsFor(

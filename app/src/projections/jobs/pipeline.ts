@@ -1,8 +1,8 @@
 import { STAGES, type Stage } from '@vanbook/core/records/jobs';
 import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
-import { allOf, oneOf, type Condition } from '../conditions';
-import { fewCustomers, wordConditions } from '../customers/customerSearch';
+import { oneOf, type Condition } from '../conditions';
+import { matchCustomers } from '../customers/customerSearch';
 import {
   jobCards,
   jobCardsFor,
@@ -78,13 +78,15 @@ export async function openEnquiries(
 }
 
 async function lostBy(reader: Reader, text: string): Promise<Condition> {
-  const words = await wordConditions(reader, text);
-  if (!words.length) return [ANY_LOST];
-  const [found, ...parameters] = allOf(words);
-  const ids = await fewCustomers(reader, [found, ...parameters]);
+  const match = await matchCustomers(reader, text);
+  if (!match) return [ANY_LOST];
+  const [found, ...parameters] = match.condition;
   // The plus keeps SQLite from going through every lost job.
-  return ids
-    ? [`+lost = 1 AND customerId ${IN_LIST}`, ids]
+  return match.few
+    ? [
+        `+lost = 1 AND customerId IN (SELECT id FROM customers WHERE ${found})`,
+        ...parameters,
+      ]
     : [
         `${ANY_LOST} AND (SELECT ${found} FROM customers WHERE id = jobs.customerId)`,
         ...parameters,
