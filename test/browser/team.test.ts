@@ -54,6 +54,32 @@ test('time off on the day of a job leads to finding cover', async () => {
   await app.text('Needs cover').waitFor({ state: 'detached' });
 });
 
+test('a busy member’s screen counts all their coming jobs, and shows the soonest first', async () => {
+  const busy = await owner.invite('crew', { name: 'Bo Busy' });
+  for (let day = 8; day >= 1; day--)
+    await addJob(owner, {
+      stage: 'confirmed',
+      customer: { name: `May ${day}` },
+      start: `2027-05-0${day}T00:00:00.000Z`,
+      crew: [busy],
+    });
+  await app.open('team');
+  await app.button(/Bo Busy/).click();
+  await app.text('Coming jobs · 8').waitFor();
+  const shown = async () =>
+    (await app.text(/^May \d$/).allTextContents()).join().replace(/\D/g, '');
+  await expect.poll(shown).toBe('1234');
+  await app.button('Show more jobs').click();
+  await expect.poll(shown).toBe('12345678');
+  expect(await app.button('Show more jobs').count()).toBe(0);
+
+  await app.button('Deactivate').click();
+  await app.dialog
+    .getByText(/8 coming jobs will need cover:.*May 6\s+and 2 more/s)
+    .waitFor();
+  await answer(app, 'Cancel');
+});
+
 test('deactivating someone lists their coming jobs, which then need cover', async () => {
   const leaver = await owner.invite('crew', { name: 'Lee Leaver' });
   await addJob(owner, {

@@ -2,7 +2,12 @@ import type { Member, Unavailability } from '@vanbook/core/records/team';
 import { needsCover } from '@vanbook/core/rules/availability';
 import type { Reader } from '../../repositories/Reader';
 import { ASSIGNED_TO, OPEN_JOB } from '../conditions';
-import { jobCards, type JobSummary } from '../jobs/jobCards';
+import {
+  jobCards,
+  jobCardsFor,
+  jobIdsWhere,
+  type JobSummary,
+} from '../jobs/jobCards';
 
 export interface TimeOff extends Unavailability {
   member?: Member;
@@ -10,18 +15,29 @@ export interface TimeOff extends Unavailability {
   toCover: JobSummary[];
 }
 
+export interface JobsAhead {
+  count: number;
+  soonest: JobSummary[];
+}
+
 export const team = ({ rows }: Reader): Promise<Member[]> =>
   rows('members', 'TRUE ORDER BY active DESC, name COLLATE NOCASE');
 
-export const comingJobs = (
+export async function comingJobs(
   reader: Reader,
   memberId: string,
-): Promise<JobSummary[]> =>
-  jobCards(
+  limit: number,
+): Promise<JobsAhead> {
+  const ids = await jobIdsWhere(
     reader,
     `${OPEN_JOB} AND ${ASSIGNED_TO} ORDER BY start IS NULL, start`,
     [memberId],
   );
+  return {
+    count: ids.length,
+    soonest: await jobCardsFor(reader, ids.slice(0, limit)),
+  };
+}
 
 /** All that has not ended by `since`. */
 export async function timeOff(

@@ -11,29 +11,26 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusiness, useMe } from '../../hooks/useBusiness';
 import { useNow } from '../../hooks/useNow';
-import { comingJobs } from '../../projections/crew/team';
-import type { JobSummary } from '../../projections/jobs/jobCards';
+import { comingJobs, type JobsAhead } from '../../projections/crew/team';
 import { edit, read } from '../../usecases/edit';
 import { StandingBadge } from './StandingBadge';
 
 const MOST_LISTED = 6;
 
-function warningFor(jobs: JobSummary[], zone: string): string {
+function warningFor({ count, soonest }: JobsAhead, zone: string): string {
   const signedOut =
     'They are signed out everywhere. Their notes and past jobs stay.';
-  if (!jobs.length) return signedOut;
-  const listed = jobs
-    .slice(0, MOST_LISTED)
-    .map(
-      ({ job, customer }) =>
-        `${job.start ? formatInstant(job.start, zone, 'ddd D MMM') : 'No date yet'} · ${customer?.name}`,
-    );
+  if (!count) return signedOut;
+  const listed = soonest.map(
+    ({ job, customer }) =>
+      `${job.start ? formatInstant(job.start, zone, 'ddd D MMM') : 'No date yet'} · ${customer?.name}`,
+  );
   const rest =
-    jobs.length > MOST_LISTED ? [`and ${jobs.length - MOST_LISTED} more`] : [];
+    count > listed.length ? [`and ${count - listed.length} more`] : [];
   return [
     signedOut,
     '',
-    `${counted(jobs.length, 'coming job')} will need cover:`,
+    `${counted(count, 'coming job')} will need cover:`,
     ...listed,
     ...rest,
   ].join('\n');
@@ -48,9 +45,9 @@ export function MemberAccess({ member }: { member: Member }): ReactElement {
   const removal = authUserId ? 'Deactivate' : 'Withdraw invitation';
 
   async function remove(): Promise<void> {
-    const jobs = await read(comingJobs, id);
+    const jobs = await read(comingJobs, id, MOST_LISTED);
     const message =
-      authUserId || jobs.length
+      authUserId || jobs.count
         ? warningFor(jobs, timezone)
         : 'They will not be able to join.';
     const title = authUserId

@@ -1,21 +1,20 @@
 import type { Member } from '@vanbook/core/records/team';
 import type { ReactElement } from 'react';
 import { FormPage, useAppForm } from '../../components/forms';
-import { JobCard } from '../../components/jobs/JobCard';
 import { NotHere } from '../../components/states/NotHere';
-import { Columns, Text, toast } from '../../components/ui';
+import { Columns, toast } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProjection } from '../../hooks/useProjection';
 import type { ScreenProps } from '../../navigation/routes';
-import { comingJobs, team } from '../../projections/crew/team';
+import { team } from '../../projections/crew/team';
 import { edit } from '../../usecases/edit';
+import { ComingJobs } from './ComingJobs';
 import { MemberAccess } from './MemberAccess';
 import { MemberFields, memberFieldsSchema } from './MemberFields';
 
 function MemberForm({ member }: { member: Member }): ReactElement {
   const navigation = useAppNavigation();
   const { id, name, email, phone, role } = member;
-  const jobs = useProjection(comingJobs, id) ?? [];
   const form = useAppForm({
     schema: memberFieldsSchema,
     draft: `member ${id}`,
@@ -35,26 +34,7 @@ function MemberForm({ member }: { member: Member }): ReactElement {
       subtitle={email}
       submitLabel="Save"
     >
-      <Columns
-        even
-        side={
-          <>
-            {jobs.length > 0 && (
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="overline"
-                colour="muted"
-              >
-                Coming jobs
-              </Text>
-            )}
-            {jobs.map(summary => (
-              <JobCard key={summary.job.id} summary={summary} />
-            ))}
-          </>
-        }
-      >
+      <Columns even side={<ComingJobs memberId={id} />}>
         <MemberFields form={form} joined={!!member.authUserId} />
         <MemberAccess member={member} />
       </Columns>
