@@ -65,7 +65,7 @@ export function PhoneBoard({
               </Text>
               <Text figures variant="label" tone={column.stage}>
                 {column.count > 999
-                  ? `${Math.floor(column.count / 1000)}k`
+                  ? `${Number(column.count.toPrecision(2)) / 1000}k`
                   : column.count}
               </Text>
             </Touchable>
