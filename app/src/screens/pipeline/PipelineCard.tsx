@@ -14,7 +14,7 @@ import { JobCard } from '../../components/jobs/JobCard';
 import { useStageMove } from '../../components/jobs/useStageMove';
 import { Badge, Box, Button, IconButton, toast } from '../../components/ui';
 import { useBusiness } from '../../hooks/useBusiness';
-import { jobSummary, type JobSummary } from '../../projections/jobs/jobCards';
+import type { JobSummary } from '../../projections/jobs/jobCards';
 import { space } from '../../theme';
 import { now, read } from '../../usecases/edit';
 
@@ -37,9 +37,10 @@ function Onward({
 
   async function moveOn(to: Stage): Promise<void> {
     await move(job, to);
+    if (compact) return;
     // On a phone the card has gone out of sight.
-    if (!compact && (await read(jobSummary, job.id))?.job.stage === to)
-      toast(`Moved to ${STAGE_LABELS[to]}`);
+    const moved = await read(({ records }) => records.get('jobs', job.id));
+    if (moved?.stage === to) toast(`Moved to ${STAGE_LABELS[to]}`);
   }
 
   const action = {
