@@ -108,7 +108,7 @@ const useStyles = themedStyles(({ colours }) => ({
   tiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 6,
+    gap: space.xs,
     paddingHorizontal: space.md,
     paddingBottom: 12,
   },
@@ -123,7 +123,7 @@ const useStyles = themedStyles(({ colours }) => ({
     justifyContent: 'space-between',
     columnGap: 2,
     minHeight: target.min,
-    paddingHorizontal: 7,
+    paddingHorizontal: 6,
     borderWidth: 1,
     borderColor: colours.border,
     borderRadius: radius.md,
