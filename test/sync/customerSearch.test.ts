@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { findInvoices } from '../../app/src/projections/billing/invoiceCards.ts';
 import {
   customerList,
   possibleDuplicates,
@@ -75,6 +76,8 @@ test.each([
   ['NGUYEN', 'Zoë'],
   ['émi', 'Émile'],
   ["o'brien", 'Dan'],
+  ['o‘brien', 'Dan'],
+  ['obrien', 'Dan'],
   ['nguyen, zoe', 'Zoë'],
   ['kilda zo', 'Zoë'],
   ['ki', 'Zoë'],
@@ -142,8 +145,29 @@ test.each([
   ['kilda', ['Zoë Nguyễn']],
   ['0491570156', ['Zoë Nguyễn']],
   ['smith', ['Dan O’Brien', 'Émile Smith']],
+  ['example', ['Zoë Nguyễn', 'Dan O’Brien', 'Émile Smith']],
   [' ', []],
-])('jobs are found by “%s”', async (text, names) => {
+])('jobs are found by “%s”, open ones first', async (text, names) => {
   const cards = await findJobs(reader, text, 10);
   expect(cards.map(({ customer }) => customer?.name)).toEqual(names);
 });
+
+test.each([
+  '#1',
+  'inv1',
+  'INV0001',
+  'inv-1',
+  'obrien, dan',
+  '(02) 5550-1234',
+  '+61 (0)2 5550 1234',
+])(
+  'an invoice is found by “%s”, unless the filter leaves it out',
+  async text => {
+    const under = filter =>
+      findInvoices(reader, { filter, text, today: '2027-03-10' }, 9);
+    expect(await under('all')).toMatchObject([
+      { invoice: { number: 'INV-0001' } },
+    ]);
+    expect(await under('paid')).toEqual([]);
+  },
+);

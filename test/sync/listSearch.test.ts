@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { LocalDatabase } from '../../app/src/database/LocalDatabase.ts';
 import { findInvoices } from '../../app/src/projections/billing/invoiceCards.ts';
-import { lostJobs } from '../../app/src/projections/jobs/pipeline.ts';
+import { lostJobs } from '../../app/src/projections/jobs/jobSearch.ts';
 import { readerOf, type Reader } from '../../app/src/repositories/Reader.ts';
 import { openNodeSqlite } from '../support/nodeSqlite.ts';
 

@@ -101,14 +101,18 @@ test('a database from before the indexes keeps its outbox, and its rows can be f
   for (const statement of [
     ...MIGRATIONS[0]!,
     'PRAGMA user_version = 1',
-    "INSERT INTO customers (id, search) VALUES ('c', 'pat rarity')",
+    "INSERT INTO customers (id, sortName, search) VALUES ('c', 'pat o''rarity', 'pat o''rarity')",
+    "INSERT INTO addresses (id, customerId, search) VALUES ('a', 'c', 'o‘connor')",
     "INSERT INTO invoices (id, number, status) VALUES ('i', 'INV-0042', 'paid'), ('j', NULL, 'draft')",
     "INSERT INTO outbox (id) VALUES ('unsent')",
   ])
     await sqlite.execute(statement);
 
   const database = await LocalDatabase.open(sqlite);
-  expect(await found(database, 'rarity')).toEqual(['c']);
+  expect(await found(database, 'O’Rarity oconnor')).toEqual(['c']);
+  expect(await database.query('SELECT sortName FROM customers')).toEqual([
+    { sortName: 'pat orarity' },
+  ]);
   expect(
     await findInvoices(
       readerOf(database.query, ''),

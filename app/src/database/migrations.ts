@@ -84,6 +84,10 @@ const list = (names: string): string =>
     .map(name => `"${name}"`)
     .join(', ');
 
+const dropApostrophes = (table: string, column: string): string =>
+  `UPDATE ${table} SET ${column} = replace(replace(replace(${column}, '''', ''), '‘', ''), '\`', '')
+    WHERE ${column} GLOB '*[''‘\`]*'`;
+
 /** Finds rows by any three letters or more of a column. */
 function textIndex(table: string, column: string): string[] {
   const index = `${table}Text`;
@@ -138,7 +142,13 @@ export const MIGRATIONS: string[][] = [
     'CREATE TABLE notices (id PRIMARY KEY, jobId, title, body, createdAt, seen DEFAULT 0)',
     'CREATE TABLE formDrafts (name PRIMARY KEY, value)',
   ],
-  [...textIndex('customers', 'search'), ...textIndex('invoices', 'number')],
+  [
+    dropApostrophes('customers', 'sortName'),
+    dropApostrophes('customers', 'search'),
+    dropApostrophes('addresses', 'search'),
+    ...textIndex('customers', 'search'),
+    ...textIndex('invoices', 'number'),
+  ],
 ];
 
 /** Runs inside a transaction, so a failure leaves the database as it was. */

@@ -1,12 +1,12 @@
 // A search first asks which rows have a word. If few do, it is quickest to start from them. If many do, a list that is
 // read in its own order fills its page after testing a few.
+import { LIMITS } from '@vanbook/core/rules/limits';
 import type { Reader } from '../repositories/Reader';
-import { INDEXED_TEXT } from '../repositories/searchText';
+import { fold, INDEXED_TEXT } from '../repositories/searchText';
 import { allOf, joined, type Condition } from './conditions';
 
-/** Two ways to the same rows. */
+/** Two ways to the rows that have a word. */
 export interface WordSearch {
-  word: string;
   /** Is put to each row in turn. */
   test: Condition;
   /** Starts from a short list of rows, if there is one. */
@@ -19,6 +19,8 @@ export interface Match {
   few: boolean;
 }
 
+/** A phone number stays one word, however it is spaced. */
+const WORDS = /[+(]*\d[\d\s().-]*[\d)](?![^\s,])|[^\s,]+/g;
 const FEW_ROWS = 400;
 /** The index holds runs of three letters, and a question to it ends at a null. */
 const INDEXABLE = /^[^\0]{3,}$/u;
@@ -56,11 +58,18 @@ export async function fewRows(
 }
 
 /** One short list is enough, and the longest word is the likeliest to give it. Null if there are no words. */
-export async function matchAll(searches: WordSearch[]): Promise<Match | null> {
-  if (!searches.length) return null;
+export async function matchEveryWord(
+  typed: string,
+  searchFor: (word: string) => Promise<WordSearch>,
+): Promise<Match | null> {
+  const words = fold(typed.slice(0, LIMITS.nameLength)).match(WORDS);
+  if (!words) return null;
+  const searches = await Promise.all(
+    [...new Set(words)].sort((a, b) => b.length - a.length).map(searchFor),
+  );
   const testsBut = (one?: WordSearch): Condition[] =>
     searches.filter(search => search !== one).map(({ test }) => test);
-  for (const search of searches.sort((a, b) => b.word.length - a.word.length)) {
+  for (const search of searches) {
     const listed = await search.listed();
     if (listed)
       return { condition: allOf([listed, ...testsBut(search)]), few: true };

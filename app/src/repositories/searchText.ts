@@ -4,11 +4,11 @@ import type { Row, Table } from '@vanbook/core/records/tables';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import deburr from 'lodash.deburr';
 
-/** Lower case and without accents. A search compares folded text with folded text. */
+/** Lower case, without accents or apostrophes. A search compares folded text with folded text. */
 export const fold = (text: string): string =>
   deburr(text.normalize('NFD'))
     .toLowerCase()
-    .replace(/’/g, "'")
+    .replace(/['‘’`]/g, '')
     .replace(/ς/g, 'σ');
 
 export const digitsOf = (text: string): string => text.replace(/\D/g, '');
@@ -33,12 +33,12 @@ function nationalDigits(phoneKey: string): string {
 
 function customerText({ name, email, phone, phoneKey }: Customer): string {
   const phones = new Set([
-    phone.toLowerCase(),
+    fold(phone),
     digitsOf(phone),
     phoneKey,
     nationalDigits(phoneKey),
   ]);
-  return `${fold(name)}\n${email}${PHONES_MARK}${[...phones].join('\n')}`;
+  return `${fold(`${name}\n${email}`)}${PHONES_MARK}${[...phones].join('\n')}`;
 }
 
 /** Columns that only the device has, worked out from a row as it is stored. */

@@ -3,21 +3,22 @@ import {
   type Invoice,
   type RetiredNumber,
 } from '@vanbook/core/records/billing';
-import { LIMITS } from '@vanbook/core/rules/limits';
 import { sum } from '@vanbook/core/rules/money';
 import { daysBetween } from '@vanbook/core/rules/zones';
 import type { SqlValue } from '../../database/Sqlite';
 import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
 import { fold } from '../../repositories/searchText';
-import { allOf, oneOf, UNPAID_INVOICE, type Condition } from '../conditions';
+import { oneOf, UNPAID_INVOICE, type Condition } from '../conditions';
+import { customersWith } from '../customers/customerSearch';
 import {
   containing,
   fewRows,
   holding,
-  matchAll,
+  matchEveryWord,
   type WordSearch,
 } from '../textSearch';
+import { typedNumber } from '../typedNumber';
 
 /** The title and name are missing only while a first sync is still under way. */
 export interface InvoiceSummary {
@@ -65,34 +66,37 @@ async function invoiceCards(
   });
 }
 
-function searchFor(reader: Reader, word: string): WordSearch {
+async function invoicesWith(reader: Reader, word: string): Promise<WordSearch> {
   const capitals = word.toUpperCase();
+  const customers = await customersWith(reader, word);
+  const [test, ...tested] = customers.test;
   return {
-    word,
     test: [
-      `(number GLOB ? OR EXISTS (SELECT 1 FROM jobs CROSS JOIN customers ON customers.id = customerId
-         WHERE jobs.id = jobId AND search GLOB ?))`,
+      `(number GLOB ? OR (SELECT ${test} FROM customers WHERE id = (SELECT customerId FROM jobs WHERE id = jobId)))`,
       containing(capitals),
-      containing(word),
+      ...tested,
     ],
     async listed() {
-      const [numbered, customers] = await Promise.all([
+      const [numbered, theirs] = await Promise.all([
         fewRows(reader, holding('invoices', capitals)),
-        fewRows(reader, holding('customers', word)),
+        customers.listed(),
       ]);
-      if (!numbered || !customers) return null;
+      if (!numbered || !theirs) return null;
+      const [found, ...parameters] = theirs;
       return [
         `rowid IN (SELECT value FROM json_each(?) UNION ALL SELECT invoices.rowid
-           FROM customers CROSS JOIN jobs ON customerId = customers.id CROSS JOIN invoices ON jobId = jobs.id
-           WHERE customers.rowid ${IN_LIST})`,
+           FROM jobs CROSS JOIN invoices ON jobId = jobs.id WHERE customerId IN (SELECT id FROM customers WHERE ${found}))`,
         numbered,
-        customers,
+        ...parameters,
       ];
     },
   };
 }
 
-/** Debts come oldest first, and the rest newest first. Every word must be in the number or the customer's details. */
+/**
+ * The invoice with that very number, then those that have every word in their number or their customer's details.
+ * Debts come oldest first, and the rest newest first.
+ */
 export async function findInvoices(
   reader: Reader,
   {
@@ -111,20 +115,27 @@ export async function findInvoices(
     paid: ["status = 'paid'"],
     all: [ANY_INVOICE],
   };
-  const words = fold(text.slice(0, LIMITS.nameLength)).match(/\S+/g) ?? [];
-  const match = await matchAll(words.map(word => searchFor(reader, word)));
-  const [condition, ...parameters] = allOf([
-    filters[filter],
-    ...(match ? [match.condition] : []),
-  ]);
-  // A plus before the status keeps SQLite from going through every invoice that has it.
-  const plus = match?.few ? '+' : '';
+  const [shown, ...bounds] = filters[filter];
   const direction = filter === 'paid' || filter === 'all' ? 'DESC' : 'ASC';
-  return invoiceCards(
-    reader,
-    `${plus}${condition} ORDER BY dueDate ${direction}, rowid ${direction} LIMIT ?`,
-    [...parameters, limit],
-  );
+
+  // A plus before the status keeps SQLite from going through every invoice that has it.
+  const [[named], found] = await Promise.all([
+    invoiceCards(reader, `+${shown} AND number = ?`, [
+      ...bounds,
+      typedNumber('invoices', text),
+    ]),
+    matchEveryWord(text, word => invoicesWith(reader, word)).then(match => {
+      const [matching, ...parameters] = match?.condition ?? ['TRUE'];
+      return invoiceCards(
+        reader,
+        `${match?.few ? '+' : ''}${shown} AND ${matching} ORDER BY dueDate ${direction}, rowid ${direction} LIMIT ?`,
+        [...bounds, ...parameters, limit],
+      );
+    }),
+  ]);
+  if (!named) return found;
+  const others = found.filter(({ invoice }) => invoice.id !== named.invoice.id);
+  return [named, ...others].slice(0, limit);
 }
 
 export const retiredInvoiceNumbers = (

@@ -1,9 +1,8 @@
 import type { Customer } from '@vanbook/core/records/customers';
 import { phoneKey } from '@vanbook/core/rules/contacts';
-import { LIMITS } from '@vanbook/core/rules/limits';
 import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
-import { digitsOf, fold, PHONES_MARK } from '../../repositories/searchText';
+import { digitsOf, PHONES_MARK } from '../../repositories/searchText';
 import {
   allOf,
   joined,
@@ -15,7 +14,7 @@ import {
   containing,
   fewRows,
   holding,
-  matchAll,
+  matchEveryWord,
   type Match,
   type WordSearch,
 } from '../textSearch';
@@ -37,8 +36,6 @@ export interface FoundCustomer extends Pick<
 }
 
 const PHONE = /^[+(]*\d[\d\s().-]*[\d)]$/;
-/** A phone number stays one word, however it is spaced. */
-const WORDS = /[+(]*\d[\d\s().-]*[\d)](?![^\s,])|[^\s,]+/g;
 const DIGITS_IN_A_WHOLE_NUMBER = 10;
 
 /** The search text settles ties, so that namesakes keep their places while a name is typed. */
@@ -61,7 +58,11 @@ async function otherSpellings(reader: Reader, word: string): Promise<string[]> {
   return spellings.filter(spelling => spelling !== word);
 }
 
-async function searchFor(reader: Reader, word: string): Promise<WordSearch> {
+/** Its conditions are on `customers`. */
+export async function customersWith(
+  reader: Reader,
+  word: string,
+): Promise<WordSearch> {
   const pattern = containing(word);
   const spellings = await otherSpellings(reader, word);
   const [test, ...parameters] = joined(
@@ -77,7 +78,6 @@ async function searchFor(reader: Reader, word: string): Promise<WordSearch> {
     'OR',
   );
   return {
-    word,
     test: [`(${test})`, ...parameters],
     async listed() {
       const candidates = await fewRows(
@@ -93,15 +93,11 @@ async function searchFor(reader: Reader, word: string): Promise<WordSearch> {
 }
 
 /** A condition on `customers`, unless no word was typed. */
-export async function matchCustomers(
+export const matchCustomers = (
   reader: Reader,
   typed: string,
-): Promise<Match | null> {
-  const words = new Set(fold(typed.slice(0, LIMITS.nameLength)).match(WORDS));
-  return matchAll(
-    await Promise.all([...words].map(word => searchFor(reader, word))),
-  );
-}
+): Promise<Match | null> =>
+  matchEveryWord(typed, word => customersWith(reader, word));
 
 function filtersOf(query: CustomerQuery): Condition[] {
   const filters: Condition[] = [];

@@ -1,63 +1,89 @@
-import { paperNumber } from '@vanbook/core/rules/paperNumbers';
+import { STAGES } from '@vanbook/core/records/jobs';
 import type { Reader } from '../../repositories/Reader';
+import { oneOf, OPEN_JOB, type Condition } from '../conditions';
 import { BY_NAME, matchCustomers } from '../customers/customerSearch';
-import { jobCards, jobCardsFor, type JobSummary } from './jobCards';
+import type { Match } from '../textSearch';
+import { typedNumber } from '../typedNumber';
+import {
+  jobCards,
+  jobCardsFor,
+  jobIdsWhere,
+  type JobSummary,
+} from './jobCards';
 
-/** "Q-0042", "inv 42", "#42". */
-const NUMBER = /^(?:(q)(?:uote)?|(inv)(?:oice)?)?[\s#-]*(\d{1,9})$/i;
+// Naming every stage lets the index give the order.
+const ANY_LOST = `lost = 1 AND stage ${oneOf(STAGES)}`;
 
-async function byNumber(reader: Reader, text: string): Promise<JobSummary[]> {
-  const [, quote, invoice, digits] = text.trim().match(NUMBER) ?? [];
-  if (!digits) return [];
-  const tables = ([!invoice && 'quotes', !quote && 'invoices'] as const).filter(
-    table => !!table,
-  );
-  const numbered = tables.map(
-    table => `SELECT jobId FROM ${table} WHERE number = ?`,
-  );
-  return jobCards(
-    reader,
-    `id IN (${numbered.join(' UNION ')})`,
-    tables.map(table => paperNumber(table, Number(digits))),
-  );
+/** Narrows a condition on `jobs` that starts with `lost`. A plus there keeps SQLite from going through all such jobs. */
+function ofCustomers(jobs: string, { few, condition }: Match): Condition {
+  const [found, ...parameters] = condition;
+  return [
+    few
+      ? `+${jobs} AND customerId IN (SELECT id FROM customers WHERE ${found})`
+      : `${jobs} AND (SELECT ${found} FROM customers WHERE id = jobs.customerId)`,
+    ...parameters,
+  ];
 }
+
+const byNumber = (reader: Reader, text: string): Promise<string[]> =>
+  jobIdsWhere(
+    reader,
+    'id IN (SELECT jobId FROM quotes WHERE number = ? UNION ALL SELECT jobId FROM invoices WHERE number = ?)',
+    [typedNumber('quotes', text), typedNumber('invoices', text)],
+  );
 
 async function byCustomer(
   reader: Reader,
   text: string,
   limit: number,
-): Promise<JobSummary[]> {
+): Promise<string[]> {
   const match = await matchCustomers(reader, text);
   if (!match) return [];
   const [matching, ...parameters] = match.condition;
-  // Customers are walked in name order, so a word that matches most of them stops at the first page.
-  const found = await reader.sql<{ id: string }>(
-    `SELECT jobs.id FROM (
-      SELECT id, ${BY_NAME} FROM customers
-      WHERE ${matching} AND EXISTS (SELECT 1 FROM jobs WHERE customerId = customers.id)
-      ORDER BY ${BY_NAME} LIMIT ${limit}
-    ) AS found CROSS JOIN jobs ON customerId = found.id
-    ORDER BY ${BY_NAME}, found.id, createdAt DESC LIMIT ${limit}`,
-    parameters,
-  );
-  return jobCardsFor(
-    reader,
-    found.map(({ id }) => id),
-  );
+  const [open, all] = await Promise.all([
+    jobIdsWhere(
+      reader,
+      `${ofCustomers(OPEN_JOB, match)[0]} ORDER BY start IS NULL, start, id LIMIT ${limit}`,
+      parameters,
+    ),
+    // Customers are walked in name order, so a word that matches most of them stops at the first page.
+    reader.sql<{ id: string }>(
+      `SELECT jobs.id FROM (
+        SELECT id, ${BY_NAME} FROM customers
+        WHERE ${matching} AND EXISTS (SELECT 1 FROM jobs WHERE customerId = customers.id)
+        ORDER BY ${BY_NAME} LIMIT ${limit}
+      ) AS found CROSS JOIN jobs ON customerId = found.id
+      ORDER BY ${BY_NAME}, found.id, createdAt DESC LIMIT ${limit}`,
+      parameters,
+    ),
+  ]);
+  return [...open, ...all.map(({ id }) => id)];
 }
 
-/** The job with that quote or invoice number, then the jobs of matching customers, each one's newest first. */
+/** The job with that quote or invoice number, then matching customers' open jobs by date, then each one's others. */
 export async function findJobs(
   reader: Reader,
   text: string,
   limit: number,
 ): Promise<JobSummary[]> {
-  const [numbered, theirs] = await Promise.all([
+  const found = await Promise.all([
     byNumber(reader, text),
     byCustomer(reader, text, limit),
   ]);
-  const others = theirs.filter(
-    ({ job }) => !numbered.some(card => card.job.id === job.id),
-  );
-  return [...numbered, ...others].slice(0, limit);
+  return jobCardsFor(reader, [...new Set(found.flat())].slice(0, limit));
+}
+
+export async function lostJobs(
+  reader: Reader,
+  text: string,
+  limit: number,
+): Promise<JobSummary[]> {
+  const match = await matchCustomers(reader, text);
+  const [condition, ...parameters]: Condition = match
+    ? ofCustomers(ANY_LOST, match)
+    : [ANY_LOST];
+  return jobCards(reader, `${condition} ORDER BY updatedAt DESC LIMIT ?`, [
+    ...parameters,
+    limit,
+  ]);
 }

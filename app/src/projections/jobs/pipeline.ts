@@ -1,14 +1,7 @@
 import { STAGES, type Stage } from '@vanbook/core/records/jobs';
 import { IN_LIST } from '../../repositories/cachedRows';
 import type { Reader } from '../../repositories/Reader';
-import { oneOf, type Condition } from '../conditions';
-import { matchCustomers } from '../customers/customerSearch';
-import {
-  jobCards,
-  jobCardsFor,
-  jobIdsWhere,
-  type JobSummary,
-} from './jobCards';
+import { jobCardsFor, jobIdsWhere, type JobSummary } from './jobCards';
 
 export interface PipelineColumn {
   stage: Stage;
@@ -22,9 +15,6 @@ export interface Enquiry extends JobSummary {
 }
 
 export const PAGE_SIZE = 12;
-
-// Naming every stage lets the index give the order.
-const ANY_LOST = `lost = 1 AND stage ${oneOf(STAGES)}`;
 
 /** Booked work comes in the order in which it will be done, and the rest with the latest change first. */
 const orderIn = (stage: Stage): string =>
@@ -75,32 +65,4 @@ export async function openEnquiries(
     ...card,
     message: notes.find(note => note.jobId === card.job.id)?.body,
   }));
-}
-
-async function lostBy(reader: Reader, text: string): Promise<Condition> {
-  const match = await matchCustomers(reader, text);
-  if (!match) return [ANY_LOST];
-  const [found, ...parameters] = match.condition;
-  // The plus keeps SQLite from going through every lost job.
-  return match.few
-    ? [
-        `+lost = 1 AND customerId IN (SELECT id FROM customers WHERE ${found})`,
-        ...parameters,
-      ]
-    : [
-        `${ANY_LOST} AND (SELECT ${found} FROM customers WHERE id = jobs.customerId)`,
-        ...parameters,
-      ];
-}
-
-export async function lostJobs(
-  reader: Reader,
-  text: string,
-  limit: number,
-): Promise<JobSummary[]> {
-  const [condition, ...parameters] = await lostBy(reader, text);
-  return jobCards(reader, `${condition} ORDER BY updatedAt DESC LIMIT ?`, [
-    ...parameters,
-    limit,
-  ]);
 }

@@ -3,7 +3,7 @@ import { JobCard } from '../../components/jobs/JobCard';
 import { reopenJob } from '../../components/jobs/reopenJob';
 import { Button, Text } from '../../components/ui';
 import type { JobSummary } from '../../projections/jobs/jobCards';
-import { lostJobs } from '../../projections/jobs/pipeline';
+import { lostJobs } from '../../projections/jobs/jobSearch';
 import { JobSearchPage } from './JobSearchPage';
 
 const renderLostJob = (summary: JobSummary): ReactElement => (
