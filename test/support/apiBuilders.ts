@@ -98,3 +98,17 @@ export async function addJob(
   }
   return made;
 }
+
+/** More rows than fit in one page. */
+export async function addManyCustomers(owner: Client) {
+  const ids = Array.from({ length: 4500 }, () => randomUUID());
+  for (let from = 0; from < ids.length; from += 500) {
+    await owner.ops(
+      ids.slice(from, from + 500).map(id => ({
+        type: 'customer.create',
+        args: { id, name: 'Old customer' },
+      })),
+    );
+  }
+  return ids;
+}

@@ -3,7 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { readState } from '../../app/src/repositories/state.ts';
-import { addCustomer, addJob } from '../support/apiBuilders.ts';
+import {
+  addCustomer,
+  addJob,
+  addManyCustomers,
+} from '../support/apiBuilders.ts';
 import { loseAnswer, loseRequest } from '../support/network.ts';
 import { restorePoint } from '../support/restorePoint.ts';
 import type { Client } from '../support/api.ts';
@@ -25,22 +29,8 @@ afterAll(() => server.stop());
 const pass = send => send();
 const cursorOn = phone => readState(phone.replica.database.query, 'cursor');
 
-/** More rows than fit in one page. */
-async function addManyCustomers() {
-  const ids = Array.from({ length: 4500 }, () => randomUUID());
-  for (let from = 0; from < ids.length; from += 500) {
-    await owner.ops(
-      ids.slice(from, from + 500).map(id => ({
-        type: 'customer.create',
-        args: { id, name: 'Old customer' },
-      })),
-    );
-  }
-  return ids;
-}
-
 test('a first sync shows current work first, and takes in edits from both sides while it runs', async () => {
-  const old = await addManyCustomers();
+  const old = await addManyCustomers(owner);
   const { jobId } = await addJob(owner);
   const desk = await newPhone(owner);
   desk.network.next('/sync', pass, loseRequest);
@@ -107,7 +97,7 @@ test('a long-serving crew member’s first sync keeps a customer whose jobs chan
 });
 
 test('a reset that is cut off half way leaves the old schedule whole, and carries on after a restart', async () => {
-  await addManyCustomers();
+  await addManyCustomers(owner);
   const { jobId } = await addJob(owner, { crew: [crew] });
   const phone = await syncedPhone(crew);
   const before = await phone.rows();

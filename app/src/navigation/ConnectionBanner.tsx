@@ -92,7 +92,15 @@ function Strip({ tone, icon, title, detail }: Trouble): ReactElement {
   );
 }
 
-function HistoryProgress({ progress }: { progress: number }): ReactElement {
+function Download({
+  title,
+  label,
+  progress,
+}: {
+  title: string;
+  label: string;
+  progress: number;
+}): ReactElement {
   const { tones } = useTheme();
   return (
     <Box
@@ -101,11 +109,11 @@ function HistoryProgress({ progress }: { progress: number }): ReactElement {
         { backgroundColor: tones.info.soft, paddingHorizontal: useGutter() },
       ]}
     >
-      <Text variant="label" tone="info">
-        Loading older records
+      <Text variant="label" tone="info" style={styles.title}>
+        {title}{' '}
       </Text>
       <Box style={styles.fill}>
-        <ProgressBar label="Older records" tone="info" value={progress} />
+        <ProgressBar label={label} tone="info" value={progress} />
       </Box>
     </Box>
   );
@@ -116,12 +124,24 @@ export function ConnectionBanner(): ReactElement {
   const status = useConnection(state => state.status);
   const problem = useConnection(state => state.problem);
   const progress = useConnection(state => state.historyProgress);
+  const reset = useConnection(state => state.resetProgress);
   const trouble = troubleWith(status, problem, waiting);
   return (
     <Box aria-live="polite">
       {trouble && <Strip {...trouble} />}
       {!trouble && progress !== undefined && (
-        <HistoryProgress progress={progress} />
+        <Download
+          title="Loading older records"
+          label="Older records"
+          progress={progress}
+        />
+      )}
+      {!trouble && reset !== undefined && (
+        <Download
+          title="Reloading records. Expect a pause"
+          label="Records"
+          progress={reset}
+        />
       )}
       {notSaved > 0 && (
         <Strip
@@ -148,5 +168,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: space.sm,
   },
-  fill: { flex: 1 },
+  title: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: space.xxl },
 });

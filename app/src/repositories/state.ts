@@ -15,7 +15,7 @@ interface State {
   owner: string;
   cursor: Cursor;
   /** How far a reset that is being gathered aside has come. */
-  gathering: Pick<Cursor, 'epoch' | 'version'>;
+  gathering: Pick<Cursor, 'epoch' | 'version' | 'progress'>;
 }
 
 export async function readState<Name extends keyof State>(

@@ -6,6 +6,8 @@ export interface ConnectionState {
   problem?: string;
   /** From 0 to 1 while a first sync is still bringing old rows, when no total can be trusted. */
   historyProgress?: number;
+  /** From 0 to 1 while a reset is gathered. It stays set until that has been swapped in, which holds up every query. */
+  resetProgress?: number;
   /** Of the photo that is being uploaded, by its id. */
   photoProgress: Record<string, number>;
   /** The jobs with edits or photos that are held up by the connection. */

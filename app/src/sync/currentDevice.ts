@@ -20,6 +20,7 @@ import type { NewsListener } from './download';
 import { Replica } from './Replica';
 
 const BADGE_DELAY_MS = 500;
+const MIRRORED = ['businesses', 'members', 'gatheredPages'];
 
 let current: { device: Device; unwatch: (() => void)[] } | undefined;
 const newsListeners = new Set<NewsListener>();
@@ -66,13 +67,17 @@ const unlessSame = <T>(held: T | undefined, read: T): T =>
 
 async function mirrorToStores({ replica }: Device): Promise<void> {
   const { records, sql } = replica.reader();
-  const [[business], me, cursor] = await Promise.all([
+  const [[business], me, cursor, gathering] = await Promise.all([
     records.all('businesses'),
     records.get('members', replica.memberId),
     readState(sql, 'cursor'),
+    readState(sql, 'gathering'),
   ]);
   if (current?.device.replica !== replica || !business || !me) return;
-  useConnection.setState({ historyProgress: cursor?.progress });
+  useConnection.setState({
+    historyProgress: cursor?.progress,
+    resetProgress: gathering && (gathering.progress ?? 1),
+  });
   useSession.setState(held => ({
     phase: 'ready',
     me: unlessSame(held.me, me),
@@ -126,7 +131,7 @@ export async function startDevice(
   current.unwatch.push(
     database.onChange(tables => {
       const loading = useConnection.getState().historyProgress !== undefined;
-      if (loading || tables.has('businesses') || tables.has('members'))
+      if (loading || MIRRORED.some(table => tables.has(table)))
         void mirrorToStores(device);
     }),
     mirrorWaitingJobs(device),

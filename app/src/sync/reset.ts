@@ -23,7 +23,7 @@ export async function gatherReset(
   await writeState(
     sql,
     'gathering',
-    page.more ? { epoch, version } : undefined,
+    page.more ? { epoch, version, progress: page.progress } : undefined,
   );
   if (page.more) return;
 

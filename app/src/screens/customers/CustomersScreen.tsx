@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { CustomerCard } from '../../components/customers/CustomerCard';
 import { OptionSheet } from '../../components/forms';
+import { NoMatch } from '../../components/states/NoMatch';
 import {
   Button,
   Chip,
@@ -183,15 +184,10 @@ export function CustomersScreen({
         renderItem={renderCustomer}
         onRefresh={syncNow}
         empty={
-          <EmptyState
-            icon="search-outline"
+          <NoMatch
             tone="neutral"
             title="No customers match"
-            message={
-              hasHistory
-                ? 'Try fewer letters, or take off a filter.'
-                : 'Older customers are still arriving on this device.'
-            }
+            message="Try fewer letters, or take off a filter."
             action={{
               label: 'Show everyone',
               onPress: () =>

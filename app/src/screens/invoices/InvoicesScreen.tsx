@@ -2,6 +2,7 @@ import { formatInstant } from '@vanbook/core/rules/zones';
 import { useState, type ReactElement } from 'react';
 import { InvoiceCard } from '../../components/billing/InvoiceCard';
 import { optionsOf } from '../../components/forms';
+import { NoMatch } from '../../components/states/NoMatch';
 import {
   EmptyState,
   Filters,
@@ -128,9 +129,7 @@ export function InvoicesScreen({
         }
         empty={
           text ? (
-            <EmptyState
-              icon="search-outline"
-              title="Nothing matches"
+            <NoMatch
               message="Try part of a name, or an invoice’s number."
               action={
                 filter !== 'all' && {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { NoMatch } from '../../components/states/NoMatch';
 import {
   EmptyState,
   ListPage,
@@ -16,7 +17,7 @@ interface JobSearchPageProps {
   renderJob: (summary: JobSummary) => ReactElement;
   placeholder: string;
   autoFocus?: boolean;
-  /** Its title gives way to "Nothing matches" once something is typed. */
+  /** Its message also serves a search that finds nothing. */
   empty: { icon: IconName; title: string; message: string };
 }
 
@@ -44,10 +45,11 @@ export function JobSearchPage({
         keyOf={({ job }) => job.id}
         renderItem={renderJob}
         empty={
-          <EmptyState
-            {...empty}
-            title={text.trim() ? 'Nothing matches' : empty.title}
-          />
+          text.trim() ? (
+            <NoMatch message={empty.message} />
+          ) : (
+            <EmptyState {...empty} />
+          )
         }
       />
     </ListPage>
