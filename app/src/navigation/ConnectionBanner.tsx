@@ -110,7 +110,7 @@ function Download({
       ]}
     >
       <Text variant="label" tone="info" style={styles.title}>
-        {title}{' '}
+        {title}
       </Text>
       <Box style={styles.fill}>
         <ProgressBar label={label} tone="info" value={progress} />
