@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -60,9 +59,6 @@ export class Installation extends Site {
 
 /** A copy of the build, a PostgreSQL cluster and a mailbox, for the installations of one test file. */
 export async function startBundleRig() {
-  execFileSync(process.execPath, ['scripts/setUp.js', '--build'], {
-    cwd: ROOT,
-  });
   const home = mkdtempSync(join(tmpdir(), 'vanbook-bundle-'));
   for (const part of ['package.json', 'dist/server'])
     cpSync(join(ROOT, part), join(home, part), { recursive: true });
