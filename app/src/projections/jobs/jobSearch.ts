@@ -1,6 +1,6 @@
 import { STAGES } from '@vanbook/core/records/jobs';
 import type { Reader } from '../../repositories/Reader';
-import { oneOf, OPEN_JOB, type Condition } from '../conditions';
+import { oneOf, OPEN_JOB } from '../conditions';
 import { BY_NAME, matchCustomers } from '../customers/customerSearch';
 import type { Match } from '../textSearch';
 import { typedNumber } from '../typedNumber';
@@ -14,16 +14,17 @@ import {
 // Naming every stage lets the index give the order.
 const ANY_LOST = `lost = 1 AND stage ${oneOf(STAGES)}`;
 
-/** Narrows a condition on `jobs` that starts with `lost`. A plus there keeps SQLite from going through all such jobs. */
-function ofCustomers(jobs: string, { few, condition }: Match): Condition {
-  const [found, ...parameters] = condition;
-  return [
-    few
-      ? `+${jobs} AND customerId IN (SELECT id FROM customers WHERE ${found})`
-      : `${jobs} AND (SELECT ${found} FROM customers WHERE id = jobs.customerId)`,
-    ...parameters,
-  ];
-}
+/**
+ * Narrows a condition on `jobs` that starts with `lost`. A plus there keeps SQLite from going through all such jobs.
+ * Its parameters are the match's.
+ */
+const ofCustomers = (
+  jobs: string,
+  { few, condition: [found] }: Match,
+): string =>
+  few
+    ? `+${jobs} AND customerId IN (SELECT id FROM customers WHERE ${found})`
+    : `${jobs} AND (SELECT ${found} FROM customers WHERE id = jobs.customerId)`;
 
 const byNumber = (reader: Reader, text: string): Promise<string[]> =>
   jobIdsWhere(
@@ -43,7 +44,7 @@ async function byCustomer(
   const [open, all] = await Promise.all([
     jobIdsWhere(
       reader,
-      `${ofCustomers(OPEN_JOB, match)[0]} ORDER BY start IS NULL, start, id LIMIT ${limit}`,
+      `${ofCustomers(OPEN_JOB, match)} ORDER BY start IS NULL, start, id LIMIT ${limit}`,
       parameters,
     ),
     // Customers are walked in name order, so a word that matches most of them stops at the first page.
@@ -79,9 +80,8 @@ export async function lostJobs(
   limit: number,
 ): Promise<JobSummary[]> {
   const match = await matchCustomers(reader, text);
-  const [condition, ...parameters]: Condition = match
-    ? ofCustomers(ANY_LOST, match)
-    : [ANY_LOST];
+  const condition = match ? ofCustomers(ANY_LOST, match) : ANY_LOST;
+  const parameters = match?.condition.slice(1) ?? [];
   return jobCards(reader, `${condition} ORDER BY updatedAt DESC LIMIT ?`, [
     ...parameters,
     limit,
